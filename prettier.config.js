@@ -1,0 +1,9 @@
+module.exports = {
+  printWidth: 120,
+  bracketSpacing: false,
+  bracketSameLine: true,
+  singleQuote: true,
+  trailingComma: 'none',
+  semi: false,
+  arrowParens: 'avoid'
+}

@@ -1,0 +1,26 @@
+import type {SampleType, WritableType} from './metric'
+
+export type ReadType = SampleType | 'sleep' | 'workouts'
+
+export interface AccessStatus {
+  platform: 'healthKit' | 'healthConnect'
+  availability: 'available' | 'installRequired' | 'unavailable'
+  /** Types that the platform does not have. */
+  unsupportedTypes: ReadType[]
+  /** HealthKit hides read denials: there this lists every type or none. */
+  deniedReadTypes: ReadType[]
+  deniedWriteTypes: (WritableType | 'effort')[]
+  canSaveEffort: boolean
+}
+
+export interface RingGoals {
+  activeEnergy: number
+  exerciseMin: number
+  standHours: number
+  steps: number
+}
+
+export interface HealthProfile {
+  birthDate?: number
+  ringGoals: Partial<RingGoals>
+}

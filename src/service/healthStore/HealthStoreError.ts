@@ -1,0 +1,16 @@
+export type HealthStoreErrorCode = 'notGranted' | 'unavailable' | 'locked' | 'rateLimited' | 'failed'
+
+/** `message` names the operation and never holds a health value. */
+export class HealthStoreError extends Error {
+  readonly code: HealthStoreErrorCode
+
+  constructor(code: HealthStoreErrorCode, message: string) {
+    super(message)
+    this.name = 'HealthStoreError'
+    this.code = code
+  }
+}
+
+export function getHealthErrorCode(error: unknown): HealthStoreErrorCode {
+  return error instanceof HealthStoreError ? error.code : 'failed'
+}
