@@ -1,0 +1,50 @@
+import {greatest, group, sort} from 'd3-array'
+
+import type {InBedPeriod, SleepDay, SleepSession} from '@data/models/sleep'
+import type {DayKey} from '@data/models/time'
+
+export const MIN_MAIN_SLEEP_MIN = 180
+
+/** The items of the first source in `sourceIds` that has an item which matches `predicate`. */
+function selectFirstSource<Item extends {sourceId: string}>(
+  items: readonly Item[],
+  sourceIds: readonly string[],
+  predicate: (item: Item) => boolean = () => true
+): Item[] {
+  const firstId = sourceIds.find(id => items.some(item => item.sourceId === id && predicate(item)))
+  return items.filter(item => item.sourceId === firstId)
+}
+
+function buildSleepDay(
+  day: DayKey,
+  sessions: readonly SleepSession[],
+  inBedPeriods: readonly InBedPeriod[],
+  sourceIds: readonly string[]
+): SleepDay {
+  const ownSessions = selectFirstSource(sessions, sourceIds, session => session.asleepMin >= MIN_MAIN_SLEEP_MIN)
+  const main = greatest(ownSessions, session => session.asleepMin)
+  if (main) return {day, main, naps: ownSessions.filter(session => session !== main)}
+
+  const naps = selectFirstSource(sessions, sourceIds)
+  if (naps.length > 0) return {day, naps}
+
+  return {day, naps, inBed: greatest(selectFirstSource(inBedPeriods, sourceIds), period => period.inBedMin)}
+}
+
+/** One entry for each day on which a source in `sourceIds` recorded sleep or time in bed, in ascending order. */
+export function buildSleepDays(
+  sessions: readonly SleepSession[],
+  inBedPeriods: readonly InBedPeriod[],
+  sourceIds: readonly string[]
+): SleepDay[] {
+  const sessionsByDay = group(sessions, session => session.day)
+  const periodsByDay = group(inBedPeriods, period => period.day)
+
+  return sort(new Set([...sessionsByDay.keys(), ...periodsByDay.keys()]))
+    .map(day => buildSleepDay(day, sessionsByDay.get(day) ?? [], periodsByDay.get(day) ?? [], sourceIds))
+    .filter(({main, naps, inBed}) => main !== undefined || naps.length > 0 || inBed !== undefined)
+}
+
+export function listMainSleeps(sleepDays: readonly SleepDay[]): SleepSession[] {
+  return sleepDays.flatMap(({main}) => main ?? [])
+}
