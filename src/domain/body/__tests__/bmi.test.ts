@@ -1,0 +1,21 @@
+import {toDayKey} from '@domain/time/days'
+
+import {computeBmiSeries} from '../bmi'
+
+const createWeight = (isoTime, value) => ({day: toDayKey(Date.parse(isoTime)), time: Date.parse(isoTime), value})
+const HEIGHTS = [
+  {end: Date.parse('2019-05-01T10:00:00Z'), value: 1.6},
+  {end: Date.parse('2026-05-01T10:00:00Z'), value: 2}
+]
+
+test.each([
+  ['a height recorded years earlier', '2026-05-01T09:59:00Z', 25],
+  ['a height recorded at the same time', '2026-05-01T10:00:00Z', 16],
+  ['the earliest height when none precedes it', '2018-01-01T10:00:00Z', 25]
+])('a weight uses %s', (_description, isoTime, expectedBmi) => {
+  expect(computeBmiSeries([createWeight(isoTime, 64)], HEIGHTS)[0].value).toBeCloseTo(expectedBmi, 9)
+})
+
+test('there is no BMI without a height', () => {
+  expect(computeBmiSeries([createWeight('2026-05-01T10:00:00Z', 64)], [])).toEqual([])
+})
