@@ -1,0 +1,48 @@
+import {StyleSheet, Text as NativeText, type TextProps as NativeTextProps} from 'react-native'
+import type {ReactElement} from 'react'
+
+import type {ColorName} from '@styles/palette'
+import {useTheme} from '@styles/theme'
+import {FONT_FAMILY, type FontWeight, TEXT_STYLES, type TextVariant} from '@styles/typography'
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant
+  /** Defaults to `textPrimary`, and to `textMuted` for an overline. */
+  color?: ColorName
+  weight?: FontWeight
+  align?: 'left' | 'center' | 'right'
+  /** Digits of equal width, for values that change in place or stand in columns. */
+  isTabular?: boolean
+}
+
+/** Large figures are legible already, so they grow less than the 200% of other text. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {display: 1.2, headlineLarge: 1.4, headlineSmall: 1.5}
+
+export function Text({
+  variant = 'bodyLarge',
+  color,
+  weight,
+  align,
+  isTabular,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const {colors} = useTheme()
+  const defaultColor = variant === 'overline' ? 'textMuted' : 'textPrimary'
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      {...props}
+      style={[
+        TEXT_STYLES[variant],
+        {color: colors[color ?? defaultColor]},
+        align && {textAlign: align},
+        weight && {fontFamily: FONT_FAMILY[weight]},
+        isTabular && styles.tabular,
+        style
+      ]}
+    />
+  )
+}
+
+const styles = StyleSheet.create({tabular: {fontVariant: ['tabular-nums']}})

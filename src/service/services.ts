@@ -1,0 +1,24 @@
+import {createContext, useContext} from 'react'
+
+import type {Billing} from './billing/Billing'
+import type {Clock} from './clock/Clock'
+import type {FileSharing} from './fileSharing/FileSharing'
+import type {HealthStore} from './healthStore/HealthStore'
+import type {KeyValueStorage} from './storage/KeyValueStorage'
+
+/** Everything that the app takes from the phone. An entry point creates it and hands it to `App`. */
+export interface Services {
+  healthStore: HealthStore
+  billing: Billing
+  clock: Clock
+  storage: KeyValueStorage
+  fileSharing: FileSharing
+}
+
+export const ServicesContext = createContext<Services | null>(null)
+
+export function useServices(): Services {
+  const services = useContext(ServicesContext)
+  if (!services) throw new Error('useServices was called outside ServicesContext.')
+  return services
+}
