@@ -4,6 +4,8 @@ import type {HealthSample, HealthSource, NewSample, StatisticsBucket, Statistics
 import type {SleepInterval} from '@data/models/sleep'
 import type {RouteResult, SeriesPoint, SeriesType, Workout, WorkoutTotals} from '@data/models/workout'
 
+export type SourceSelection = string[] | 'all'
+
 /**
  * The phone's health store. Times are epoch milliseconds, `from` is included and `to` is excluded.
  * Lists are in ascending time order, hold canonical units and omit implausible samples.
@@ -27,13 +29,14 @@ export interface HealthStore {
   /**
    * Non-empty buckets on local hours or days, for cumulative types and vitals.
    * With `sourceIds` there is one row per bucket and source; without, the store merges its sources.
+   * `'all'` selects every source with data in the range, and saves the `listSources` call.
    */
   queryStatistics(
     type: SampleType,
     from: number,
     to: number,
     interval: StatisticsInterval,
-    sourceIds?: string[]
+    sourceIds?: SourceSelection
   ): Promise<StatisticsBucket[]>
   /** Intervals that overlap the range, unclipped. */
   listSleepIntervals(from: number, to: number): Promise<SleepInterval[]>
