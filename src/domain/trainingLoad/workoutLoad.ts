@@ -1,19 +1,12 @@
 import {sum} from 'd3-array'
 
+import type {LoadBasis, WorkoutLoad, ZoneDurations} from '@data/models/scores'
 import type {Workout} from '@data/models/workout'
 
-import {getZone, getZoneLowerBounds, type ZoneDurations} from './zones'
+import {getZone, getZoneLowerBounds} from './zones'
 
 const MIN_COVERAGE_RATIO = 0.5
 const DEFAULT_ZONE_WEIGHT = 2
-
-/** What supplied the zone weight. Every basis but `zones` makes the load an estimate. */
-export type LoadBasis = 'zones' | 'averageHeartRate' | 'effort' | 'default'
-
-export interface WorkoutLoad {
-  load: number
-  basis: LoadBasis
-}
 
 type LoadInputs = Pick<Workout, 'durationS' | 'avgHR' | 'effortSaved'>
 
@@ -45,7 +38,7 @@ export function calculateWorkoutLoad(
   maxHR: number | null
 ): WorkoutLoad {
   const {weight, basis} = selectZoneWeight(workout, zoneDurations, maxHR)
-  return {load: (workout.durationS / 60) * weight, basis}
+  return {load: (workout.durationS / 60) * weight, basis, zoneDurations}
 }
 
 export function isLoadEstimated({basis}: WorkoutLoad): boolean {

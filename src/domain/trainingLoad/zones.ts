@@ -1,4 +1,5 @@
 import type {ValueRange} from '@data/models/sample'
+import type {ZoneDurations} from '@data/models/scores'
 import {SECOND_MS} from '@data/models/time'
 import type {SeriesPoint} from '@data/models/workout'
 import {getActiveIntervals, getActiveMs, type PausableWorkout} from '@domain/workouts/pauses'
@@ -7,9 +8,6 @@ import {getActiveIntervals, getActiveMs, type PausableWorkout} from '@domain/wor
 export const ZONE_LOWER_PERCENTS = [50, 60, 70, 80, 90] as const
 
 const MAX_SAMPLE_COVERAGE_MS = 120 * SECOND_MS
-
-/** Seconds per zone, indexed by zone number. Index 0 holds the time below zone 1. */
-export type ZoneDurations = number[]
 
 export function createZoneDurations(): ZoneDurations {
   return new Array<number>(ZONE_LOWER_PERCENTS.length + 1).fill(0)
