@@ -1,0 +1,75 @@
+import {View} from 'react-native'
+import type {ReactElement} from 'react'
+
+import {createStyles} from '@styles/theme'
+
+import {listBarParts} from './geometry/bars'
+import {getLineColorAt} from './geometry/lines'
+import {getIndexX, type Plot} from './geometry/plot'
+import {type ChartSelection, useSelectedIndex} from './selection'
+import type {ChartLayer} from './types'
+
+const MARKER_SIZE = 13
+
+interface MarkerProps {
+  layer: ChartLayer
+  plot: Plot
+  selectedIndex: number | null
+}
+
+function LayerMarker({layer, plot, selectedIndex}: MarkerProps): ReactElement | ReactElement[] | null {
+  const styles = useStyles()
+
+  if (layer.kind === 'bars' || layer.kind === 'rangeBars') {
+    const index = selectedIndex ?? layer.highlightedIndex ?? null
+    if (index === null) return null
+    return listBarParts(layer, plot, index).map(({x, y, width, height, radius, color}, partIndex) => (
+      <View
+        key={partIndex}
+        style={[styles.bar, {left: x, top: y, width, height, borderRadius: radius, backgroundColor: color}]}
+      />
+    ))
+  }
+
+  if (selectedIndex === null || (layer.kind !== 'line' && layer.kind !== 'dots')) return null
+  const value = layer.values[selectedIndex] ?? null
+  if (value === null) return null
+  const position = {left: getIndexX(plot, selectedIndex), top: plot.yScale(value)}
+  return <View style={[styles.marker, position, {backgroundColor: getLineColorAt(layer, value)}]} />
+}
+
+interface Props {
+  layers: ChartLayer[]
+  plot: Plot
+  selection: ChartSelection
+}
+
+/** The cursor, the markers and the full-strength bar, as plain views above the SVG, which a scrub leaves untouched. */
+export function SelectionOverlay({layers, plot, selection}: Props): ReactElement {
+  const styles = useStyles()
+  const index = useSelectedIndex(selection)
+  const selectedIndex = index !== null && index < plot.xValues.length ? index : null
+  return (
+    <>
+      {selectedIndex !== null && <View style={[styles.cursor, {left: getIndexX(plot, selectedIndex)}]} />}
+      {layers.map((layer, layerIndex) => (
+        <LayerMarker key={layerIndex} layer={layer} plot={plot} selectedIndex={selectedIndex} />
+      ))}
+    </>
+  )
+}
+
+const useStyles = createStyles(({colors}) => ({
+  cursor: {position: 'absolute', top: 0, bottom: 0, width: 1, marginLeft: -0.5, backgroundColor: colors.textSecondary},
+  bar: {position: 'absolute'},
+  marker: {
+    position: 'absolute',
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    marginLeft: -MARKER_SIZE / 2,
+    marginTop: -MARKER_SIZE / 2,
+    borderRadius: MARKER_SIZE / 2,
+    borderWidth: 2,
+    borderColor: colors.surface
+  }
+}))

@@ -1,0 +1,40 @@
+import {useState, useSyncExternalStore} from 'react'
+
+/** The selected index of a chart. It lives outside React state, so that a scrub renders only its subscribers. */
+export interface ChartSelection {
+  getIndex: () => number | null
+  setIndex: (index: number | null) => void
+  subscribe: (listener: () => void) => () => void
+}
+
+export function createChartSelection(initialIndex: number | null = null): ChartSelection {
+  const listeners = new Set<() => void>()
+  let selectedIndex = initialIndex
+  return {
+    getIndex: () => selectedIndex,
+    setIndex(index) {
+      if (index === selectedIndex) return
+      selectedIndex = index
+      listeners.forEach(listener => listener())
+    },
+    subscribe(listener) {
+      listeners.add(listener)
+      return () => listeners.delete(listener)
+    }
+  }
+}
+
+/** A selection that starts again at `initialIndex` when `resetKey` changes. A change of index does not render the caller. */
+export function useChartSelection(resetKey = '', initialIndex: number | null = null): ChartSelection {
+  const [state, setState] = useState(() => ({resetKey, selection: createChartSelection(initialIndex)}))
+  if (state.resetKey === resetKey) return state.selection
+
+  const selection = createChartSelection(initialIndex)
+  setState({resetKey, selection})
+  return selection
+}
+
+/** Renders the caller on each change, so call it in the readout and not in the component that holds the chart. */
+export function useSelectedIndex(selection: ChartSelection): number | null {
+  return useSyncExternalStore(selection.subscribe, selection.getIndex)
+}
