@@ -1,0 +1,60 @@
+import {type ReactElement, useMemo} from 'react'
+import {StyleSheet, View} from 'react-native'
+import Svg, {Polyline} from 'react-native-svg'
+
+import type {RouteDrawing} from '@data/models/route'
+import {fitRoute} from '@domain/workouts/viewport'
+import {useTheme} from '@styles/theme'
+
+import {MARKER_SIZE, RouteMarker} from './components/RouteMarker'
+import {listMarkers, listStrokes} from './index.util'
+import {useViewSize} from './useViewSize'
+
+interface RouteOutlineProps extends RouteDrawing {
+  strokeWidth?: number
+}
+
+/** Draws a route without a base map, on a transparent background. It fills its parent. */
+export function RouteOutline({strokeWidth, ...drawing}: RouteOutlineProps): ReactElement {
+  const {lines, highlightedLines, padding} = drawing
+  const {colors} = useTheme()
+  const {size, onLayout} = useViewSize()
+  const project = useMemo(() => size && fitRoute({lines, padding}, size).project, [lines, padding, size])
+
+  // Memoized, so that a moving cursor leaves the lines alone.
+  const svg = useMemo(
+    () =>
+      project && (
+        <Svg {...size}>
+          {listStrokes({lines, highlightedLines}, colors.textPrimary, strokeWidth).map((stroke, index) => (
+            <Polyline
+              key={index}
+              testID="route-line"
+              points={stroke.coordinates.map(project).flatMap(({x, y}) => [x.toFixed(1), y.toFixed(1)])}
+              fill="none"
+              stroke={stroke.color}
+              strokeWidth={stroke.width}
+              strokeLinecap="round"
+              strokeLinejoin="round"
+            />
+          ))}
+        </Svg>
+      ),
+    [project, size, lines, highlightedLines, colors, strokeWidth]
+  )
+
+  return (
+    <View style={StyleSheet.absoluteFill} onLayout={onLayout} testID="route-outline">
+      {svg}
+      {project &&
+        listMarkers(drawing).map(({key, kind, label, coordinate}) => {
+          const {x, y} = project(coordinate)
+          return (
+            <View key={key} style={{position: 'absolute', left: x - MARKER_SIZE / 2, top: y - MARKER_SIZE / 2}}>
+              <RouteMarker kind={kind} label={label} />
+            </View>
+          )
+        })}
+    </View>
+  )
+}

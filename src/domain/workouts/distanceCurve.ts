@@ -1,0 +1,84 @@
+import type {SeriesPoint, Workout} from '@data/models/workout'
+
+import {interpolate} from './curve'
+import {sortByTime} from './ordering'
+import {type ActiveInterval, getActiveIntervals, getActiveMs, getTotalActiveMs, type PausableWorkout} from './pauses'
+import type {Track} from './track'
+
+const MIN_SAMPLE_COUNT = 10
+const MIN_COVERAGE_RATIO = 0.8
+
+/** Cumulative distance over active time, as two parallel, non-decreasing arrays. */
+export interface DistanceCurve {
+  timesMs: number[]
+  distancesM: number[]
+}
+
+function isPaused(intervals: ActiveInterval[], {start, end}: SeriesPoint): boolean {
+  // A sample without duration is widened by 1 ms, so that one on the edge of a pause counts as active.
+  const marginMs = end > start ? 0 : 1
+  return getActiveMs(intervals, start - marginMs) === getActiveMs(intervals, end + marginMs)
+}
+
+function accumulateSamples(samples: readonly SeriesPoint[], intervals: ActiveInterval[]): DistanceCurve {
+  const timesMs: number[] = []
+  const distancesM: number[] = []
+  let timeMs = 0
+  let distanceM = 0
+  for (const sample of sortByTime(samples, 'start')) {
+    const startMs = getActiveMs(intervals, sample.start)
+    const endMs = getActiveMs(intervals, sample.end)
+    if (endMs === startMs && isPaused(intervals, sample)) continue
+    // Time between two intervals is standstill; a sample without duration counts from the previous one.
+    if (endMs > startMs && (startMs > timeMs || timesMs.length === 0)) {
+      timesMs.push(startMs)
+      distancesM.push(distanceM)
+    }
+    timeMs = Math.max(timeMs, endMs)
+    distanceM += sample.value
+    timesMs.push(timeMs)
+    distancesM.push(distanceM)
+  }
+  return {timesMs, distancesM}
+}
+
+export function getTotalDistanceM({distancesM}: DistanceCurve): number {
+  return distancesM.at(-1) ?? 0
+}
+
+/** False for a recording that misses much of both the time and the distance, since scaling would distort it. */
+function isRepresentative(recording: DistanceCurve, activeMs: number, storedM = 0): boolean {
+  const recordedM = getTotalDistanceM(recording)
+  const recordedMs = recording.timesMs[recording.timesMs.length - 1] - recording.timesMs[0]
+  return recordedM > 0 && (recordedMs >= activeMs * MIN_COVERAGE_RATIO || recordedM >= storedM * MIN_COVERAGE_RATIO)
+}
+
+/**
+ * The curve from the workout's distance samples when there are at least 10, else from its route. It is scaled
+ * to the stored distance and spans the whole active time. Null when neither recording is usable.
+ */
+export function createDistanceCurve(
+  workout: PausableWorkout & Pick<Workout, 'distanceM'>,
+  distanceSamples: readonly SeriesPoint[],
+  track: Track | null
+): DistanceCurve | null {
+  const intervals = getActiveIntervals(workout)
+  const activeMs = getTotalActiveMs(intervals)
+  const sampleCurve = distanceSamples.length >= MIN_SAMPLE_COUNT ? accumulateSamples(distanceSamples, intervals) : null
+  const recording = [sampleCurve, track].find(curve => curve && isRepresentative(curve, activeMs, workout.distanceM))
+  if (!recording) return null
+
+  const recordedM = getTotalDistanceM(recording)
+  const totalM = workout.distanceM || recordedM
+  const scaledDistancesM = recording.distancesM.map(distanceM => (distanceM / recordedM) * totalM)
+  return {timesMs: [0].concat(recording.timesMs, activeMs), distancesM: [0].concat(scaledDistancesM, totalM)}
+}
+
+export function getDistanceAtTime({timesMs, distancesM}: DistanceCurve, timeMs: number): number {
+  return interpolate(timesMs, distancesM, timeMs)
+}
+
+/** The active time at which `distanceM` is first reached. */
+export function getTimeAtDistance({timesMs, distancesM}: DistanceCurve, distanceM: number): number {
+  return interpolate(distancesM, timesMs, distanceM)
+}

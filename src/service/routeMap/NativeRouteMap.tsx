@@ -1,0 +1,77 @@
+import {type ReactElement, useMemo} from 'react'
+import {Platform, StyleSheet, View} from 'react-native'
+import MapView, {type LatLng, Marker, Polyline} from 'react-native-maps'
+
+import {RouteMarker} from '@components/RouteOutline/components/RouteMarker'
+import {listMarkers, listStrokes} from '@components/RouteOutline/index.util'
+import {useViewSize} from '@components/RouteOutline/useViewSize'
+import type {Coordinate} from '@data/models/route'
+import {splitAtAntimeridian} from '@domain/workouts/geometry'
+import {useTheme} from '@styles/theme'
+
+import {createMapStyle} from './mapStyle'
+import {getRouteRegion} from './region'
+import type {RouteMapProps} from './RouteMapProps'
+
+const CENTER_ANCHOR = {x: 0.5, y: 0.5}
+
+function toLatLng({lat, lon}: Coordinate): LatLng {
+  return {latitude: lat, longitude: lon}
+}
+
+/** The route on Apple Maps or Google Maps. It never asks for the user's location. */
+export function NativeRouteMap({isInteractive = false, ...drawing}: RouteMapProps): ReactElement {
+  const {lines, highlightedLines, padding} = drawing
+  const {colors, isDark} = useTheme()
+  const {size, onLayout} = useViewSize()
+  const region = useMemo(() => size && getRouteRegion({lines, padding}, size), [lines, padding, size])
+  const mapStyle = useMemo(() => createMapStyle(colors), [colors])
+
+  // Memoized, so that a moving cursor leaves the lines alone.
+  const polylines = useMemo(
+    () =>
+      listStrokes({lines, highlightedLines}, colors.textPrimary)
+        .flatMap(stroke => splitAtAntimeridian(stroke.coordinates).map(coordinates => ({...stroke, coordinates})))
+        .map(({coordinates, color, width}, index) => (
+          <Polyline
+            key={index}
+            coordinates={coordinates.map(toLatLng)}
+            strokeColor={color}
+            strokeWidth={width}
+            lineCap="round"
+            lineJoin="round"
+            zIndex={index}
+          />
+        )),
+    [lines, highlightedLines, colors]
+  )
+
+  return (
+    <View style={StyleSheet.absoluteFill} onLayout={onLayout} testID="native-route-map">
+      {region && (
+        <MapView
+          // Google Maps reads the color scheme only when the view is created.
+          key={String(isDark)}
+          style={StyleSheet.absoluteFill}
+          initialRegion={region}
+          mapType={Platform.OS === 'ios' ? 'mutedStandard' : 'standard'}
+          userInterfaceStyle={isDark ? 'dark' : 'light'}
+          customMapStyle={mapStyle}
+          scrollEnabled={isInteractive}
+          zoomEnabled={isInteractive}
+          rotateEnabled={false}
+          pitchEnabled={false}
+          toolbarEnabled={false}
+          moveOnMarkerPress={false}
+          showsPointsOfInterests={false}>
+          {polylines}
+          {listMarkers(drawing).map(({key, kind, label, coordinate}, index) => (
+            <Marker key={key} coordinate={toLatLng(coordinate)} anchor={CENTER_ANCHOR} zIndex={index}>
+              <RouteMarker kind={kind} label={label} />
+            </Marker>
+          ))}
+        </MapView>
+      )}
+    </View>
+  )
+}
