@@ -15,8 +15,13 @@ interface RouteOutlineProps extends RouteDrawing {
 }
 
 /** Draws a route without a base map, on a transparent background. It fills its parent. */
-export function RouteOutline({strokeWidth, ...drawing}: RouteOutlineProps): ReactElement {
-  const {lines, highlightedLines, padding} = drawing
+export function RouteOutline({
+  lines,
+  highlightedLines,
+  padding,
+  strokeWidth,
+  ...markers
+}: RouteOutlineProps): ReactElement {
   const {colors} = useTheme()
   const {size, onLayout} = useViewSize()
   const project = useMemo(() => size && fitRoute({lines, padding}, size).project, [lines, padding, size])
@@ -47,7 +52,7 @@ export function RouteOutline({strokeWidth, ...drawing}: RouteOutlineProps): Reac
     <View style={StyleSheet.absoluteFill} onLayout={onLayout} testID="route-outline">
       {svg}
       {project &&
-        listMarkers(drawing).map(({key, kind, label, coordinate}) => {
+        listMarkers(markers).map(({key, kind, label, coordinate}) => {
           const {x, y} = project(coordinate)
           return (
             <View key={key} style={{position: 'absolute', left: x - MARKER_SIZE / 2, top: y - MARKER_SIZE / 2}}>

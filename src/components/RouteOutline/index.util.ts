@@ -1,7 +1,7 @@
 import type {Coordinate, RouteDrawing, RouteLine} from '@data/models/route'
 import {applyOpacity} from '@styles/theme'
 
-export const ROUTE_STROKE_WIDTH = 4
+const ROUTE_STROKE_WIDTH = 4
 
 const DIMMED_OPACITY = 0.4
 const HIGHLIGHT_WIDTH_RATIO = 1.5
@@ -35,7 +35,9 @@ export function listStrokes(
 }
 
 /** The markers, from back to front. */
-export function listMarkers(drawing: RouteDrawing): RouteMarkerItem[] {
+export function listMarkers(
+  drawing: Pick<RouteDrawing, 'distanceMarkers' | 'start' | 'finish' | 'cursor'>
+): RouteMarkerItem[] {
   const markers: RouteMarkerItem[] = (drawing.distanceMarkers ?? []).map(marker => ({
     ...marker,
     key: marker.label,

@@ -20,8 +20,13 @@ function toLatLng({lat, lon}: Coordinate): LatLng {
 }
 
 /** The route on Apple Maps or Google Maps. It never asks for the user's location. */
-export function NativeRouteMap({isInteractive = false, ...drawing}: RouteMapProps): ReactElement {
-  const {lines, highlightedLines, padding} = drawing
+export function NativeRouteMap({
+  lines,
+  highlightedLines,
+  padding,
+  isInteractive = false,
+  ...markers
+}: RouteMapProps): ReactElement {
   const {colors, isDark} = useTheme()
   const {size, onLayout} = useViewSize()
   const region = useMemo(() => size && getRouteRegion({lines, padding}, size), [lines, padding, size])
@@ -65,7 +70,7 @@ export function NativeRouteMap({isInteractive = false, ...drawing}: RouteMapProp
           moveOnMarkerPress={false}
           showsPointsOfInterests={false}>
           {polylines}
-          {listMarkers(drawing).map(({key, kind, label, coordinate}, index) => (
+          {listMarkers(markers).map(({key, kind, label, coordinate}, index) => (
             <Marker key={key} coordinate={toLatLng(coordinate)} anchor={CENTER_ANCHOR} zIndex={index}>
               <RouteMarker kind={kind} label={label} />
             </Marker>
