@@ -3,8 +3,10 @@ import type {DayKey} from './time'
 /** Seconds per heart rate zone, indexed by zone number. Index 0 holds the time below zone 1. */
 export type ZoneDurations = number[]
 
+export const LOAD_BASES = ['zones', 'averageHeartRate', 'effort', 'default'] as const
+
 /** What supplied the zone weight. Every basis but `zones` makes the load an estimate. */
-export type LoadBasis = 'zones' | 'averageHeartRate' | 'effort' | 'default'
+export type LoadBasis = (typeof LOAD_BASES)[number]
 
 export interface WorkoutLoad {
   load: number

@@ -1,0 +1,83 @@
+import {ascending, descending, sort} from 'd3-array'
+
+import type {Workout} from '@data/models/workout'
+
+const MIN_OVERLAP_RATIO = 0.8
+
+export interface MergedWorkout extends Workout {
+  /** The same workout as other sources saved it. */
+  duplicates: Workout[]
+}
+
+/** The ids of the workouts that are known to have a route or heart rate. */
+export interface WorkoutContents {
+  routeIds: ReadonlySet<string>
+  heartRateIds: ReadonlySet<string>
+}
+
+export type WorkoutPair = [Workout, Workout]
+
+export function areDuplicates(first: Workout, second: Workout): boolean {
+  const overlapMs = Math.min(first.end, second.end) - Math.max(first.start, second.start)
+  const shorterMs = Math.min(first.end - first.start, second.end - second.start)
+  const isSameType = first.activityType === second.activityType || [first, second].some(isUntyped)
+  return first.sourceId !== second.sourceId && isSameType && overlapMs >= MIN_OVERLAP_RATIO * shorterMs
+}
+
+function isUntyped(workout: Workout): boolean {
+  return workout.activityType === 'other'
+}
+
+function sortByStart<Item extends Workout>(workouts: Iterable<Item>): Item[] {
+  return sort(workouts, (left, right) => left.start - right.start || ascending(left.id, right.id))
+}
+
+/** Compares each workout only with those that start before it ends, so the cost is near-linear. */
+export function findDuplicatePairs(workouts: readonly Workout[]): WorkoutPair[] {
+  const sortedWorkouts = sortByStart(workouts)
+  return sortedWorkouts.flatMap((workout, index) => {
+    const pairs: WorkoutPair[] = []
+    for (let next = index + 1; next < sortedWorkouts.length && sortedWorkouts[next].start <= workout.end; next++) {
+      if (areDuplicates(workout, sortedWorkouts[next])) pairs.push([workout, sortedWorkouts[next]])
+    }
+    return pairs
+  })
+}
+
+function compareByPreference(left: Workout, right: Workout, {routeIds, heartRateIds}: WorkoutContents): number {
+  return (
+    descending(routeIds.has(left.id), routeIds.has(right.id)) ||
+    descending(heartRateIds.has(left.id), heartRateIds.has(right.id)) ||
+    descending(left.durationS, right.durationS) ||
+    ascending(isUntyped(left), isUntyped(right)) ||
+    ascending(left.id, right.id)
+  )
+}
+
+/**
+ * Of duplicates, keeps the one with a route, then with heart rate, then the longer. A workout is dropped only in
+ * favor of one that is kept. The result is in ascending time order.
+ */
+export function mergeDuplicates(workouts: readonly Workout[], contents: WorkoutContents): MergedWorkout[] {
+  const partnersById = new Map<string, Workout[]>()
+  for (const [first, second] of findDuplicatePairs(workouts)) {
+    partnersById.set(first.id, [...(partnersById.get(first.id) ?? []), second])
+    partnersById.set(second.id, [...(partnersById.get(second.id) ?? []), first])
+  }
+
+  const keptById = new Map<string, MergedWorkout>()
+  for (const workout of sort(workouts, (left, right) => compareByPreference(left, right, contents))) {
+    const original = partnersById
+      .get(workout.id)
+      ?.map(partner => keptById.get(partner.id))
+      .find(partner => partner !== undefined)
+    if (original) original.duplicates.push(workout)
+    else keptById.set(workout.id, {...workout, duplicates: []})
+  }
+  return sortByStart(keptById.values())
+}
+
+/** The distinct names of the sources whose copies were merged into `workout`. */
+export function listDuplicateSourceNames({duplicates}: MergedWorkout): string[] {
+  return [...new Set(duplicates.map(duplicate => duplicate.sourceName))]
+}
