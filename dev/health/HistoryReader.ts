@@ -1,0 +1,126 @@
+import {greatest} from 'd3-array'
+
+import type {SampleType} from '@data/models/metric'
+import type {HealthSample, HealthSource, StatisticsBucket, StatisticsInterval} from '@data/models/sample'
+import type {SleepInterval} from '@data/models/sleep'
+import {DAY_MS} from '@data/models/time'
+import type {RoutePoint, SeriesPoint, SeriesType, Workout} from '@data/models/workout'
+import type {SourceSelection} from '@service/healthStore/HealthStore'
+
+import type {SampleRecord, WorkoutRecord} from './HealthData'
+import type {HealthHistory} from './HealthHistory'
+import {getSampleId, isCumulativeType, isPlausibleInterval, isPlausibleSample, toWorkout} from './records'
+import {aggregateTotals, aggregateVitals} from './statistics'
+
+/** Answers the health store's reads from the part of a history between `historyStart` and `now`. */
+export class HistoryReader {
+  private readonly history: HealthHistory
+  private readonly start: number
+  private readonly now: number
+
+  constructor(history: HealthHistory, historyStart: number | null, now: number) {
+    this.history = history
+    this.start = Math.max(history.start, historyStart ?? -Infinity)
+    this.now = now
+  }
+
+  listSources(type: SampleType | 'sleep'): HealthSource[] {
+    const sourceIds = this.history.listSourceIds(type)
+    return this.history.sources.filter(({id}) => sourceIds.includes(id))
+  }
+
+  listSamples(type: SampleType, from: number, to: number, sourceIds?: string[]): HealthSample[] {
+    return this.listSampleRecords(type, from, to, sourceIds).map(sample => ({
+      ...sample,
+      id: getSampleId(sample),
+      sourceName: this.getSourceName(sample.sourceId)
+    }))
+  }
+
+  findLatestSample(type: SampleType, before: number, sourceIds?: string[]): HealthSample | null {
+    const samples = this.searchBackwards(before, from => this.listSamples(type, from, before, sourceIds))
+    return greatest(samples, sample => sample.end) ?? null
+  }
+
+  listStatistics(
+    type: SampleType,
+    from: number,
+    to: number,
+    interval: StatisticsInterval,
+    selection?: SourceSelection
+  ): StatisticsBucket[] {
+    const sourceIds = selection === 'all' ? this.history.listSourceIds(type) : selection
+    if (isCumulativeType(type)) {
+      const samples = this.listSampleRecords(type, from, to, sourceIds)
+      const mergeOrder = sourceIds ? undefined : this.history.sources.map(source => source.id)
+      return aggregateTotals(samples, {start: from, end: to}, interval, mergeOrder)
+    }
+    // A sample that ends exactly at `from` belongs to the first bucket without overlapping it.
+    const samples = this.listSampleRecords(type, from - 1, to, sourceIds).filter(({end}) => end >= from && end < to)
+    return aggregateVitals(samples, interval, !sourceIds)
+  }
+
+  listSleepIntervals(from: number, to: number): SleepInterval[] {
+    return this.history
+      .listSleepIntervals(Math.max(from, this.start), to)
+      .filter(interval => isPlausibleInterval(interval, this.now))
+      .map(interval => ({...interval, sourceName: this.getSourceName(interval.sourceId)}))
+  }
+
+  listWorkouts(from: number, to: number): Workout[] {
+    return this.history
+      .listWorkouts(from, to)
+      .filter(record => record.start >= from && this.isReadable(record))
+      .map(record => toWorkout(record, this.getSourceName(record.sourceId)))
+  }
+
+  hasWorkoutBefore(time: number): boolean {
+    return this.searchBackwards(time, from => this.listWorkouts(from, time)).length > 0
+  }
+
+  findWorkout(workoutId: string): Workout | null {
+    const record = this.findWorkoutRecord(workoutId)
+    return record ? toWorkout(record, this.getSourceName(record.sourceId)) : null
+  }
+
+  listSeriesPoints(workoutId: string, seriesType: SeriesType): SeriesPoint[] {
+    const record = this.findWorkoutRecord(workoutId)
+    const points = record?.series?.[seriesType]
+    if (points || !record || seriesType !== 'heartRate') return points ?? []
+
+    const samples = this.listSampleRecords('heartRate', record.start, record.end, [record.sourceId])
+    return samples.map(({start, end, value}) => ({start, end, value}))
+  }
+
+  listRoutePoints(workoutId: string): RoutePoint[] {
+    return this.findWorkoutRecord(workoutId)?.route ?? []
+  }
+
+  private listSampleRecords(type: SampleType, from: number, to: number, sourceIds?: string[]): SampleRecord[] {
+    return this.history
+      .listSamples(type, Math.max(from, this.start), to)
+      .filter(sample => isPlausibleSample(sample, this.now) && (!sourceIds || sourceIds.includes(sample.sourceId)))
+  }
+
+  private findWorkoutRecord(workoutId: string): WorkoutRecord | undefined {
+    const record = this.history.findWorkout(workoutId)
+    return record && this.isReadable(record) ? record : undefined
+  }
+
+  private isReadable(record: WorkoutRecord): boolean {
+    return record.start >= this.start && isPlausibleInterval(record, this.now)
+  }
+
+  /** Doubles the window that ends at `before` until it holds a record or covers the whole history. */
+  private searchBackwards<Item>(before: number, listSince: (from: number) => Item[]): Item[] {
+    for (let windowMs = DAY_MS; ; windowMs *= 2) {
+      const from = Math.min(before, this.now) - windowMs
+      const records = listSince(from)
+      if (records.length > 0 || from <= this.start) return records
+    }
+  }
+
+  private getSourceName(sourceId: string): string {
+    return this.history.sources.find(({id}) => id === sourceId)?.name ?? sourceId
+  }
+}
