@@ -2,8 +2,11 @@ import {createContext, useContext} from 'react'
 
 import type {Billing} from './billing/Billing'
 import type {Clock} from './clock/Clock'
+import type {DateTimePicker} from './dateTimePicker/DateTimePicker'
 import type {FileSharing} from './fileSharing/FileSharing'
 import type {HealthStore} from './healthStore/HealthStore'
+import type {Notifications} from './notifications/Notifications'
+import type {SnapshotPublisher} from './snapshotPublisher/SnapshotPublisher'
 import type {KeyValueStorage} from './storage/KeyValueStorage'
 
 /** Everything that the app takes from the phone. An entry point creates it and hands it to `App`. */
@@ -13,6 +16,9 @@ export interface Services {
   clock: Clock
   storage: KeyValueStorage
   fileSharing: FileSharing
+  notifications: Notifications
+  snapshotPublisher: SnapshotPublisher
+  DateTimePicker: DateTimePicker
 }
 
 export const ServicesContext = createContext<Services | null>(null)

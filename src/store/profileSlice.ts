@@ -4,7 +4,7 @@ import {z} from 'zod/v3'
 export const profileSchema = z.object({
   hasCompletedOnboarding: z.boolean(),
   birthYear: z.number().int().optional(),
-  weightGoalKg: z.number().positive().optional()
+  weightGoal: z.object({targetKg: z.number().positive(), startKg: z.number().positive()}).optional()
 })
 
 type Profile = z.infer<typeof profileSchema>

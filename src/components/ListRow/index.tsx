@@ -1,0 +1,76 @@
+import {type PressableProps, StyleSheet, View} from 'react-native'
+import type {ReactElement, ReactNode} from 'react'
+
+import {Icon} from '@components/Icon'
+import {IconTile} from '@components/IconTile'
+import {ProMark} from '@components/ProMark'
+import {Text} from '@components/Text'
+import {Touchable} from '@components/Touchable'
+import type {AccentColor, IconName} from '@data/models/appearance'
+import {useIsLargeText} from '@hooks/useIsLargeText'
+import {SPACING} from '@styles/layout'
+
+export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checked' | 'disabled' | 'testID'> {
+  title: string
+  subtitle?: string
+  icon?: IconName
+  color?: AccentColor
+  /** A setting's current value. */
+  value?: string
+  /** Replaces the chevron that a pressable row has. */
+  trailing?: ReactNode
+  hasProMark?: boolean
+  /** A bold title, for rows of data as opposed to settings. */
+  isEmphasized?: boolean
+  onPress?: () => void
+}
+
+export function ListRow(props: ListRowProps): ReactElement {
+  const {title, subtitle, icon, color = 'accent', value, trailing, hasProMark, isEmphasized, ...pressableProps} = props
+  const isLargeText = useIsLargeText()
+  const valueText = value !== undefined && (
+    <Text
+      variant="bodyMedium"
+      color="textSecondary"
+      align={isLargeText ? 'left' : 'right'}
+      style={!isLargeText && styles.value}>
+      {value}
+    </Text>
+  )
+  const content = (
+    <>
+      {icon && <IconTile icon={icon} color={color} size={subtitle ? 36 : 32} />}
+      <View style={styles.text}>
+        <Text variant={isEmphasized ? 'titleSmall' : 'bodyLarge'}>{title}</Text>
+        {subtitle && (
+          <Text variant="bodySmall" color="textMuted">
+            {subtitle}
+          </Text>
+        )}
+        {isLargeText && valueText}
+      </View>
+      {!isLargeText && valueText}
+      {hasProMark && <ProMark />}
+      {trailing ?? (props.onPress && <Icon name="chevron-right" color="textMuted" />)}
+    </>
+  )
+
+  if (props.onPress) {
+    return (
+      <Touchable {...pressableProps} style={styles.row}>
+        {content}
+      </Touchable>
+    )
+  }
+  return (
+    <View testID={props.testID} style={styles.row}>
+      {content}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: 56, paddingVertical: SPACING.md},
+  text: {flex: 1, gap: 1},
+  value: {maxWidth: '40%'}
+})

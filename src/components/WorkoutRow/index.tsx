@@ -1,0 +1,72 @@
+import {memo, type ReactElement, type ReactNode} from 'react'
+import {StyleSheet, View} from 'react-native'
+import {useNavigation} from '@react-navigation/native'
+
+import {ListRow} from '@components/ListRow'
+import {Text} from '@components/Text'
+import {ValueText} from '@components/ValueText'
+import {ACTIVITIES} from '@data/models/activityTable'
+import type {DayKey} from '@data/models/time'
+import type {Workout} from '@data/models/workout'
+import {toDayKey} from '@domain/time/days'
+import {joinQuantity, type Quantity} from '@i18n/format/quantity'
+import {type Localization, useLocalization} from '@i18n/localization'
+
+interface Figure {
+  quantity: Quantity
+  caption?: string
+}
+
+interface Props {
+  workout: Workout
+  today: DayKey
+  /** Replaces the day and time. */
+  subtitle?: string
+  /** Replaces the distance or duration. */
+  figure?: Figure
+}
+
+function getDefaultFigure({distanceM, durationS, energyKcal, activityType}: Workout, {format}: Localization): Figure {
+  if (!distanceM || durationS <= 0) {
+    const caption = energyKcal ? joinQuantity(format.metric('activeEnergy', energyKcal)) : undefined
+    return {quantity: format.duration(durationS / 60), caption}
+  }
+  const speed = joinQuantity(format.speed(distanceM / durationS, activityType))
+  return {quantity: format.distance(distanceM, activityType), caption: `${format.stopwatch(durationS)} · ${speed}`}
+}
+
+function renderFigure({quantity, caption}: Figure): ReactNode {
+  return (
+    <View style={styles.figure}>
+      <ValueText quantity={quantity} variant="titleMedium" align="right" />
+      {caption && (
+        <Text variant="bodySmall" color="textMuted" align="right">
+          {caption}
+        </Text>
+      )}
+    </View>
+  )
+}
+
+/** Opens the workout's detail. */
+export const WorkoutRow = memo(function WorkoutRow({workout, today, subtitle, figure}: Props): ReactElement {
+  const localization = useLocalization()
+  const {t, format} = localization
+  const navigation = useNavigation()
+  const {icon, color} = ACTIVITIES[workout.activityType]
+  const day = format.relativeDay(toDayKey(workout.start), today)
+  return (
+    <ListRow
+      isEmphasized
+      testID={`workout-row-${workout.id}`}
+      icon={icon}
+      color={color}
+      title={format.workoutTitle(workout)}
+      subtitle={subtitle ?? t('common.dayAndTime', {day, time: format.time(workout.start)})}
+      trailing={renderFigure(figure ?? getDefaultFigure(workout, localization))}
+      onPress={() => navigation.navigate('WorkoutDetail', {workoutId: workout.id})}
+    />
+  )
+})
+
+const styles = StyleSheet.create({figure: {maxWidth: '45%', alignItems: 'flex-end'}})

@@ -1,0 +1,3 @@
+import type {RouteGroup} from './RouteGroup'
+
+export const SETTINGS_ROUTES: RouteGroup = {screens: []}

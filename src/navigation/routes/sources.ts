@@ -1,0 +1,3 @@
+import type {RouteGroup} from './RouteGroup'
+
+export const SOURCES_ROUTES: RouteGroup = {screens: []}

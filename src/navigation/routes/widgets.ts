@@ -1,0 +1,3 @@
+import type {RouteGroup} from './RouteGroup'
+
+export const WIDGETS_ROUTES: RouteGroup = {screens: []}

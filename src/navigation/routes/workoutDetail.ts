@@ -1,0 +1,3 @@
+import type {RouteGroup} from './RouteGroup'
+
+export const WORKOUT_DETAIL_ROUTES: RouteGroup = {screens: []}

@@ -1,0 +1,3 @@
+import type {RouteGroup} from './RouteGroup'
+
+export const WORKOUTS_ROUTES: RouteGroup = {screens: []}
