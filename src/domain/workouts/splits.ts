@@ -29,7 +29,7 @@ export interface Split {
 }
 
 interface SplitInputs {
-  distance: DistanceCurve
+  distance: DistanceCurve | null
   heartRate: StepSeries
   elevation: ElevationProfile | null
 }
@@ -41,6 +41,7 @@ export function getSplitLengthM(activityType: ActivityType, units: UnitSystem): 
 }
 
 export function calculateSplits({distance, heartRate, elevation}: SplitInputs, splitLengthM: number): Split[] {
+  if (!distance) return []
   const totalM = getTotalDistanceM(distance)
   const fullCount = Math.floor((totalM + DISTANCE_TOLERANCE_M) / splitLengthM)
   const remainderM = totalM - fullCount * splitLengthM

@@ -7,6 +7,8 @@ import {sortByTime} from './ordering'
 import {getActiveIntervals, getActiveMs, type PausableWorkout} from './pauses'
 
 const MAX_SAMPLE_COVERAGE_MS = 120 * SECOND_MS
+/** Sensors report a dropout as 0 bpm. */
+const MIN_HEART_RATE_BPM = 1
 
 /** Parallel arrays of ascending, disjoint spans of active time, each with a constant value. */
 export interface StepSeries {
@@ -58,4 +60,8 @@ export function getMeanValue({startsMs, endsMs, values}: StepSeries, fromMs = 0,
     coveredMs += durationMs
   }
   return coveredMs > 0 ? weightedSum / coveredMs : undefined
+}
+
+export function createHeartRateSeries(workout: PausableWorkout, samples: readonly SeriesPoint[]): StepSeries {
+  return createStepSeries(workout, samples, MIN_HEART_RATE_BPM)
 }
