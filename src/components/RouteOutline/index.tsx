@@ -4,11 +4,11 @@ import Svg, {Polyline} from 'react-native-svg'
 
 import type {RouteDrawing} from '@data/models/route'
 import {fitRoute} from '@domain/workouts/viewport'
+import {useViewSize} from '@hooks/useViewSize'
 import {useTheme} from '@styles/theme'
 
 import {MARKER_SIZE, RouteMarker} from './components/RouteMarker'
 import {listMarkers, listStrokes} from './index.util'
-import {useViewSize} from './useViewSize'
 
 interface RouteOutlineProps extends RouteDrawing {
   strokeWidth?: number

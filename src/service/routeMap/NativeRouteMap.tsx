@@ -4,9 +4,9 @@ import MapView, {type LatLng, Marker, Polyline} from 'react-native-maps'
 
 import {RouteMarker} from '@components/RouteOutline/components/RouteMarker'
 import {listMarkers, listStrokes} from '@components/RouteOutline/index.util'
-import {useViewSize} from '@components/RouteOutline/useViewSize'
 import type {Coordinate} from '@data/models/route'
 import {splitAtAntimeridian} from '@domain/workouts/geometry'
+import {useViewSize} from '@hooks/useViewSize'
 import {useTheme} from '@styles/theme'
 
 import {createMapStyle} from './mapStyle'
