@@ -2,16 +2,11 @@ import type {ValueRange} from '@data/models/sample'
 import type {ZoneDurations} from '@data/models/scores'
 import {SECOND_MS} from '@data/models/time'
 import type {SeriesPoint} from '@data/models/workout'
-import {getActiveIntervals, getActiveMs, type PausableWorkout} from '@domain/workouts/pauses'
+import type {PausableWorkout} from '@domain/workouts/pauses'
+import {createHeartRateSeries, type StepSeries} from '@domain/workouts/stepSeries'
 
 /** The inclusive lower bounds of zones 1 to 5, in percent of max heart rate. */
 export const ZONE_LOWER_PERCENTS = [50, 60, 70, 80, 90] as const
-
-const MAX_SAMPLE_COVERAGE_MS = 120 * SECOND_MS
-
-export function createZoneDurations(): ZoneDurations {
-  return new Array<number>(ZONE_LOWER_PERCENTS.length + 1).fill(0)
-}
 
 /** The inclusive lower bounds of zones 1 to 5 in bpm, unrounded. */
 export function getZoneLowerBounds(maxHR: number): number[] {
@@ -31,44 +26,16 @@ export function getZone(bpm: number, lowerBounds: readonly number[]): number {
   return zone
 }
 
-function sortPoints(points: readonly SeriesPoint[]): readonly SeriesPoint[] {
-  for (let index = 1; index < points.length; index++) {
-    if (points[index].start <= points[index - 1].start) {
-      return [...points].sort(
-        (left, right) => left.start - right.start || left.end - right.end || left.value - right.value
-      )
-    }
-  }
-  return points
-}
-
-/**
- * A sample covers its own duration, or the time to the next sample up to 120 s if that is longer.
- * Paused time and time outside the workout are excluded, and time under overlapping samples counts once.
- */
-export function calculateZoneDurations(
-  workout: PausableWorkout,
-  heartRatePoints: readonly SeriesPoint[],
-  maxHR: number
-): ZoneDurations {
-  const points = sortPoints(heartRatePoints)
-  const activeIntervals = getActiveIntervals(workout)
+export function sumZoneDurations({startsMs, endsMs, values}: StepSeries, maxHR: number): ZoneDurations {
   const lowerBounds = getZoneLowerBounds(maxHR)
-  const durationsMs = createZoneDurations()
-  let coveredUntil = workout.start
-  let activeMsAtCoveredUntil = 0
-
-  for (let index = 0; index < points.length; index++) {
-    const point = points[index]
-    const nextStart = index + 1 < points.length ? points[index + 1].start : workout.end
-    const end = Math.max(point.end, Math.min(nextStart, point.start + MAX_SAMPLE_COVERAGE_MS))
-    if (end <= coveredUntil) continue
-
-    const activeMsAtStart =
-      point.start > coveredUntil ? getActiveMs(activeIntervals, point.start) : activeMsAtCoveredUntil
-    coveredUntil = end
-    activeMsAtCoveredUntil = getActiveMs(activeIntervals, end)
-    durationsMs[getZone(point.value, lowerBounds)] += activeMsAtCoveredUntil - activeMsAtStart
+  const durationsMs = new Array<number>(lowerBounds.length + 1).fill(0)
+  for (let index = 0; index < values.length; index++) {
+    durationsMs[getZone(values[index], lowerBounds)] += endsMs[index] - startsMs[index]
   }
   return durationsMs.map(durationMs => durationMs / SECOND_MS)
+}
+
+/** The active time that the samples cover in each zone. */
+export function calculateZoneDurations(workout: PausableWorkout, heartRatePoints: readonly SeriesPoint[], maxHR: number): ZoneDurations {
+  return sumZoneDurations(createHeartRateSeries(workout, heartRatePoints), maxHR)
 }
