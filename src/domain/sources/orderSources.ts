@@ -7,15 +7,10 @@ import {getTrailingRange, isDayInRange} from '../time/days'
 
 export const SOURCE_ACTIVITY_DAY_COUNT = 30
 
-/** The user's choices for one metric. Both lists may hold ids that this phone does not have. */
-export interface SourcePreferences {
-  priority: readonly string[]
-  disabled: readonly string[]
-}
-
 /** A source has data on `day`. */
 export interface SourceRecord {
   sourceId: string
+  sourceName?: string
   day: DayKey
   hasStages?: boolean
 }
@@ -53,10 +48,4 @@ export function orderSources(
       ascending(a.source.name.toLowerCase(), b.source.name.toLowerCase()) ||
       ascending(a.source.id, b.source.id)
   ).map(({source}) => source)
-}
-
-/** The distinct sources of samples, sleep intervals or sessions. */
-export function listDistinctSources(items: readonly {sourceId: string; sourceName: string}[]): HealthSource[] {
-  const namesById = new Map(items.map(item => [item.sourceId, item.sourceName]))
-  return Array.from(namesById, ([id, name]) => ({id, name}))
 }

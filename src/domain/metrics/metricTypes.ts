@@ -1,0 +1,27 @@
+import type {ReadType} from '@data/models/access'
+import {METRIC_TYPES, type MetricType} from '@data/models/metric'
+import {METRICS} from '@data/models/metricTable'
+
+export type CumulativeType = 'steps' | 'activeEnergy' | 'exerciseMin' | 'standHours' | 'daylightMin'
+export type VitalType = 'heartRate' | 'restingHR' | 'hrv' | 'spo2' | 'respRate' | 'skinTempDelta'
+export type MeasurementType = 'weight' | 'bodyFat' | 'vo2max' | 'height'
+
+/** A metric that the store holds, and that has its own sources. */
+export type StoredMetricType = Exclude<MetricType, 'bmi'>
+
+export function isCumulativeType(type: MetricType): type is CumulativeType {
+  return METRICS[type].aggregation === 'cumulative'
+}
+
+export function isVitalType(type: MetricType): type is VitalType {
+  return METRICS[type].aggregation === 'vital'
+}
+
+/** BMI is computed from weight, so it follows weight's sources and access. */
+export function toStoredType(type: MetricType): StoredMetricType {
+  return type === 'bmi' ? 'weight' : type
+}
+
+export function listSupportedMetrics(unsupportedTypes: readonly ReadType[]): MetricType[] {
+  return METRIC_TYPES.filter(type => !unsupportedTypes.includes(toStoredType(type)))
+}

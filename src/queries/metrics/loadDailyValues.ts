@@ -1,0 +1,55 @@
+import type {MetricType} from '@data/models/metric'
+import type {DailyValue} from '@data/models/sample'
+import type {DayRange} from '@data/models/time'
+import {computeBmiSeries} from '@domain/body/bmi'
+import {averageSamplesByDay, selectLatestByDay, sumBucketsByDay, toDailyValue} from '@domain/metrics/dailyValues'
+import {isCumulativeType, isVitalType, type VitalType} from '@domain/metrics/metricTypes'
+import {listMainSleeps} from '@domain/sleep/sleepDays'
+import {mergeBucketsBySource} from '@domain/sources/mergeBuckets'
+import {countDaysBetween} from '@domain/time/days'
+
+import type {HealthContext} from '../core/healthContext'
+import {loadSleepDays} from '../sleep/loadSleepDays'
+import {loadFirstSourceBuckets, loadTotalBuckets} from './loadBuckets'
+import {loadHeights, loadMeasurements} from './loadMeasurements'
+import {loadSamples} from './loadSamples'
+
+/** Up to this length a vital comes from samples, which Readiness and overnight values share. Beyond it, from buckets. */
+const MAX_SAMPLE_DAY_COUNT = 92
+
+async function loadVitalValues(
+  context: HealthContext,
+  type: VitalType,
+  range: DayRange,
+  sourceId?: string
+): Promise<DailyValue[]> {
+  if (type === 'heartRate' || countDaysBetween(range.firstDay, range.lastDay) >= MAX_SAMPLE_DAY_COUNT) {
+    return (await loadFirstSourceBuckets(context, type, range, 'day', sourceId)).map(toDailyValue)
+  }
+  const {samples, sourceIds} = await loadSamples(context, type, range, sourceId)
+  return mergeBucketsBySource(averageSamplesByDay(samples), sourceIds).map(toDailyValue)
+}
+
+/** The days of `range` that have a value, ascending, from the enabled sources or only from `sourceId`. */
+export async function loadDailyValues(
+  context: HealthContext,
+  type: MetricType,
+  range: DayRange,
+  sourceId?: string
+): Promise<DailyValue[]> {
+  if (isCumulativeType(type)) return sumBucketsByDay(await loadTotalBuckets(context, type, range, 'day', sourceId))
+  if (isVitalType(type)) return loadVitalValues(context, type, range, sourceId)
+
+  if (type === 'sleep') {
+    const mainSleeps = listMainSleeps(await loadSleepDays(context, range, sourceId))
+    return mainSleeps.map(session => ({day: session.day, value: session.asleepMin, sourceId: session.sourceId}))
+  }
+  if (type === 'bmi') {
+    const [weights, heights] = await Promise.all([
+      loadDailyValues(context, 'weight', range, sourceId),
+      loadHeights(context)
+    ])
+    return computeBmiSeries(weights, heights)
+  }
+  return selectLatestByDay(await loadMeasurements(context, type, range, sourceId))
+}

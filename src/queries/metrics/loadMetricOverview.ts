@@ -1,0 +1,79 @@
+import type {MetricType} from '@data/models/metric'
+import type {DailyValue, ValueRange} from '@data/models/sample'
+import type {DayKey} from '@data/models/time'
+import {computeBmiSeries} from '@domain/body/bmi'
+import {TREND_LOOKBACK_DAYS} from '@domain/body/trend'
+import {selectLatestByDay} from '@domain/metrics/dailyValues'
+import {isCumulativeType, isVitalType} from '@domain/metrics/metricTypes'
+import {type MetricSummary, summarizeMetric, SUMMARY_DAY_COUNT} from '@domain/metrics/summary'
+import {getPartialSleep, type PartialSleep} from '@domain/sleep/partialSleep'
+import {BASELINE_DAY_COUNT, calculateUsualRange, selectBaseline} from '@domain/statistics/ranges'
+import {getTrailingRange} from '@domain/time/days'
+
+import type {HealthContext} from '../core/healthContext'
+import {loadSleepDays} from '../sleep/loadSleepDays'
+import {loadAreAllSourcesOff} from '../sources/loadMetricSources'
+import {loadDailyValues} from './loadDailyValues'
+import {loadHeights, loadLatestMeasurement} from './loadMeasurements'
+
+/** What a card shows for a day. The `value` of a measurement is the latest one, so its `day` may be earlier. */
+export type DayReading =
+  {kind: 'value'; value: DailyValue} | PartialSleep | {kind: 'noData' | 'sourcesOff' | 'noHeight'}
+
+export interface MetricOverview {
+  reading: DayReading
+  /** The values of at least the 36 days that end on the requested day, ascending. */
+  history: DailyValue[]
+  usualRange?: ValueRange
+  summary: MetricSummary
+}
+
+export function loadMetricHistory(
+  context: HealthContext,
+  type: MetricType,
+  day: DayKey,
+  sourceId?: string
+): Promise<DailyValue[]> {
+  const hasTrend = type === 'weight' || type === 'bodyFat'
+  const dayCount = hasTrend ? BASELINE_DAY_COUNT + TREND_LOOKBACK_DAYS : SUMMARY_DAY_COUNT
+  return loadDailyValues(context, type, getTrailingRange(day, dayCount), sourceId)
+}
+
+async function loadReadingWithoutValue(
+  context: HealthContext,
+  type: MetricType,
+  day: DayKey,
+  sourceId?: string
+): Promise<DayReading> {
+  if (sourceId === undefined && (await loadAreAllSourcesOff(context, type))) return {kind: 'sourcesOff'}
+  if (isCumulativeType(type) || isVitalType(type)) return {kind: 'noData'}
+
+  if (type === 'sleep') {
+    const sleepDay = (await loadSleepDays(context, {firstDay: day, lastDay: day}, sourceId)).at(0)
+    return (sleepDay && getPartialSleep(sleepDay)) ?? {kind: 'noData'}
+  }
+
+  const sample = await loadLatestMeasurement(context, type === 'bmi' ? 'weight' : type, day, sourceId)
+  if (!sample) return {kind: 'noData'}
+
+  const values = selectLatestByDay([sample])
+  const value = (type === 'bmi' ? computeBmiSeries(values, await loadHeights(context)) : values).at(0)
+  return value ? {kind: 'value', value} : {kind: 'noHeight'}
+}
+
+export async function loadMetricOverview(
+  context: HealthContext,
+  type: MetricType,
+  day: DayKey,
+  sourceId?: string
+): Promise<MetricOverview> {
+  const history = await loadMetricHistory(context, type, day, sourceId)
+  const value = history.find(entry => entry.day === day)
+
+  return {
+    reading: value ? {kind: 'value', value} : await loadReadingWithoutValue(context, type, day, sourceId),
+    history,
+    usualRange: calculateUsualRange(selectBaseline(history, day)),
+    summary: summarizeMetric(type, history, day, context.today)
+  }
+}

@@ -1,0 +1,46 @@
+import type {SampleType} from '@data/models/metric'
+import {orderSources, SOURCE_ACTIVITY_DAY_COUNT} from '@domain/sources/orderSources'
+import {getTrailingRange} from '@domain/time/days'
+
+import type {HealthContext, HealthSettings} from '../core/healthContext'
+import {readRecentRecords, type StoreRead} from './storeReads'
+
+/** Both lists may hold ids that this phone does not have. */
+interface SourcePreferences {
+  priorityIds: readonly string[]
+  disabledIds: readonly string[]
+}
+
+export function getSourcePreferences(settings: HealthSettings, type: SampleType | 'sleep'): SourcePreferences {
+  if (type === 'height') return {priorityIds: [], disabledIds: []}
+  return {priorityIds: settings.sourcePriority[type] ?? [], disabledIds: settings.disabledSources[type] ?? []}
+}
+
+/**
+ * The ids of the enabled sources in a read, first source first, or only `selectedId` when it is given.
+ * The order rests on the last 30 days, so it is the same for every range.
+ */
+export async function loadSourceOrder(
+  context: HealthContext,
+  {type, range, records}: StoreRead<unknown>,
+  selectedId?: string
+): Promise<string[]> {
+  if (selectedId !== undefined) return [selectedId]
+
+  const {reader, settings, today} = context
+  const {priorityIds, disabledIds} = getSourcePreferences(settings, type)
+  const namesById = new Map(records.map(record => [record.sourceId, record.sourceName]))
+  const enabledIds = [...namesById.keys()].filter(id => !disabledIds.includes(id))
+  if (enabledIds.length <= 1) return enabledIds
+
+  // Statistics buckets carry no source name.
+  if (enabledIds.some(id => namesById.get(id) === undefined)) {
+    for (const {id, name} of await reader.listSources(type)) namesById.set(id, name)
+  }
+
+  const hasRecentRecords =
+    range.firstDay <= getTrailingRange(today, SOURCE_ACTIVITY_DAY_COUNT).firstDay && range.lastDay >= today
+  const recentRecords = hasRecentRecords ? records : await readRecentRecords(context, type)
+  const sources = enabledIds.map(id => ({id, name: namesById.get(id) ?? id}))
+  return orderSources(sources, priorityIds, recentRecords, today).map(source => source.id)
+}

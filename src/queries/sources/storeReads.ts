@@ -1,0 +1,66 @@
+import type {SampleType} from '@data/models/metric'
+import type {HealthSample, StatisticsBucket, StatisticsInterval} from '@data/models/sample'
+import type {InBedPeriod, SleepSession} from '@data/models/sleep'
+import type {DayRange} from '@data/models/time'
+import {isCumulativeType} from '@domain/metrics/metricTypes'
+import {buildInBedPeriods, buildSleepSessions} from '@domain/sleep/sleepSessions'
+import type {SourceRecord} from '@domain/sources/orderSources'
+import {shiftDay, toDayKey, toTimeInterval} from '@domain/time/days'
+
+import type {HealthContext} from '../core/healthContext'
+import {getReadRange, getRecentRange} from '../core/readRange'
+
+/** The rows of every source, enabled or not. `range` is the range that was read, which may exceed the requested one. */
+export interface StoreRead<Rows> {
+  type: SampleType | 'sleep'
+  range: DayRange
+  rows: Rows
+  records: SourceRecord[]
+}
+
+export async function readSamples(
+  {reader, today}: HealthContext,
+  type: SampleType,
+  requestedRange: DayRange
+): Promise<StoreRead<HealthSample[]>> {
+  const range = getReadRange(type, requestedRange, today)
+  const {start, end} = toTimeInterval(range)
+  const rows = await reader.query(type, start, end)
+  const records = rows.map(row => ({sourceId: row.sourceId, sourceName: row.sourceName, day: toDayKey(row.end)}))
+  return {type, range, rows, records}
+}
+
+export async function readSourceBuckets(
+  {reader, today}: HealthContext,
+  type: SampleType,
+  requestedRange: DayRange,
+  interval: StatisticsInterval
+): Promise<StoreRead<StatisticsBucket[]>> {
+  const range = getReadRange(type, requestedRange, today)
+  const {start, end} = toTimeInterval(range)
+  const rows = await reader.queryStatistics(type, start, end, interval, 'all')
+  const records = rows.flatMap(row => (row.sourceId ? {sourceId: row.sourceId, day: toDayKey(row.start)} : []))
+  return {type, range, rows, records}
+}
+
+export async function readSleep(
+  {reader, today}: HealthContext,
+  requestedRange: DayRange
+): Promise<StoreRead<{sessions: SleepSession[]; inBedPeriods: InBedPeriod[]}>> {
+  const range = getReadRange('sleep', requestedRange, today)
+  // A session can start on the day before the range, or continue into the day after it.
+  const {start, end} = toTimeInterval({firstDay: shiftDay(range.firstDay, -1), lastDay: shiftDay(range.lastDay, 1)})
+  const intervals = await reader.listSleepIntervals(start, end)
+  const sessions = buildSleepSessions(intervals)
+  const inBedPeriods = buildInBedPeriods(intervals)
+  return {type: 'sleep', range, rows: {sessions, inBedPeriods}, records: [...sessions, ...inBedPeriods]}
+}
+
+/** Which sources have data on which recent days, from the read that the dashboard shares. */
+export async function readRecentRecords(context: HealthContext, type: SampleType | 'sleep'): Promise<SourceRecord[]> {
+  const range = getRecentRange(type, context.today)
+  if (type === 'sleep') return (await readSleep(context, range)).records
+
+  const isDense = type === 'heartRate' || (type !== 'height' && isCumulativeType(type))
+  return (await (isDense ? readSourceBuckets(context, type, range, 'day') : readSamples(context, type, range))).records
+}
