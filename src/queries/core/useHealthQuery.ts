@@ -3,11 +3,11 @@ import {shallowEqual} from 'react-redux'
 
 import {getHealthErrorCode} from '@service/healthStore/HealthStoreError'
 import {useServices} from '@service/services'
-import {useAppSelector} from '@store/hooks'
+import {createScoreCache} from '@store/createScoreCache'
+import {useAppSelector, useAppStore} from '@store/hooks'
 
-import type {HealthContext} from './healthContext'
+import {type HealthContext, selectHealthSettings} from './healthContext'
 import {HEALTH_KEY_PREFIX} from './queryKeys'
-import {selectHealthSettings} from './selectHealthSettings'
 import {getSharedReader} from './sharedReader'
 import {useLocalDate} from './useToday'
 
@@ -28,6 +28,7 @@ export function useHealthQuery<Data>(
   {enabled = true}: HealthQueryOptions = {}
 ): UseQueryResult<Data> {
   const {healthStore, clock} = useServices()
+  const store = useAppStore()
   const localDate = useLocalDate()
   const settings = useAppSelector(selectHealthSettings, shallowEqual)
   const subjectKey = [...HEALTH_KEY_PREFIX, localDate, key]
@@ -35,7 +36,13 @@ export function useHealthQuery<Data>(
   return useQuery<Data>({
     queryKey: [...subjectKey, settings],
     queryFn: ({client}) =>
-      loader({reader: getSharedReader(client, healthStore), settings, now: clock.now(), today: localDate.today}),
+      loader({
+        reader: getSharedReader(client, healthStore),
+        settings,
+        scoreCache: createScoreCache(store),
+        now: clock.now(),
+        today: localDate.today
+      }),
     // A change of settings keeps the last result while it is recalculated. Another day or key never does.
     placeholderData: (previousData, previousQuery) =>
       previousQuery && hashKey(previousQuery.queryKey.slice(0, -1)) === hashKey(subjectKey) ? previousData : undefined,
