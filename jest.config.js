@@ -47,6 +47,7 @@ const createPlatformProject = platform => ({
 const nodeProject = {
   ...commonOptions,
   displayName: 'node',
+  transform: {'\\.m?[jt]sx?$': 'babel-jest'},
   roots: [DOMAIN_DIRECTORY, '<rootDir>/scripts/'],
   setupFilesAfterEnv: ['<rootDir>/test/setupPropertyTests.js']
 }

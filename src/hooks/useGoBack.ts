@@ -1,11 +1,7 @@
 import {useNavigation} from '@react-navigation/native'
 
-/** Goes back, or to the first screen when a deep link left nothing to go back to. */
+/** Goes back. Only a deep link before onboarding leaves nothing to go back to, since Tabs underlies every other. */
 export function useGoBack(): () => void {
   const navigation = useNavigation()
-  return () => {
-    if (navigation.canGoBack()) return navigation.goBack()
-    const [firstRouteName] = navigation.getState()?.routeNames ?? []
-    navigation.reset({routes: [{name: firstRouteName}]})
-  }
+  return () => (navigation.canGoBack() ? navigation.goBack() : navigation.reset({routes: [{name: 'Onboarding'}]}))
 }

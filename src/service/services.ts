@@ -1,4 +1,4 @@
-import {createContext, useContext} from 'react'
+import {type ComponentType, createContext, useContext} from 'react'
 
 import type {Billing} from './billing/Billing'
 import type {Clock} from './clock/Clock'
@@ -6,6 +6,7 @@ import type {DateTimePicker} from './dateTimePicker/DateTimePicker'
 import type {FileSharing} from './fileSharing/FileSharing'
 import type {HealthStore} from './healthStore/HealthStore'
 import type {Notifications} from './notifications/Notifications'
+import type {RouteMapProps} from './routeMap/RouteMapProps'
 import type {SnapshotPublisher} from './snapshotPublisher/SnapshotPublisher'
 import type {KeyValueStorage} from './storage/KeyValueStorage'
 
@@ -19,6 +20,7 @@ export interface Services {
   notifications: Notifications
   snapshotPublisher: SnapshotPublisher
   DateTimePicker: DateTimePicker
+  RouteMap: ComponentType<RouteMapProps>
 }
 
 export const ServicesContext = createContext<Services | null>(null)

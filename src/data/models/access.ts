@@ -1,6 +1,8 @@
-import type {SampleType, WritableType} from './metric'
+import {METRIC_TYPES, type SampleType, type WritableType} from './metric'
 
 export type ReadType = SampleType | 'sleep' | 'workouts'
+
+export const READ_TYPES: readonly ReadType[] = [...METRIC_TYPES.filter(type => type !== 'bmi'), 'height', 'workouts']
 
 export interface AccessStatus {
   platform: 'healthKit' | 'healthConnect'
