@@ -1,0 +1,28 @@
+import type {SampleType} from '@data/models/metric'
+import {METRICS} from '@data/models/metricTable'
+import type {TimeInterval} from '@data/models/time'
+
+export function isCumulativeType(type: SampleType): boolean {
+  return type !== 'height' && METRICS[type].aggregation === 'cumulative'
+}
+
+/** `end` may be after `now`: some apps keep one record for the whole day and update it. */
+export function isPlausibleInterval({start, end}: TimeInterval, now: number): boolean {
+  return start <= now && end >= start
+}
+
+/** A vital or a measurement of 0 is a failed reading. */
+export function isPlausibleValue(type: SampleType, value: number): boolean {
+  if (!Number.isFinite(value)) return false
+  if (type === 'skinTempDelta') return true
+  return isCumulativeType(type) ? value >= 0 : value > 0
+}
+
+export function isPlausibleSample(type: SampleType, sample: TimeInterval & {value: number}, now: number): boolean {
+  return isPlausibleValue(type, sample.value) && isPlausibleInterval(sample, now)
+}
+
+/** `from` is included and `to` is excluded, also for an interval without duration. */
+export function overlapsRange({start, end}: TimeInterval, from: number, to: number): boolean {
+  return start < to && (end > from || start >= from)
+}
