@@ -1,0 +1,30 @@
+import type {SampleType} from '@data/models/metric'
+import type {HealthSample} from '@data/models/sample'
+import type {TimeInterval} from '@data/models/time'
+import {sortByStart} from '@domain/samples/bucketSamples'
+import {isPlausibleInterval, isPlausibleSample, overlapsRange} from '@domain/samples/plausibility'
+
+import type {SourceSelection} from '../HealthStore'
+
+/** How many of the newest records `getLatestSample` reads, so that it can skip implausible ones. */
+export const LATEST_CANDIDATE_COUNT = 10
+
+export function isSourceSelected(sourceId: string, selection: SourceSelection = 'all'): boolean {
+  return selection === 'all' || selection.includes(sourceId)
+}
+
+export function keepPlausibleSamples(type: SampleType, samples: HealthSample[], now: number): HealthSample[] {
+  return samples.filter(sample => isPlausibleSample(type, sample, now))
+}
+
+/** The plausible intervals that overlap `range`, in ascending order. */
+export function selectInRange<T extends TimeInterval>(intervals: T[], range: TimeInterval, now: number): T[] {
+  return sortByStart(
+    intervals.filter(interval => isPlausibleInterval(interval, now) && overlapsRange(interval, range.start, range.end))
+  )
+}
+
+export function findLatestSample(samples: HealthSample[], before: number, sourceIds?: string[]): HealthSample | null {
+  const candidates = samples.filter(sample => sample.start < before && isSourceSelected(sample.sourceId, sourceIds))
+  return sortByStart(candidates).at(-1) ?? null
+}
