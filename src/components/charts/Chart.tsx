@@ -4,6 +4,7 @@ import {GestureDetector} from 'react-native-gesture-handler'
 import Svg, {Line} from 'react-native-svg'
 
 import {Text} from '@components/Text'
+import {useViewSize} from '@hooks/useViewSize'
 import {useLocalization} from '@i18n/localization'
 import {RADIUS, SPACING} from '@styles/layout'
 import {createStyles, useTheme} from '@styles/theme'
@@ -17,7 +18,6 @@ import {createScrubGesture} from './scrubGesture'
 import type {ChartSelection} from './selection'
 import {SelectionOverlay} from './SelectionOverlay'
 import type {ChartLayer, XAxis, YAxis} from './types'
-import {useMeasuredWidth} from './useMeasuredWidth'
 
 interface Props {
   /** Includes the x labels. */
@@ -46,7 +46,8 @@ export function Chart({
   const {t} = useLocalization()
   const {colors} = useTheme()
   const styles = useStyles()
-  const {width, onLayout} = useMeasuredWidth()
+  const {size, onLayout} = useViewSize()
+  const width = size?.width ?? 0
   const {fontSize, lineHeight} = useAxisLabelSize()
 
   const selectableIndexes = listSelectableIndexes(layers, xAxis)

@@ -3,11 +3,11 @@ import type {ReactElement} from 'react'
 import Svg from 'react-native-svg'
 
 import type {ValueRange} from '@data/models/sample'
+import {useViewSize} from '@hooks/useViewSize'
 
 import {createSparklinePlot} from './geometry/plot'
 import {Layer} from './layers/Layer'
 import type {ChartLayer, Series} from './types'
-import {useMeasuredWidth} from './useMeasuredWidth'
 
 interface Props {
   values: Series
@@ -20,7 +20,8 @@ interface Props {
 
 /** A line without axes that fills its parent's width. Screen readers skip it, so its parent states the value. */
 export function Sparkline({values, color, band, height = 48, maxGap}: Props): ReactElement {
-  const {width, onLayout} = useMeasuredWidth()
+  const {size, onLayout} = useViewSize()
+  const width = size?.width ?? 0
   const layers: ChartLayer[] = [{kind: 'line', values, color, maxGap, hasEndDot: true}]
   if (band) layers.unshift({kind: 'band', range: band, color})
   const plot = createSparklinePlot(width, height, values.length, layers)

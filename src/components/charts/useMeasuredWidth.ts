@@ -1,8 +1,0 @@
-import {useState} from 'react'
-import type {LayoutChangeEvent} from 'react-native'
-
-/** `width` is 0 until the view that takes `onLayout` has been laid out. */
-export function useMeasuredWidth(): {width: number; onLayout: (event: LayoutChangeEvent) => void} {
-  const [width, setWidth] = useState(0)
-  return {width, onLayout: event => setWidth(event.nativeEvent.layout.width)}
-}
