@@ -1,5 +1,5 @@
 import {type ReactElement, useEffect, useState} from 'react'
-import {QueryClient, QueryClientProvider} from '@tanstack/react-query'
+import {QueryClientProvider} from '@tanstack/react-query'
 
 import {ErrorBoundary} from '@components/ErrorBoundary'
 import {NoticeHost} from '@components/Notice/NoticeHost'
@@ -7,11 +7,14 @@ import {PreferencesProvider} from '@components/PreferencesProvider'
 import {useEntitlementRefresh} from '@hooks/useEntitlementRefresh'
 import {useSaveFailureNotice} from '@hooks/useSaveFailureNotice'
 import {RootNavigator} from '@navigation/RootNavigator'
+import {createQueryClient} from '@queries/core/createQueryClient'
+import {useAutomaticRefresh} from '@queries/core/useAutomaticRefresh'
 import {RecoveryScreen} from '@screens/Recovery'
 import {useAppSelector} from '@store/hooks'
 
 /** Work that runs for as long as the app is open, whichever screen is shown. */
 function AppEffects(): null {
+  useAutomaticRefresh()
   useEntitlementRefresh()
   useSaveFailureNotice()
   return null
@@ -19,7 +22,7 @@ function AppEffects(): null {
 
 /** Owns the in-memory health data, so that a restart after an error begins without it. */
 function AppSession(): ReactElement {
-  const [queryClient] = useState(() => new QueryClient())
+  const [queryClient] = useState(createQueryClient)
   useEffect(() => () => queryClient.clear(), [queryClient])
   return (
     <QueryClientProvider client={queryClient}>

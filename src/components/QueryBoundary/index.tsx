@@ -2,7 +2,6 @@ import type {UseQueryResult} from '@tanstack/react-query'
 import type {ReactNode} from 'react'
 
 import {HealthErrorView} from '@components/HealthErrorView'
-import {getHealthErrorCode} from '@service/healthStore/HealthStoreError'
 
 interface Props<Data> {
   query: UseQueryResult<Data>
@@ -12,11 +11,10 @@ interface Props<Data> {
   children: (data: Data) => ReactNode
 }
 
-/** Shows a health query's skeleton, error or data. The last data outlives a failed refresh, but not a revoked grant. */
+/** Shows a health query's skeleton, error or data. The last data outlives a failed refresh. */
 export function QueryBoundary<Data>({query, skeleton, renderError, children}: Props<Data>): ReactNode {
   const {data, error} = query
-  const isDenied = error !== null && getHealthErrorCode(error) === 'notGranted'
-  if (data !== undefined && !isDenied) return children(data)
+  if (data !== undefined) return children(data)
   if (error === null) return skeleton
   const retry = (): void => void query.refetch()
   return renderError ? renderError(error, retry) : <HealthErrorView error={error} onRetry={retry} />
