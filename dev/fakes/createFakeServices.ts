@@ -1,3 +1,4 @@
+import {RouteOutline} from '@components/RouteOutline'
 import type {Services} from '@service/services'
 
 import {FakeHealthStore, type FakeHealthStoreOptions} from '../health/FakeHealthStore'
@@ -39,6 +40,7 @@ export function createFakeServices(options: FakeServicesOptions = {}): FakeServi
     notifications: new FakeNotifications(),
     snapshotPublisher: new FakeSnapshotPublisher(),
     DateTimePicker: FakeDateTimePicker,
+    RouteMap: RouteOutline,
     ...overrides
   }
 }
