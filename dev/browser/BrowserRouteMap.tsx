@@ -1,6 +1,6 @@
-import type {ReactElement} from 'react'
 import {StyleSheet, View} from 'react-native'
 import {range} from 'd3-array'
+import type {ReactElement} from 'react'
 import Svg, {G, Path} from 'react-native-svg'
 
 import {RouteOutline} from '@components/RouteOutline'

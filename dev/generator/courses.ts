@@ -59,7 +59,10 @@ function cutCorners(points: Point[], cutLength: number): Point[] {
 }
 
 /** Returns a function from the covered fraction of the course to its coordinates. */
-export function createCourseLocator(course: Course, distanceM: number): (progress: number) => {lat: number; lon: number} {
+export function createCourseLocator(
+  course: Course,
+  distanceM: number
+): (progress: number) => {lat: number; lon: number} {
   const points = cutCorners(cutCorners(course.corners, CORNER_CUT), CORNER_CUT / 2)
   const offsets = cumsum([0, ...pairs(points, measureSegment)])
   const length = offsets[offsets.length - 1]

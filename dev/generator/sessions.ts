@@ -26,7 +26,13 @@ function isWorkInterval(minute: number, workMinutes: number, restMinutes: number
   return minute % (workMinutes + restMinutes) < workMinutes
 }
 
-const RUN = {activityType: 'running', cadence: 171, powerPerSpeed: 82, stepsPerMinute: 171, kcalPerMinute: 12.4} as const
+const RUN = {
+  activityType: 'running',
+  cadence: 171,
+  powerPerSpeed: 82,
+  stepsPerMinute: 171,
+  kcalPerMinute: 12.4
+} as const
 
 const LONG_RUN: Session = {
   ...RUN,

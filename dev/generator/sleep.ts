@@ -56,7 +56,11 @@ export function generateSleep(profile: DayProfile): SleepRecord[] {
   }
   if (daysAgo % NAP_PERIOD_DAY_COUNT === FIRST_NAP_DAYS_AGO) {
     const start = getTimeOfDay(profile, NAP_HOUR)
-    records.push({stage: 'asleep', ...widenInterval({start, end: start}, 0, random.getUniform(22, 45)), sourceId: 'watch'})
+    records.push({
+      stage: 'asleep',
+      ...widenInterval({start, end: start}, 0, random.getUniform(22, 45)),
+      sourceId: 'watch'
+    })
   }
   return records
 }

@@ -8,7 +8,7 @@ import {type Session, WALK, WEEKLY_SESSIONS} from './sessions'
 
 /** A workout's totals, which are cheap to generate, and what its recording is derived from. */
 export interface WorkoutPlan {
-  workout: WorkoutRecord & {durationS: number; pauses: TimeInterval[]}
+  workout: Omit<WorkoutRecord, 'pauses'> & {durationS: number; pauses: TimeInterval[]}
   session: Session
   course?: Course
   restingHR: number

@@ -7,7 +7,11 @@ export const isoTimeSchema = z
   .refine(Number.isFinite, 'Expected an ISO 8601 time, such as 2027-01-10T17:00:00Z')
 
 /** Throws an error that names the first invalid field of `input`. */
-export function parseInput<Schema extends z.ZodTypeAny>(schema: Schema, input: unknown, name: string): z.output<Schema> {
+export function parseInput<Schema extends z.ZodTypeAny>(
+  schema: Schema,
+  input: unknown,
+  name: string
+): z.output<Schema> {
   const result = schema.safeParse(input)
   if (result.success) return result.data
   const [{path, message}] = result.error.issues

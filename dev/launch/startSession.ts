@@ -35,7 +35,13 @@ async function loadSetup({dataset: datasetUrl, scenario = 'firstLaunch', time}: 
   if (datasetUrl) {
     const {currentTime, data, behavior, config} = await loadDataset(datasetUrl)
     const clock = new FakeClock(currentTime)
-    return {clock, healthStore: new FakeHealthStore({clock, data, behavior}), config, showsOnboarding: false, isPro: true}
+    return {
+      clock,
+      healthStore: new FakeHealthStore({clock, data, behavior}),
+      config,
+      showsOnboarding: false,
+      isPro: true
+    }
   }
   const clock = time === undefined ? systemClock : new FakeClock(time)
   const {showsOnboarding = false} = getScenario(scenario)
