@@ -17,7 +17,7 @@ export interface WorkoutContents {
 
 export type WorkoutPair = [Workout, Workout]
 
-export function areDuplicates(first: Workout, second: Workout): boolean {
+function areDuplicates(first: Workout, second: Workout): boolean {
   const overlapMs = Math.min(first.end, second.end) - Math.max(first.start, second.start)
   const shorterMs = Math.min(first.end - first.start, second.end - second.start)
   const isSameType = first.activityType === second.activityType || [first, second].some(isUntyped)
@@ -77,7 +77,6 @@ export function mergeDuplicates(workouts: readonly Workout[], contents: WorkoutC
   return sortByStart(keptById.values())
 }
 
-/** The distinct names of the sources whose copies were merged into `workout`. */
-export function listDuplicateSourceNames({duplicates}: MergedWorkout): string[] {
-  return [...new Set(duplicates.map(duplicate => duplicate.sourceName))]
+export function listSourceNames(workouts: readonly Workout[]): string[] {
+  return [...new Set(workouts.map(workout => workout.sourceName))]
 }

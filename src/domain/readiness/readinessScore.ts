@@ -1,0 +1,62 @@
+import {range, sort, sum} from 'd3-array'
+
+import {SLEEP_NEED_MIN} from '@domain/sleep/sleepDebt'
+
+export const BASE_SCORE = 50
+export const MAX_SCORE = 100
+export const POINTS_PER_DEVIATION = 15
+export const MAX_SLEEP_POINTS = 20
+
+/** The lowest score of each level above `low`. */
+export const READINESS_THRESHOLDS = {typical: 40, high: 65}
+
+export type ReadinessLevel = 'low' | 'typical' | 'high'
+
+export type ReadinessTerm = 'hrv' | 'restingHR' | 'sleep'
+
+export type ReadinessPoints = Record<ReadinessTerm, number>
+
+export interface ReadinessScore {
+  score: number
+  /** Whole points. `BASE_SCORE` plus their sum is `unclampedScore`. */
+  points: ReadinessPoints
+  unclampedScore: number
+}
+
+interface ScoreInputs {
+  hrvZScore: number
+  restingHRZScore?: number
+  asleepMin?: number
+}
+
+function clamp(value: number, min: number, max: number): number {
+  return Math.min(Math.max(value, min), max)
+}
+
+/** Rounds by largest remainder, so that the results add up to the rounded sum of `values`. */
+function roundPreservingSum(values: number[]): number[] {
+  const floors = values.map(Math.floor)
+  const roundUpCount = Math.round(sum(values)) - sum(floors)
+  const roundUpIndexes = sort(range(values.length), index => floors[index] - values[index]).slice(0, roundUpCount)
+  return floors.map((floor, index) => floor + (roundUpIndexes.includes(index) ? 1 : 0))
+}
+
+/** A missing term contributes 0 points. */
+export function calculateReadinessScore({
+  hrvZScore,
+  restingHRZScore = 0,
+  asleepMin = SLEEP_NEED_MIN
+}: ScoreInputs): ReadinessScore {
+  const [hrv, restingHR, sleep] = roundPreservingSum([
+    POINTS_PER_DEVIATION * hrvZScore,
+    -POINTS_PER_DEVIATION * restingHRZScore,
+    clamp(MAX_SLEEP_POINTS * (asleepMin / SLEEP_NEED_MIN - 1), -MAX_SLEEP_POINTS, MAX_SLEEP_POINTS)
+  ])
+  const unclampedScore = BASE_SCORE + hrv + restingHR + sleep
+  return {score: clamp(unclampedScore, 0, MAX_SCORE), points: {hrv, restingHR, sleep}, unclampedScore}
+}
+
+export function getReadinessLevel(score: number): ReadinessLevel {
+  if (score >= READINESS_THRESHOLDS.high) return 'high'
+  return score >= READINESS_THRESHOLDS.typical ? 'typical' : 'low'
+}
