@@ -39,7 +39,10 @@ const trendSchema = z.object({
   url: z.string()
 })
 
-/** `caption` may say "Today"; `staleCaption` gives the date. `routeOutline` is a trimmed, shifted encoded polyline. */
+/**
+ * `caption` may say "Today"; `staleCaption` gives the date.
+ * `routeOutline` has one trimmed, shifted encoded polyline for each continuous part of the route.
+ */
 const workoutSchema = z.object({
   type: z.string(),
   durationS: z.number(),
@@ -48,7 +51,7 @@ const workoutSchema = z.object({
   parts: z.array(valuePartSchema),
   caption: z.string(),
   staleCaption: z.string(),
-  routeOutline: z.string().optional(),
+  routeOutline: z.array(z.string()),
   color: colorSchema,
   url: z.string()
 })

@@ -1,0 +1,9 @@
+/** @type {import('@bacons/apple-targets/app.plugin').Config} */
+module.exports = {
+  type: 'watch-widget',
+  name: 'TidemarkComplication',
+  displayName: 'Tidemark',
+  bundleIdentifier: '.watch.complication',
+  deploymentTarget: '10.0',
+  entitlements: {'com.apple.security.application-groups': ['group.app.tidemark']}
+}
