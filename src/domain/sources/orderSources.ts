@@ -4,6 +4,7 @@ import type {HealthSource} from '@data/models/sample'
 import type {DayKey} from '@data/models/time'
 
 import {getTrailingRange, isDayInRange} from '../time/days'
+import {getPriorityRank} from './sourcePreferences'
 
 export const SOURCE_ACTIVITY_DAY_COUNT = 30
 
@@ -33,7 +34,7 @@ export function orderSources(
     const ownRecords = recordsBySource.get(source.id) ?? []
     return {
       source,
-      rank: priority.includes(source.id) ? priority.indexOf(source.id) : priority.length,
+      rank: getPriorityRank(priority, source.id),
       hasStages: ownRecords.some(record => record.hasStages),
       dayCount: new Set(ownRecords.map(record => record.day)).size
     }

@@ -2,11 +2,12 @@ import type {StatisticsBucket, StatisticsInterval} from '@data/models/sample'
 import type {DayRange} from '@data/models/time'
 import type {CumulativeType, VitalType} from '@domain/metrics/metricTypes'
 import {mergeBucketsBySource} from '@domain/sources/mergeBuckets'
+import {getSourcePreferences} from '@domain/sources/sourcePreferences'
 import {toTimeInterval} from '@domain/time/days'
 
 import type {HealthContext} from '../core/healthContext'
 import {getReadRange} from '../core/readRange'
-import {getSourcePreferences, loadSourceOrder} from '../sources/loadSourceOrder'
+import {loadSourceOrder} from '../sources/loadSourceOrder'
 import {readSourceBuckets} from '../sources/storeReads'
 
 function selectBucketsInRange(buckets: readonly StatisticsBucket[], range: DayRange): StatisticsBucket[] {

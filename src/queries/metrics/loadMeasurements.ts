@@ -2,11 +2,11 @@ import type {HealthSample} from '@data/models/sample'
 import type {DayKey, DayRange} from '@data/models/time'
 import type {MeasurementType} from '@domain/metrics/metricTypes'
 import {mergeMeasurements} from '@domain/sources/mergeMeasurements'
+import {getSourcePreferences} from '@domain/sources/sourcePreferences'
 import {getDayEnd, isDayInRange, shiftDay, toDayKey} from '@domain/time/days'
 
 import type {HealthContext} from '../core/healthContext'
 import {getRecentRange} from '../core/readRange'
-import {getSourcePreferences} from '../sources/loadSourceOrder'
 import {loadSamples} from './loadSamples'
 
 /** The measurements in `range`, ascending. One that several sources wrote is listed once. */

@@ -6,7 +6,7 @@ import {TREND_LOOKBACK_DAYS} from '@domain/body/trend'
 import {selectLatestByDay} from '@domain/metrics/dailyValues'
 import {isCumulativeType, isVitalType} from '@domain/metrics/metricTypes'
 import {type MetricSummary, summarizeMetric, SUMMARY_DAY_COUNT} from '@domain/metrics/summary'
-import {getPartialSleep, type PartialSleep} from '@domain/sleep/partialSleep'
+import {averageSleepDuration} from '@domain/sleep/sleepDurations'
 import {BASELINE_DAY_COUNT, calculateUsualRange, selectBaseline} from '@domain/statistics/ranges'
 import {getTrailingRange} from '@domain/time/days'
 
@@ -18,7 +18,9 @@ import {loadHeights, loadLatestMeasurement} from './loadMeasurements'
 
 /** What a card shows for a day. The `value` of a measurement is the latest one, so its `day` may be earlier. */
 export type DayReading =
-  {kind: 'value'; value: DailyValue} | PartialSleep | {kind: 'noData' | 'sourcesOff' | 'noHeight'}
+  | {kind: 'value'; value: DailyValue}
+  | {kind: 'shortSleep' | 'inBed'; minutes: number}
+  | {kind: 'noData' | 'sourcesOff' | 'noHeight'}
 
 export interface MetricOverview {
   reading: DayReading
@@ -49,8 +51,8 @@ async function loadReadingWithoutValue(
   if (isCumulativeType(type) || isVitalType(type)) return {kind: 'noData'}
 
   if (type === 'sleep') {
-    const sleepDay = (await loadSleepDays(context, {firstDay: day, lastDay: day}, sourceId)).at(0)
-    return (sleepDay && getPartialSleep(sleepDay)) ?? {kind: 'noData'}
+    const duration = averageSleepDuration(await loadSleepDays(context, {firstDay: day, lastDay: day}, sourceId))
+    return duration && duration.kind !== 'asleep' ? {kind: duration.kind, minutes: duration.minutes} : {kind: 'noData'}
   }
 
   const sample = await loadLatestMeasurement(context, type === 'bmi' ? 'weight' : type, day, sourceId)

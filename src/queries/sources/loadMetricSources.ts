@@ -2,9 +2,9 @@ import type {MetricType} from '@data/models/metric'
 import type {HealthSource} from '@data/models/sample'
 import {toStoredType} from '@domain/metrics/metricTypes'
 import {orderSources} from '@domain/sources/orderSources'
+import {getSourcePreferences} from '@domain/sources/sourcePreferences'
 
 import type {HealthContext} from '../core/healthContext'
-import {getSourcePreferences} from './loadSourceOrder'
 import {readRecentRecords} from './storeReads'
 
 export interface MetricSource extends HealthSource {

@@ -1,20 +1,9 @@
-import type {SampleType} from '@data/models/metric'
 import {orderSources, SOURCE_ACTIVITY_DAY_COUNT} from '@domain/sources/orderSources'
+import {getSourcePreferences} from '@domain/sources/sourcePreferences'
 import {getTrailingRange} from '@domain/time/days'
 
-import type {HealthContext, HealthSettings} from '../core/healthContext'
+import type {HealthContext} from '../core/healthContext'
 import {readRecentRecords, type StoreRead} from './storeReads'
-
-/** Both lists may hold ids that this phone does not have. */
-interface SourcePreferences {
-  priorityIds: readonly string[]
-  disabledIds: readonly string[]
-}
-
-export function getSourcePreferences(settings: HealthSettings, type: SampleType | 'sleep'): SourcePreferences {
-  if (type === 'height') return {priorityIds: [], disabledIds: []}
-  return {priorityIds: settings.sourcePriority[type] ?? [], disabledIds: settings.disabledSources[type] ?? []}
-}
 
 /**
  * The ids of the enabled sources in a read, first source first, or only `selectedId` when it is given.

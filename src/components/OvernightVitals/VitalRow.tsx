@@ -1,0 +1,66 @@
+import {StyleSheet, View} from 'react-native'
+import type {ReactElement} from 'react'
+
+import {Text} from '@components/Text'
+import {TypicalRangeBar} from '@components/TypicalRangeBar'
+import {ValueText} from '@components/ValueText'
+import {MIN_BASELINE_DAY_COUNT} from '@domain/statistics/ranges'
+import {useIsLargeText} from '@hooks/useIsLargeText'
+import {joinQuantity} from '@i18n/format/quantity'
+import {useLocalization} from '@i18n/localization'
+import type {OvernightVital} from '@queries/sleep/loadOvernightVitals'
+import {SPACING} from '@styles/layout'
+
+export function VitalRow({vital}: {vital: OvernightVital}): ReactElement {
+  const {type, value, typicalRange, position, baselineNightCount} = vital
+  const {t, format} = useLocalization()
+  const isStacked = useIsLargeText()
+  const name = t(`common.metric.${type}`)
+  const quantity = value === undefined ? null : format.metric(type, value)
+  const progressText = t('sleep.vitals.progress', {nights: baselineNightCount, required: MIN_BASELINE_DAY_COUNT})
+  const spokenParts = [
+    name,
+    quantity ? joinQuantity(quantity) : t('common.state.noData'),
+    position && t(`sleep.vitals.position.${position}`),
+    typicalRange ? t('sleep.vitals.typicalRange', {range: format.metricRange(type, typicalRange)}) : progressText
+  ]
+
+  return (
+    <View accessible aria-label={spokenParts.filter(Boolean).join(', ')} style={isStacked ? styles.column : styles.row}>
+      <View style={!isStacked && styles.name}>
+        <Text variant="bodyMedium" color="textSecondary">
+          {name}
+        </Text>
+        {position && position !== 'within' && (
+          <Text variant="labelMedium" color="warning">
+            {t(`sleep.vitals.position.${position}`)}
+          </Text>
+        )}
+      </View>
+      <View style={!isStacked && styles.range}>
+        {typicalRange ? (
+          <TypicalRangeBar type={type} range={typicalRange} value={value} />
+        ) : (
+          <Text variant="labelSmall" color="textMuted" align={isStacked ? 'left' : 'center'}>
+            {progressText}
+          </Text>
+        )}
+      </View>
+      <ValueText
+        testID={`overnight-${type}`}
+        variant="titleSmall"
+        align={isStacked ? 'left' : 'right'}
+        quantity={quantity ?? [{value: '–'}]}
+        style={!isStacked && styles.value}
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: 54, paddingVertical: SPACING.sm},
+  column: {gap: SPACING.xs, paddingVertical: SPACING.md},
+  name: {flex: 6},
+  range: {flex: 5},
+  value: {width: 72}
+})
