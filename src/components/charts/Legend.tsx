@@ -10,7 +10,7 @@ export interface LegendItem {
   shape: 'line' | 'dashedLine' | 'band' | 'bar' | 'dot'
 }
 
-export function LegendSwatch({color, shape}: Omit<LegendItem, 'label'>): ReactElement {
+function LegendSwatch({color, shape}: Omit<LegendItem, 'label'>): ReactElement {
   const mark = <View style={[styles[shape], {backgroundColor: color}]} />
   return (
     <View style={styles.swatch}>

@@ -20,9 +20,10 @@ interface MarkerProps {
 function LayerMarker({layer, plot, selectedIndex}: MarkerProps): ReactElement | ReactElement[] | null {
   const styles = useStyles()
 
+  const index = selectedIndex ?? ('highlightedIndex' in layer ? layer.highlightedIndex : null) ?? null
+  if (index === null) return null
+
   if (layer.kind === 'bars' || layer.kind === 'rangeBars') {
-    const index = selectedIndex ?? layer.highlightedIndex ?? null
-    if (index === null) return null
     return listBarParts(layer, plot, index).map(({x, y, width, height, radius, color}, partIndex) => (
       <View
         key={partIndex}
@@ -31,10 +32,10 @@ function LayerMarker({layer, plot, selectedIndex}: MarkerProps): ReactElement | 
     ))
   }
 
-  if (selectedIndex === null || (layer.kind !== 'line' && layer.kind !== 'dots')) return null
-  const value = layer.values[selectedIndex] ?? null
+  if (layer.kind !== 'line' && layer.kind !== 'dots') return null
+  const value = layer.values[index] ?? null
   if (value === null) return null
-  const position = {left: getIndexX(plot, selectedIndex), top: plot.yScale(value)}
+  const position = {left: getIndexX(plot, index), top: plot.yScale(value)}
   return <View style={[styles.marker, position, {backgroundColor: getLineColorAt(layer, value)}]} />
 }
 

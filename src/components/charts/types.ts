@@ -60,6 +60,8 @@ export interface LineLayer {
   color: string
   hasArea?: boolean
   hasEndDot?: boolean
+  /** The point that is marked while nothing is selected. */
+  highlightedIndex?: number | null
   isDashed?: boolean
   /** The longest x distance that the line bridges. Without it, the line breaks at each null and nowhere else. */
   maxGap?: number

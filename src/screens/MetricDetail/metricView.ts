@@ -1,8 +1,12 @@
+import {useEffect, useState} from 'react'
+
 import {type ChartSelection, useSelectedIndex} from '@components/charts/selection'
 import type {MetricType} from '@data/models/metric'
 import {METRICS} from '@data/models/metricTable'
 import type {DayKey} from '@data/models/time'
 import {hasDailyBuckets, type Period} from '@domain/ranges/periods'
+
+const SCRUB_DEBOUNCE_MS = 200
 
 /** What Metric Detail shows at the moment. Each chart card and section takes it as `view`. */
 export interface MetricView {
@@ -23,7 +27,23 @@ export function useSelectedDay({period, selection, day}: MetricView): DayKey {
   return index !== null && hasDailyBuckets(period) ? period.buckets[index].firstDay : day
 }
 
+/** The selected day once a scrub has paused, for a caller that reads the store for each day. */
+export function useSettledDay(view: MetricView): DayKey {
+  const selectedDay = useSelectedDay(view)
+  const [settledDay, setSettledDay] = useState(selectedDay)
+  useEffect(() => {
+    const timeout = setTimeout(() => setSettledDay(selectedDay), SCRUB_DEBOUNCE_MS)
+    return () => clearTimeout(timeout)
+  }, [selectedDay])
+  return settledDay
+}
+
 /** The day that statistics leave out, because its value still changes. */
 export function getIncompleteDay({type, today}: MetricView): DayKey | undefined {
   return METRICS[type].isTodayIncomplete ? today : undefined
+}
+
+/** Measurements are occasional by nature, so their line bridges every gap. Other lines break at a missing day. */
+export function getLineMaxGap(type: MetricType): number | undefined {
+  return METRICS[type].aggregation === 'measurement' ? Infinity : undefined
 }

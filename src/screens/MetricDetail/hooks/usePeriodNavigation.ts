@@ -12,10 +12,10 @@ export interface PeriodNavigation {
 }
 
 /** The shown period is the one that holds an anchor day, so a change of range stays at the same point in time. */
-export function usePeriodNavigation(initialRange: ChartRange, today: DayKey, initialDay?: DayKey): PeriodNavigation {
+export function usePeriodNavigation(initialRange: ChartRange, today: DayKey, initialDay: DayKey): PeriodNavigation {
   const [range, setRange] = useState(initialRange)
   // Without an anchor the period follows today across midnight.
-  const [anchorDay, setAnchorDay] = useState(initialDay)
+  const [anchorDay, setAnchorDay] = useState(initialDay === today ? undefined : initialDay)
   const offset = getPeriodOffset(range, today, anchorDay ?? today)
   return {
     period: getPeriod(range, today, offset),

@@ -1,0 +1,20 @@
+import type {ComponentType} from 'react'
+
+import type {MetricType} from '@data/models/metric'
+import {METRICS} from '@data/models/metricTable'
+import type {ChartRange} from '@data/models/time'
+
+import {MetricChartCard} from './generic/MetricChartCard'
+import type {MetricView} from './metricView'
+
+/** What differs between metrics. The frame round these parts is the same for all. */
+interface DetailParts {
+  ChartCard: ComponentType<{view: MetricView}>
+  /** Follows the source controls. */
+  Sections?: ComponentType<{view: MetricView}>
+  initialRange: ChartRange
+}
+
+export function getDetailParts(type: MetricType): DetailParts {
+  return {ChartCard: MetricChartCard, initialRange: METRICS[type].aggregation === 'measurement' ? 'month' : 'week'}
+}

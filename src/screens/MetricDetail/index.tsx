@@ -1,0 +1,32 @@
+import type {ReactElement} from 'react'
+
+import {HealthRefreshControl} from '@components/HealthRefreshControl'
+import {Screen} from '@components/Screen'
+import {ScreenHeader} from '@components/ScreenHeader'
+import {isMetricType} from '@data/models/metric'
+import {useRouteDay} from '@hooks/useRouteDay'
+import {useLocalization} from '@i18n/localization'
+import type {ScreenProps} from '@navigation/types'
+
+import {AboutSection} from './components/AboutSection'
+import {AvailabilityGate} from './components/AvailabilityGate'
+import {MetricContent} from './components/MetricContent'
+import {StarButton} from './components/StarButton'
+import {UnknownMetric} from './components/UnknownMetric'
+
+export function MetricDetailScreen({route: {params}}: ScreenProps<'MetricDetail'>): ReactElement {
+  const {t} = useLocalization()
+  const day = useRouteDay(params.day)
+  const {type} = params
+  if (!isMetricType(type)) return <UnknownMetric />
+
+  const header = <ScreenHeader title={t(`common.metric.${type}`)} action={<StarButton key={type} type={type} />} />
+  return (
+    <Screen testID="metric-detail" header={header} refreshControl={<HealthRefreshControl />}>
+      <AvailabilityGate type={type}>
+        <MetricContent key={`${type} ${params.day}`} type={type} routeDay={day} />
+      </AvailabilityGate>
+      <AboutSection type={type} />
+    </Screen>
+  )
+}
