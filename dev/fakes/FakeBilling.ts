@@ -22,12 +22,12 @@ export const LIFETIME_ENTITLEMENT: Entitlement = {pro: true, plan: 'lifetime'}
 
 const TRIAL_DAY_COUNT = 7
 const PLANS: Plan[] = [
-  {id: 'monthly', displayPrice: '$3.99'},
-  {id: 'yearly', displayPrice: '$24.99', trialDayCount: TRIAL_DAY_COUNT},
-  {id: 'lifetime', displayPrice: '$59.99'},
-  {id: 'family', displayPrice: '$39.99'}
+  {id: 'monthly', displayPrice: '$2.99'},
+  {id: 'yearly', displayPrice: '$19.99', trialDayCount: TRIAL_DAY_COUNT},
+  {id: 'lifetime', displayPrice: '$49.99'},
+  {id: 'family', displayPrice: '$69.99'}
 ]
-const TERM_MONTH_COUNTS = {monthly: 1, yearly: 12, family: 12}
+const TERM_MONTH_COUNTS = {monthly: 1, yearly: 12}
 const DEFAULT_BEHAVIOR: BillingBehavior = {
   entitlement: NO_ENTITLEMENT,
   restorableEntitlement: null,
@@ -81,7 +81,7 @@ export class FakeBilling implements Billing {
   }
 
   private getExpiry(planId: PlanId): number | undefined {
-    if (planId === 'lifetime') return undefined
+    if (planId === 'lifetime' || planId === 'family') return undefined
     const now = this.clock.now()
     const trialDayCount = this.listPlans().find(({id}) => id === planId)?.trialDayCount
     return (trialDayCount ? addDays(now, trialDayCount) : addMonths(now, TERM_MONTH_COUNTS[planId])).getTime()

@@ -3,7 +3,9 @@ import type {DayKey, TimeInterval} from '@data/models/time'
 import {getDayStart, listDays, shiftDay, toDayKey} from '@domain/time/days'
 
 import type {SampleRecord, SleepRecord, WorkoutRecord} from '../health/HealthData'
-import {compareByStart, type HealthHistory, overlapsRange} from '../health/HealthHistory'
+import type {HealthHistory} from '../health/HealthHistory'
+import {sortByStart} from '@domain/samples/bucketSamples'
+import {overlapsRange} from '@domain/samples/plausibility'
 import {generateActivity, generatePhoneSteps} from './activitySamples'
 import {generateBodyFat, generateHeight, generateVo2Max, generateWeight} from './bodySamples'
 import {createDayProfile, type DayProfile} from './dayProfile'
@@ -115,10 +117,8 @@ export class GeneratedHistory implements HealthHistory {
     const start = Math.max(from, getDayStart(this.firstDay))
     if (to <= this.start || from >= end) return []
     // A day's records include the night that starts on the evening before.
-    return listDays({firstDay: toDayKey(start), lastDay: shiftDay(toDayKey(end - 1), 1)})
-      .flatMap(listDay)
-      .filter(record => overlapsRange(record, from, to))
-      .sort(compareByStart)
+    const days = listDays({firstDay: toDayKey(start), lastDay: shiftDay(toDayKey(end - 1), 1)})
+    return sortByStart(days.flatMap(listDay).filter(record => overlapsRange(record, from, to)))
   }
 
   private generateDay<Item>(day: DayKey, generate: DayGenerator<Item>): Item[] {

@@ -4,29 +4,26 @@ import type {RingGoals} from '@data/models/access'
 import type {SampleType} from '@data/models/metric'
 import type {HealthSource} from '@data/models/sample'
 import type {TimeInterval} from '@data/models/time'
+import {sortByStart} from '@domain/samples/bucketSamples'
+import type {Clock} from '@service/clock/Clock'
 
 import type {HealthData, SampleRecord, SleepRecord, WorkoutRecord} from './HealthData'
-import {compareByStart, type HealthHistory} from './HealthHistory'
+import type {HealthHistory} from './HealthHistory'
 import {IntervalIndex} from './IntervalIndex'
 
 type Predicate<Item> = (record: Item) => boolean
 
-function combineRecords<Item extends TimeInterval>(
-  baseRecords: Item[] | undefined,
-  removals: Predicate<Item>[],
-  addedRecords: Item[]
-): Item[] {
-  const keptRecords = (baseRecords ?? []).filter(record => !removals.some(isRemoved => isRemoved(record)))
-  return addedRecords.length > 0 ? keptRecords.concat(addedRecords).sort(compareByStart) : keptRecords
-}
-
-/** In-memory records on top of an optional read-only history, whose records a removal hides. */
+/**
+ * In-memory records on top of an optional read-only `base`.
+ * A base record appears when the clock reaches its end, and a removal hides it.
+ */
 export class EditableHistory implements HealthHistory {
   sources: HealthSource[]
   start: number
   birthDate?: number
   ringGoals?: Partial<RingGoals>
 
+  private readonly clock: Clock
   private readonly base?: HealthHistory
   private readonly samplesByType = new Map<SampleType, IntervalIndex<SampleRecord>>()
   private readonly sleepIntervals = new IntervalIndex<SleepRecord>()
@@ -35,7 +32,8 @@ export class EditableHistory implements HealthHistory {
   private readonly sleepRemovals: Predicate<SleepRecord>[] = []
   private readonly removedWorkoutIds = new Set<string>()
 
-  constructor(base?: HealthHistory) {
+  constructor(clock: Clock, base?: HealthHistory) {
+    this.clock = clock
     this.base = base
     this.sources = base?.sources ?? []
     this.start = base?.start ?? Infinity
@@ -79,22 +77,33 @@ export class EditableHistory implements HealthHistory {
 
   listSamples(type: SampleType, from: number, to: number): SampleRecord[] {
     const addedSamples = this.getSampleIndex(type).listOverlapping(from, to)
-    return combineRecords(this.base?.listSamples(type, from, to), this.sampleRemovals, addedSamples)
+    return this.combineRecords(this.base?.listSamples(type, from, to), this.sampleRemovals, addedSamples)
   }
 
   listSleepIntervals(from: number, to: number): SleepRecord[] {
     const addedIntervals = this.sleepIntervals.listOverlapping(from, to)
-    return combineRecords(this.base?.listSleepIntervals(from, to), this.sleepRemovals, addedIntervals)
+    return this.combineRecords(this.base?.listSleepIntervals(from, to), this.sleepRemovals, addedIntervals)
   }
 
   listWorkouts(from: number, to: number): WorkoutRecord[] {
     const isRemoved = ({id}: WorkoutRecord): boolean => this.removedWorkoutIds.has(id)
-    return combineRecords(this.base?.listWorkouts(from, to), [isRemoved], this.workouts.listOverlapping(from, to))
+    return this.combineRecords(this.base?.listWorkouts(from, to), [isRemoved], this.workouts.listOverlapping(from, to))
   }
 
   findWorkout(workoutId: string): WorkoutRecord | undefined {
-    const addedWorkout = this.workouts.records.find(({id}) => id === workoutId)
-    return addedWorkout ?? (this.removedWorkoutIds.has(workoutId) ? undefined : this.base?.findWorkout(workoutId))
+    const baseWorkout = this.removedWorkoutIds.has(workoutId) ? undefined : this.base?.findWorkout(workoutId)
+    const hasEnded = baseWorkout && baseWorkout.end <= this.clock.now()
+    return hasEnded ? baseWorkout : this.workouts.records.find(({id}) => id === workoutId)
+  }
+
+  private combineRecords<Item extends TimeInterval>(
+    baseRecords: Item[] | undefined,
+    removals: Predicate<Item>[],
+    addedRecords: Item[]
+  ): Item[] {
+    const now = this.clock.now()
+    const isVisible = (record: Item): boolean => record.end <= now && !removals.some(isRemoved => isRemoved(record))
+    return sortByStart((baseRecords ?? []).filter(isVisible).concat(addedRecords))
   }
 
   private getSampleIndex(type: SampleType): IntervalIndex<SampleRecord> {

@@ -24,9 +24,8 @@ export interface FakeHealthStoreOptions {
 }
 
 const APP_SOURCE: HealthSource = {id: 'tidemark', name: 'Tidemark'}
-const EMPTY_HISTORY = new EditableHistory()
 
-/** A health store in memory. A record becomes readable once the clock reaches its end. */
+/** A health store in memory. */
 export class FakeHealthStore implements HealthStore {
   private readonly clock: Clock
   private readonly history: EditableHistory
@@ -35,7 +34,7 @@ export class FakeHealthStore implements HealthStore {
 
   constructor({clock, history, data = {}, behavior}: FakeHealthStoreOptions) {
     this.clock = clock
-    this.history = new EditableHistory(history)
+    this.history = new EditableHistory(clock, history)
     this.history.add(data)
     this.behavior = {...DEFAULT_BEHAVIOR, ...behavior}
   }
@@ -179,7 +178,7 @@ export class FakeHealthStore implements HealthStore {
 
   private async beginRead(type: ReadType): Promise<HistoryReader> {
     await this.waitForResponse()
-    const history = checkReadAccess(this.behavior, type) ? this.history : EMPTY_HISTORY
+    const history = checkReadAccess(this.behavior, type) ? this.history : new EditableHistory(this.clock)
     return new HistoryReader(history, this.behavior.historyStart, this.clock.now())
   }
 

@@ -1,5 +1,4 @@
 import type {SampleType} from '@data/models/metric'
-import type {TimeInterval} from '@data/models/time'
 
 import type {HealthData, SampleRecord, SleepRecord, WorkoutRecord} from './HealthData'
 
@@ -16,13 +15,4 @@ export interface HealthHistory extends Pick<HealthData, 'sources' | 'birthDate' 
   listWorkouts(from: number, to: number): WorkoutRecord[]
   /** The workout with its recording. */
   findWorkout(workoutId: string): WorkoutRecord | undefined
-}
-
-/** `from` is included and `to` is excluded, also for an instantaneous record. */
-export function overlapsRange({start, end}: TimeInterval, from: number, to: number): boolean {
-  return start < to && (end > from || start >= from)
-}
-
-export function compareByStart(a: TimeInterval, b: TimeInterval): number {
-  return a.start - b.start
 }

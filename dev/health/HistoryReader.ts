@@ -5,12 +5,13 @@ import type {HealthSample, HealthSource, StatisticsBucket, StatisticsInterval} f
 import type {SleepInterval} from '@data/models/sleep'
 import {DAY_MS} from '@data/models/time'
 import type {RoutePoint, SeriesPoint, SeriesType, Workout} from '@data/models/workout'
+import {bucketMergedSamples, bucketSamples} from '@domain/samples/bucketSamples'
+import {isPlausibleInterval, isPlausibleSample, overlapsRange} from '@domain/samples/plausibility'
 import type {SourceSelection} from '@service/healthStore/HealthStore'
 
 import type {SampleRecord, WorkoutRecord} from './HealthData'
 import type {HealthHistory} from './HealthHistory'
-import {getSampleId, isCumulativeType, isPlausibleInterval, isPlausibleSample, toWorkout} from './records'
-import {aggregateTotals, aggregateVitals} from './statistics'
+import {getSampleId, toWorkout} from './records'
 
 /** Answers the health store's reads from the part of a history between `historyStart` and `now`. */
 export class HistoryReader {
@@ -49,15 +50,13 @@ export class HistoryReader {
     interval: StatisticsInterval,
     selection?: SourceSelection
   ): StatisticsBucket[] {
-    const sourceIds = selection === 'all' ? this.history.listSourceIds(type) : selection
-    if (isCumulativeType(type)) {
-      const samples = this.listSampleRecords(type, from, to, sourceIds)
-      const mergeOrder = sourceIds ? undefined : this.history.sources.map(source => source.id)
-      return aggregateTotals(samples, {start: from, end: to}, interval, mergeOrder)
-    }
-    // A sample that ends exactly at `from` belongs to the first bucket without overlapping it.
-    const samples = this.listSampleRecords(type, from - 1, to, sourceIds).filter(({end}) => end >= from && end < to)
-    return aggregateVitals(samples, interval, !sourceIds)
+    // A reading that ends exactly at `from` belongs to the first bucket without overlapping it.
+    const samples = this.listSampleRecords(type, from - 1, to, selection === 'all' ? undefined : selection)
+    const mergeOrder = this.history.sources.map(source => source.id)
+    const buckets = selection
+      ? bucketSamples(type, samples, interval)
+      : bucketMergedSamples(type, samples, interval, mergeOrder)
+    return buckets.filter(bucket => overlapsRange(bucket, from, to))
   }
 
   listSleepIntervals(from: number, to: number): SleepInterval[] {
@@ -99,7 +98,7 @@ export class HistoryReader {
   private listSampleRecords(type: SampleType, from: number, to: number, sourceIds?: string[]): SampleRecord[] {
     return this.history
       .listSamples(type, Math.max(from, this.start), to)
-      .filter(sample => isPlausibleSample(sample, this.now) && (!sourceIds || sourceIds.includes(sample.sourceId)))
+      .filter(sample => isPlausibleSample(type, sample, this.now) && (!sourceIds || sourceIds.includes(sample.sourceId)))
   }
 
   private findWorkoutRecord(workoutId: string): WorkoutRecord | undefined {

@@ -1,8 +1,8 @@
 import {bisector, max} from 'd3-array'
 
 import type {TimeInterval} from '@data/models/time'
-
-import {compareByStart, overlapsRange} from './HealthHistory'
+import {sortByStart} from '@domain/samples/bucketSamples'
+import {overlapsRange} from '@domain/samples/plausibility'
 
 const startBisector = bisector((record: TimeInterval) => record.start)
 
@@ -12,7 +12,7 @@ export class IntervalIndex<Item extends TimeInterval> {
   private maxDurationMs = 0
 
   add(records: readonly Item[]): void {
-    this.records = this.records.concat(records).sort(compareByStart)
+    this.records = sortByStart(this.records.concat(records))
     this.maxDurationMs = Math.max(this.maxDurationMs, max(records, ({start, end}) => end - start) ?? 0)
   }
 

@@ -1,5 +1,5 @@
-import type {AccessStatus, ReadType} from '@data/models/access'
-import {METRIC_TYPES, WRITABLE_TYPES} from '@data/models/metric'
+import {type AccessStatus, READ_TYPES, type ReadType} from '@data/models/access'
+import {WRITABLE_TYPES} from '@data/models/metric'
 import {HealthStoreError, type HealthStoreErrorCode} from '@service/healthStore/HealthStoreError'
 
 type WriteType = AccessStatus['deniedWriteTypes'][number]
@@ -39,7 +39,6 @@ export const DEFAULT_BEHAVIOR: HealthStoreBehavior = {
   grantsBackgroundAccess: true
 }
 
-const READ_TYPES: ReadType[] = [...METRIC_TYPES.filter(type => type !== 'bmi'), 'height', 'workouts']
 const WRITE_TYPES: WriteType[] = [...WRITABLE_TYPES, 'effort']
 const HEALTH_CONNECT_UNSUPPORTED_TYPES: ReadType[] = ['standHours', 'daylightMin']
 

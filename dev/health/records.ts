@@ -1,28 +1,13 @@
 import {sum} from 'd3-array'
 
 import type {AccessStatus} from '@data/models/access'
-import type {SampleType} from '@data/models/metric'
-import {METRICS} from '@data/models/metricTable'
-import {SECOND_MS, type TimeInterval} from '@data/models/time'
+import {SECOND_MS} from '@data/models/time'
 import type {Workout} from '@data/models/workout'
 
 import type {SampleRecord, WorkoutRecord} from './HealthData'
 
 export function getSampleId({id, type, sourceId, start, end}: SampleRecord): string {
   return id ?? `${type}-${sourceId}-${start}-${end}`
-}
-
-export function isCumulativeType(type: SampleType): boolean {
-  return type !== 'height' && METRICS[type].aggregation === 'cumulative'
-}
-
-export function isPlausibleInterval({start, end}: TimeInterval, now: number): boolean {
-  return start <= end && end <= now
-}
-
-export function isPlausibleSample(sample: SampleRecord, now: number): boolean {
-  const {type, value} = sample
-  return isPlausibleInterval(sample, now) && Number.isFinite(value) && (value >= 0 || type === 'skinTempDelta')
 }
 
 export function toWorkout(record: WorkoutRecord, sourceName: string): Workout {

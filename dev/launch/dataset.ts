@@ -6,7 +6,7 @@ import {METRIC_TYPES} from '@data/models/metric'
 
 import type {HealthStoreBehavior} from '../health/behavior'
 import type {HealthData} from '../health/HealthData'
-import {overlapsRange} from '../health/HealthHistory'
+import {overlapsRange} from '@domain/samples/plausibility'
 import {isoTimeSchema, parseInput} from './parseInput'
 
 export interface Dataset {
