@@ -45,7 +45,11 @@ module.exports = {
       name: 'injected-services',
       comment: 'Only an entry point chooses an adapter. Other code takes services from context or a parameter.',
       from: {path: '^src/(components|hooks|navigation|queries|screens|store)/'},
-      to: {path: '^src/service/', pathNot: ['/services\\.ts$', '/HealthStoreError\\.ts$'], dependencyTypesNot: ['type-only']}
+      to: {
+        path: '^src/service/',
+        pathNot: ['/services\\.ts$', '/HealthStoreError\\.ts$'],
+        dependencyTypesNot: ['type-only']
+      }
     }
   ].map(rule => ({...rule, severity: 'error'})),
   options: {

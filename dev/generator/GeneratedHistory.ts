@@ -1,11 +1,11 @@
 import type {SampleType} from '@data/models/metric'
 import type {DayKey, TimeInterval} from '@data/models/time'
+import {sortByStart} from '@domain/samples/bucketSamples'
+import {overlapsRange} from '@domain/samples/plausibility'
 import {getDayStart, listDays, shiftDay, toDayKey} from '@domain/time/days'
 
 import type {SampleRecord, SleepRecord, WorkoutRecord} from '../health/HealthData'
 import type {HealthHistory} from '../health/HealthHistory'
-import {sortByStart} from '@domain/samples/bucketSamples'
-import {overlapsRange} from '@domain/samples/plausibility'
 import {generateActivity, generatePhoneSteps} from './activitySamples'
 import {generateBodyFat, generateHeight, generateVo2Max, generateWeight} from './bodySamples'
 import {createDayProfile, type DayProfile} from './dayProfile'

@@ -98,7 +98,9 @@ export class HistoryReader {
   private listSampleRecords(type: SampleType, from: number, to: number, sourceIds?: string[]): SampleRecord[] {
     return this.history
       .listSamples(type, Math.max(from, this.start), to)
-      .filter(sample => isPlausibleSample(type, sample, this.now) && (!sourceIds || sourceIds.includes(sample.sourceId)))
+      .filter(
+        sample => isPlausibleSample(type, sample, this.now) && (!sourceIds || sourceIds.includes(sample.sourceId))
+      )
   }
 
   private findWorkoutRecord(workoutId: string): WorkoutRecord | undefined {

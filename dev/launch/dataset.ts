@@ -3,10 +3,10 @@ import {z} from 'zod/v3'
 import {ACTIVITIES, type ActivityType} from '@data/models/activityTable'
 import {type DashboardConfig, dashboardConfigSchema} from '@data/models/config'
 import {METRIC_TYPES} from '@data/models/metric'
+import {overlapsRange} from '@domain/samples/plausibility'
 
 import type {HealthStoreBehavior} from '../health/behavior'
 import type {HealthData} from '../health/HealthData'
-import {overlapsRange} from '@domain/samples/plausibility'
 import {isoTimeSchema, parseInput} from './parseInput'
 
 export interface Dataset {

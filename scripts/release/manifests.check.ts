@@ -7,7 +7,12 @@ const ANDROID_PERMISSION_PATTERN = /LOCATION|AD_ID|ADSERVICES|c2dm/
 const APPLE_CAPABILITY_PATTERN = /NSLocation\w+|NSUserTracking\w+|aps-environment|remote-notification|>location</g
 
 /** Permissions that libraries merge into the manifest at build time, unless the app's manifest removes them. */
-const REMOVED_ANDROID_PERMISSIONS = ['ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION', 'AD_ID', 'c2dm.permission.RECEIVE']
+const REMOVED_ANDROID_PERMISSIONS = [
+  'ACCESS_COARSE_LOCATION',
+  'ACCESS_FINE_LOCATION',
+  'AD_ID',
+  'c2dm.permission.RECEIVE'
+]
 
 function listFiles(directories: string[], namePattern: RegExp): string[] {
   const files = directories.flatMap(directory =>
