@@ -6,9 +6,9 @@ import type {AccentColor} from '@data/models/appearance'
 import {LOAD_BAND_LIMITS, type LoadBand, type TrainingLoad} from '@domain/trainingLoad/trainingLoad'
 import {useLocalization} from '@i18n/localization'
 
-const SCALE_BANDS = ['low', 'optimal', 'elevated', 'high'] as const
+export const SCALE_BANDS = ['low', 'optimal', 'elevated', 'high'] as const
 
-const BAND_COLORS = {
+export const BAND_COLORS = {
   low: 'body',
   optimal: 'accent',
   elevated: 'warning',

@@ -4,15 +4,17 @@ import {SLEEP_NEED_MIN} from '@domain/sleep/sleepDebt'
 
 export const BASE_SCORE = 50
 export const MAX_SCORE = 100
-export const POINTS_PER_DEVIATION = 15
-export const MAX_SLEEP_POINTS = 20
+const POINTS_PER_DEVIATION = 15
+const MAX_SLEEP_POINTS = 20
 
 /** The lowest score of each level above `low`. */
 export const READINESS_THRESHOLDS = {typical: 40, high: 65}
 
 export type ReadinessLevel = 'low' | 'typical' | 'high'
 
-export type ReadinessTerm = 'hrv' | 'restingHR' | 'sleep'
+export const READINESS_TERMS = ['hrv', 'restingHR', 'sleep'] as const
+
+export type ReadinessTerm = (typeof READINESS_TERMS)[number]
 
 export type ReadinessPoints = Record<ReadinessTerm, number>
 

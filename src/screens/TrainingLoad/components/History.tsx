@@ -1,0 +1,37 @@
+import {type ReactElement, useState} from 'react'
+
+import {QueryBoundary} from '@components/QueryBoundary'
+import {RangeSelector} from '@components/RangeSelector'
+import type {ChartRange} from '@data/models/time'
+import {getPeriod} from '@domain/ranges/periods'
+import {isDayInRange, toDayKey} from '@domain/time/days'
+import type {TrainingLoad} from '@domain/trainingLoad/trainingLoad'
+import {useLoadHistory} from '@queries/scores/trainingLoad'
+
+import {DailyLoadSection} from './DailyLoadSection'
+import {SharesSection} from './SharesSection'
+import {TrendCard, TrendSkeleton} from './TrendCard'
+
+/** The charts of the range that ends on the day of `load`. */
+export function History({load}: {load: TrainingLoad}): ReactElement {
+  const [range, setRange] = useState<ChartRange>('month')
+  const period = getPeriod(range, load.day)
+  const query = useLoadHistory(period)
+  return (
+    <>
+      <RangeSelector value={range} onChange={setRange} />
+      <QueryBoundary query={query} skeleton={<TrendSkeleton />}>
+        {history => (
+          <>
+            <TrendCard period={period} history={history} load={load} />
+            <DailyLoadSection period={period} history={history} />
+            <SharesSection
+              period={period}
+              workouts={history.workouts.filter(({workout}) => isDayInRange(toDayKey(workout.start), period))}
+            />
+          </>
+        )}
+      </QueryBoundary>
+    </>
+  )
+}

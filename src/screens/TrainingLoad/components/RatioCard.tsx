@@ -1,0 +1,54 @@
+import {StyleSheet, View} from 'react-native'
+import type {ReactElement} from 'react'
+
+import {Card} from '@components/Card'
+import {Skeleton} from '@components/Skeleton'
+import {Text} from '@components/Text'
+import {LoadBandBadge, LoadBandScale} from '@components/TrainingLoadTile/LoadBand'
+import {useLocalization} from '@i18n/localization'
+import type {TrainingLoadDetails} from '@queries/scores/trainingLoad'
+import {SPACING} from '@styles/layout'
+
+import {describeLoad} from '../index.util'
+
+export function RatioSkeleton(): ReactElement {
+  return (
+    <Card>
+      <Skeleton width={220} height={15} />
+      <Skeleton width={110} height={46} />
+      <LoadBandScale ratio={null} band="buildingBaseline" />
+      <Skeleton height={38} />
+    </Card>
+  )
+}
+
+export function RatioCard({load}: {load: TrainingLoadDetails}): ReactElement {
+  const localization = useLocalization()
+  const {t, format} = localization
+  return (
+    <Card style={styles.card}>
+      <Text variant="overline">{t('scores.load.ratioTitle')}</Text>
+      <View accessible style={styles.ratio}>
+        <Text testID="load-ratio" variant="display">
+          {load.ratio === null ? '–' : format.number(load.ratio, 2)}
+        </Text>
+        <LoadBandBadge testID="load-band" band={load.band} />
+      </View>
+      <LoadBandScale ratio={load.ratio} band={load.band} />
+      <Text variant="bodyMedium" color="textSecondary">
+        {describeLoad(load, localization)}
+      </Text>
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: {gap: SPACING.sm},
+  ratio: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md
+  }
+})

@@ -1,0 +1,86 @@
+import {StyleSheet, View} from 'react-native'
+import type {ReactElement} from 'react'
+
+import {Card} from '@components/Card'
+import {Divider} from '@components/Divider'
+import {SectionHeader} from '@components/SectionHeader'
+import {Text} from '@components/Text'
+import {ACTIVITIES} from '@data/models/activityTable'
+import type {Period} from '@domain/ranges/periods'
+import {getActivityShares, getZoneShares} from '@domain/trainingLoad/loadShares'
+import type {ScoredWorkout} from '@domain/trainingLoad/trainingLoad'
+import {useLocalization} from '@i18n/localization'
+import {RADIUS, SPACING} from '@styles/layout'
+import {useTheme, ZONE_COLORS} from '@styles/theme'
+
+interface Share {
+  label: string
+  color: string
+  fraction: number
+}
+
+/** One labelled bar per share, scaled to the largest. */
+function ShareBars({title, shares}: {title: string; shares: Share[]}): ReactElement {
+  const {format} = useLocalization()
+  const {colors} = useTheme()
+  const largestFraction = Math.max(...shares.map(share => share.fraction))
+  return (
+    <View style={styles.group}>
+      <Text role="heading" variant="overline">
+        {title}
+      </Text>
+      {shares.map(({label, color, fraction}) => (
+        <View key={label} accessible testID="load-share" style={styles.row}>
+          <Text variant="bodyMedium" style={styles.label}>
+            {label}
+          </Text>
+          <View style={[styles.track, {backgroundColor: colors.surfaceRaised}]}>
+            <View style={[styles.bar, {width: `${(100 * fraction) / largestFraction}%`, backgroundColor: color}]} />
+          </View>
+          <Text variant="labelLarge" align="right" isTabular style={styles.percent}>
+            {format.percent(fraction)}
+          </Text>
+        </View>
+      ))}
+    </View>
+  )
+}
+
+export function SharesSection({period, workouts}: {period: Period; workouts: ScoredWorkout[]}): ReactElement | null {
+  const {t, format} = useLocalization()
+  const {colors, fills} = useTheme()
+  const activityShares = getActivityShares(workouts).map(({key, fraction}) => ({
+    label: t(`common.activity.${key}`),
+    color: fills[ACTIVITIES[key].color],
+    fraction
+  }))
+  const zoneShares = getZoneShares(workouts).map(({key, fraction}) =>
+    key === 'estimated'
+      ? {label: t('scores.load.shares.estimated'), color: colors.textMuted, fraction}
+      : {label: t('scores.load.shares.zone', {zone: key}), color: fills[ZONE_COLORS[key - 1]], fraction}
+  )
+  if (activityShares.length === 0) return null
+
+  return (
+    <>
+      <SectionHeader title={t('scores.load.shares.title')} hint={format.dayRange(period)} />
+      <Card style={styles.card}>
+        <ShareBars title={t('scores.load.shares.byActivity')} shares={activityShares} />
+        <Divider />
+        <ShareBars title={t('scores.load.shares.byZone')} shares={zoneShares} />
+      </Card>
+    </>
+  )
+}
+
+const BAR_HEIGHT = 8
+
+const styles = StyleSheet.create({
+  card: {gap: SPACING.lg},
+  group: {gap: SPACING.sm},
+  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
+  label: {flex: 4},
+  track: {flex: 6, height: BAR_HEIGHT, borderRadius: RADIUS.full},
+  bar: {minWidth: BAR_HEIGHT, height: BAR_HEIGHT, borderRadius: RADIUS.full},
+  percent: {minWidth: 42}
+})
