@@ -9,7 +9,7 @@ import {Random, roundTo} from './random'
 import type {WorkoutPlan} from './workoutPlans'
 import {generateWorkoutHeartRate} from './workoutRecording'
 
-const HEART_RATE_STEP_MS = 5 * MINUTE_MS
+const HEART_RATE_STEP_MS = 3 * MINUTE_MS
 const WORKOUT_RECOVERY_MS = 25 * MINUTE_MS
 const DAYTIME_HRV_HOURS = [14.6, 16.9]
 const LATE_EVENING_HOUR = 22.5
@@ -24,6 +24,7 @@ function listNightTimes({night, nightRecording}: DayProfile, count: number): num
   return range(count).map(index => Math.round(night.start + ((index + 0.5) / count) * (night.end - night.start)))
 }
 
+/** A workout adds one sample a minute, so that its denser series does not dominate the day's mean. */
 export function generateHeartRate(profile: DayProfile, plans: WorkoutPlan[]): SampleRecord[] {
   const {night, restingHR} = profile
   const random = new Random(`heartRate ${profile.day}`)
@@ -42,6 +43,7 @@ export function generateHeartRate(profile: DayProfile, plans: WorkoutPlan[]): Sa
     .map(time => createReading('heartRate', time, Math.round(restingHR + getExcessOverResting(time))))
   const workoutSamples = plans
     .flatMap(generateWorkoutHeartRate)
+    .filter(({start}) => start % MINUTE_MS === 0)
     .map(({start, value}) => createReading('heartRate', start, value))
   return backgroundSamples.concat(workoutSamples)
 }
