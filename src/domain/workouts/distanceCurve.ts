@@ -1,7 +1,7 @@
 import type {SeriesPoint, Workout} from '@data/models/workout'
 
 import {interpolate} from './curve'
-import {sortByTime} from './ordering'
+import {sortSamples} from './ordering'
 import {type ActiveInterval, getActiveIntervals, getActiveMs, getTotalActiveMs, type PausableWorkout} from './pauses'
 import type {Track} from './track'
 
@@ -25,7 +25,7 @@ function accumulateSamples(samples: readonly SeriesPoint[], intervals: ActiveInt
   const distancesM: number[] = []
   let timeMs = 0
   let distanceM = 0
-  for (const sample of sortByTime(samples, 'start')) {
+  for (const sample of sortSamples(samples)) {
     const startMs = getActiveMs(intervals, sample.start)
     const endMs = getActiveMs(intervals, sample.end)
     if (endMs === startMs && isPaused(intervals, sample)) continue

@@ -3,7 +3,7 @@ import {bisectRight} from 'd3-array'
 import {SECOND_MS} from '@data/models/time'
 import type {SeriesPoint} from '@data/models/workout'
 
-import {sortByTime} from './ordering'
+import {sortSamples} from './ordering'
 import {getActiveIntervals, getActiveMs, type PausableWorkout} from './pauses'
 
 const MAX_SAMPLE_COVERAGE_MS = 120 * SECOND_MS
@@ -23,7 +23,7 @@ export interface StepSeries {
  */
 export function createStepSeries(workout: PausableWorkout, samples: readonly SeriesPoint[], minValue = 0): StepSeries {
   const intervals = getActiveIntervals(workout)
-  const points = sortByTime(samples, 'start')
+  const points = sortSamples(samples)
   const startsMs: number[] = []
   const endsMs: number[] = []
   const values: number[] = []

@@ -6,7 +6,7 @@ import {SECOND_MS} from '@data/models/time'
 import type {RoutePoint, Workout} from '@data/models/workout'
 
 import {getDistanceM, wrapLongitude} from './geometry'
-import {sortByTime} from './ordering'
+import {sortRoutePoints} from './ordering'
 import {type ActiveInterval, getActiveIntervals, type PausableWorkout} from './pauses'
 
 const FOOT_ACTIVITIES: readonly ActivityType[] = ['running', 'walking', 'hiking']
@@ -34,7 +34,7 @@ export interface Track {
 
 /** The valid points of each interval, with strictly increasing times. */
 function groupValidPoints(route: readonly RoutePoint[], intervals: ActiveInterval[]): RoutePoint[][] {
-  const points = sortByTime(route, 't')
+  const points = sortRoutePoints(route)
   let index = 0
   return intervals.map(({start, end}) => {
     const group: RoutePoint[] = []
