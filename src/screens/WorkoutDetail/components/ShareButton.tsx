@@ -1,0 +1,31 @@
+import {StyleSheet, View} from 'react-native'
+import type {ReactElement} from 'react'
+
+import {IconButton} from '@components/IconButton'
+import {ProMark} from '@components/ProMark'
+import {useLocalization} from '@i18n/localization'
+import {SPACING} from '@styles/layout'
+
+export function ShareButton({hasProMark, onPress}: {hasProMark: boolean; onPress: () => void}): ReactElement {
+  const {t} = useLocalization()
+  const feature = t('workoutDetail.shareCard')
+  return (
+    <View>
+      <IconButton
+        testID="share-workout"
+        icon="export-variant"
+        label={hasProMark ? t('common.proFeature', {feature}) : feature}
+        onPress={onPress}
+      />
+      {hasProMark && (
+        <View aria-hidden style={styles.mark}>
+          <ProMark />
+        </View>
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  mark: {position: 'absolute', top: -SPACING.xs, right: -SPACING.xs, pointerEvents: 'none'}
+})
