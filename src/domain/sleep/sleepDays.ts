@@ -1,5 +1,6 @@
 import {greatest, group, sort} from 'd3-array'
 
+import type {DailyValue} from '@data/models/sample'
 import type {InBedPeriod, SleepDay, SleepSession} from '@data/models/sleep'
 import type {DayKey} from '@data/models/time'
 
@@ -47,4 +48,9 @@ export function buildSleepDays(
 
 export function listMainSleeps(sleepDays: readonly SleepDay[]): SleepSession[] {
   return sleepDays.flatMap(({main}) => main ?? [])
+}
+
+/** The sleep metric's daily values: the minutes asleep in each main sleep. */
+export function listSleepValues(sleepDays: readonly SleepDay[]): DailyValue[] {
+  return listMainSleeps(sleepDays).map(({day, asleepMin, sourceId}) => ({day, value: asleepMin, sourceId}))
 }

@@ -1,9 +1,10 @@
 import {sum} from 'd3-array'
 
+import type {DailyValue} from '@data/models/sample'
 import type {SleepDay} from '@data/models/sleep'
-import type {DayKey} from '@data/models/time'
+import type {DayKey, DayRange} from '@data/models/time'
 
-import {countDaysBetween, getTrailingRange, isDayInRange} from '../time/days'
+import {countDaysBetween, getTrailingRange, isDayInRange, listDays} from '../time/days'
 
 export const SLEEP_NEED_MIN = 480
 export const SLEEP_DEBT_DAY_COUNT = 14
@@ -29,4 +30,12 @@ export function calculateSleepDebt(sleepDays: readonly SleepDay[], day: DayKey):
   })
 
   return {debtMin: Math.max(0, sum(shortfalls)), nightCount: shortfalls.length}
+}
+
+/** The debt on each day of `range` that has a main sleep among its 14 days. */
+export function listSleepDebtValues(sleepDays: readonly SleepDay[], range: DayRange): DailyValue[] {
+  return listDays(range).flatMap(day => {
+    const {debtMin, nightCount} = calculateSleepDebt(sleepDays, day)
+    return nightCount > 0 ? {day, value: debtMin} : []
+  })
 }

@@ -1,8 +1,9 @@
 import {mean} from 'd3-array'
 
+import type {ValueRange} from '@data/models/sample'
 import type {SleepSession} from '@data/models/sleep'
 
-import {calculateCircularMean, getCircularDifference} from '../statistics/circular'
+import {calculateCircularMean, getCircularDifference, wrapMinutes} from '../statistics/circular'
 
 /** The days on which a night ends, numbered as `Date.getDay` does. Sunday night ends on day 1 and is in neither. */
 const END_DAYS = {weekday: [2, 3, 4, 5], weekend: [6, 0]}
@@ -49,4 +50,13 @@ export function calculateSleepSchedule(mainSleeps: readonly SleepSession[]): Sle
 
 export function selectNights(mainSleeps: readonly SleepSession[], kind: NightKind): SleepSession[] {
   return mainSleeps.filter(({end}) => END_DAYS[kind].includes(new Date(end).getDay()))
+}
+
+/**
+ * Bedtime to wake time on a continuous axis of minutes round `referenceBedtime`, so that nights on both sides of
+ * midnight line up. Values may lie outside 0 to 1440.
+ */
+export function toScheduleRange({bedtime, wakeTime}: SleepSchedule, referenceBedtime: number): ValueRange {
+  const low = referenceBedtime + getCircularDifference(referenceBedtime, bedtime)
+  return {low, high: low + wrapMinutes(wakeTime - bedtime)}
 }

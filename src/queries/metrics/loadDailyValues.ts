@@ -4,7 +4,7 @@ import type {DayRange} from '@data/models/time'
 import {computeBmiSeries} from '@domain/body/bmi'
 import {averageSamplesByDay, selectLatestByDay, sumBucketsByDay, toDailyValue} from '@domain/metrics/dailyValues'
 import {isCumulativeType, isVitalType, type VitalType} from '@domain/metrics/metricTypes'
-import {listMainSleeps} from '@domain/sleep/sleepDays'
+import {listSleepValues} from '@domain/sleep/sleepDays'
 import {mergeBucketsBySource} from '@domain/sources/mergeBuckets'
 import {countDaysBetween} from '@domain/time/days'
 
@@ -40,10 +40,7 @@ export async function loadDailyValues(
   if (isCumulativeType(type)) return sumBucketsByDay(await loadTotalBuckets(context, type, range, 'day', sourceId))
   if (isVitalType(type)) return loadVitalValues(context, type, range, sourceId)
 
-  if (type === 'sleep') {
-    const mainSleeps = listMainSleeps(await loadSleepDays(context, range, sourceId))
-    return mainSleeps.map(session => ({day: session.day, value: session.asleepMin, sourceId: session.sourceId}))
-  }
+  if (type === 'sleep') return listSleepValues(await loadSleepDays(context, range, sourceId))
   if (type === 'bmi') {
     const [weights, heights] = await Promise.all([
       loadDailyValues(context, 'weight', range, sourceId),

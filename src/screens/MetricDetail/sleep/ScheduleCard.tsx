@@ -1,0 +1,103 @@
+import type {ReactElement} from 'react'
+
+import {Card} from '@components/Card'
+import {Chart} from '@components/charts/Chart'
+import {formatBucketLabel, getPeriodAxis} from '@components/charts/periodAxis'
+import {type ChartSelection, useChartSelection, useSelectedIndex} from '@components/charts/selection'
+import type {ChartLayer} from '@components/charts/types'
+import {Text} from '@components/Text'
+import type {SleepSession} from '@data/models/sleep'
+import {groupByBucket} from '@domain/ranges/buckets'
+import {hasDailyBuckets} from '@domain/ranges/periods'
+import {calculateSleepSchedule, type SleepSchedule, toScheduleRange} from '@domain/sleep/sleepSchedule'
+import {joinQuantity} from '@i18n/format/quantity'
+import {type Localization, useLocalization} from '@i18n/localization'
+import {useTheme} from '@styles/theme'
+
+import {CardFigure} from '../components/CardFigure'
+import {CardHeader} from '../components/CardHeader'
+import type {MetricView} from '../metricView'
+
+function formatSchedule(schedule: SleepSchedule | null, {t, format}: Localization): string {
+  if (!schedule) return '–'
+  return t('common.range', {from: format.timeOfDay(schedule.bedtime), to: format.timeOfDay(schedule.wakeTime)})
+}
+
+interface ReadoutProps {
+  view: MetricView
+  periodSchedule: SleepSchedule | null
+  bucketSchedules: (SleepSchedule | null)[]
+  selection: ChartSelection
+}
+
+function ScheduleReadout({view, periodSchedule, bucketSchedules, selection}: ReadoutProps): ReactElement {
+  const localization = useLocalization()
+  const {t} = localization
+  const index = useSelectedIndex(selection)
+  const schedule = index === null ? periodSchedule : bucketSchedules[index]
+  const isOneNight = index !== null && hasDailyBuckets(view.period)
+
+  return (
+    <>
+      <CardHeader
+        title={t('sleep.schedule.title')}
+        hint={index === null ? undefined : formatBucketLabel(view.period, index, view.today, localization)}
+      />
+      <CardFigure
+        testID="sleep-schedule"
+        quantity={[{value: formatSchedule(schedule, localization)}]}
+        caption={t(isOneNight ? 'sleep.schedule.night' : 'sleep.schedule.average')}
+      />
+    </>
+  )
+}
+
+/** Bedtime to wake time for each bucket, between lines at the period's means. `mainSleeps` must not be empty. */
+export function ScheduleCard({view, mainSleeps}: {view: MetricView; mainSleeps: SleepSession[]}): ReactElement {
+  const localization = useLocalization()
+  const {t, format} = localization
+  const {fills, colors} = useTheme()
+  const {period, today, sourceId} = view
+  const selection = useChartSelection(`${period.range} ${period.lastDay} ${sourceId}`)
+
+  const periodSchedule = calculateSleepSchedule(mainSleeps)
+  const bucketSchedules = groupByBucket(mainSleeps, period).map(calculateSleepSchedule)
+  const referenceBedtime = periodSchedule?.bedtime ?? 0
+  const ranges = bucketSchedules.map(schedule => schedule && toScheduleRange(schedule, referenceBedtime))
+  const meanTimes = periodSchedule ? Object.values(toScheduleRange(periodSchedule, referenceBedtime)) : []
+  const meanLines = meanTimes.map((value): ChartLayer => ({kind: 'referenceLine', value, color: colors.textMuted}))
+
+  return (
+    <Card>
+      <ScheduleReadout
+        view={view}
+        periodSchedule={periodSchedule}
+        bucketSchedules={bucketSchedules}
+        selection={selection}
+      />
+      <Chart
+        testID="sleep-schedule-chart"
+        height={170}
+        xAxis={getPeriodAxis(period, localization)}
+        yAxis={{isInverted: true, isDuration: true, minTickStep: 60, formatTick: format.timeOfDay}}
+        layers={[...meanLines, {kind: 'rangeBars', ranges, color: fills.sleep}]}
+        selection={selection}
+        accessibilityLabel={t('sleep.schedule.chartLabel', {period: format.dayRange(period)})}
+        describeIndex={index =>
+          t('sleep.labelledValue', {
+            label: formatBucketLabel(period, index, today, localization),
+            value: formatSchedule(bucketSchedules[index], localization)
+          })
+        }
+      />
+      {periodSchedule && periodSchedule.nightCount > 1 && (
+        <Text variant="bodyMedium" color="textSecondary">
+          {t('sleep.schedule.variation', {
+            bedtime: joinQuantity(format.duration(periodSchedule.bedtimeVariationMin)),
+            wakeTime: joinQuantity(format.duration(periodSchedule.wakeTimeVariationMin))
+          })}
+        </Text>
+      )}
+    </Card>
+  )
+}

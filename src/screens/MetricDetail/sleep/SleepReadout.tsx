@@ -1,0 +1,54 @@
+import type {ReactElement} from 'react'
+
+import {Badge} from '@components/Badge'
+import {formatBucketLabel} from '@components/charts/periodAxis'
+import {useSelectedIndex} from '@components/charts/selection'
+import type {SleepDay} from '@data/models/sleep'
+import {hasDailyBuckets} from '@domain/ranges/periods'
+import {averageSleepDuration, type SleepDuration} from '@domain/sleep/sleepDurations'
+import {joinQuantity} from '@i18n/format/quantity'
+import {useLocalization} from '@i18n/localization'
+
+import {Readout} from '../components/Readout'
+import {formatTimes} from '../formatTimes'
+import type {MetricView} from '../metricView'
+import {formatNight} from './sleepView'
+
+interface Props {
+  view: MetricView
+  daysByBucket: SleepDay[][]
+  /** The bucket that is shown while nothing is selected. */
+  latestIndex: number | null
+}
+
+export function SleepReadout({view: {period, day, today, selection}, daysByBucket, latestIndex}: Props): ReactElement {
+  const localization = useLocalization()
+  const {t, format} = localization
+  const index = useSelectedIndex(selection) ?? latestIndex
+  const duration = index === null ? null : averageSleepDuration(daysByBucket[index])
+  if (index === null || !duration) return <Readout label={formatNight(day, today, localization)} quantity={null} />
+
+  const isOneNight = hasDailyBuckets(period)
+  const {day: nightDay, main, naps, inBed} = daysByBucket[index][0]
+  const interval = main ?? inBed ?? (naps.length === 1 ? naps[0] : undefined)
+  const nightCaption = interval ? formatTimes(interval, localization) : t('sleep.duration.naps')
+
+  function renderBadge({kind, napMin}: SleepDuration): ReactElement | undefined {
+    if (kind !== 'asleep') return <Badge label={t(`sleep.duration.${kind}`)} />
+    if (Math.round(napMin) === 0) return undefined
+    return (
+      <Badge color="body" label={t('sleep.duration.napBadge', {duration: joinQuantity(format.duration(napMin))})} />
+    )
+  }
+
+  return (
+    <Readout
+      label={
+        isOneNight ? formatNight(nightDay, today, localization) : formatBucketLabel(period, index, today, localization)
+      }
+      quantity={format.duration(duration.minutes)}
+      caption={isOneNight ? nightCaption : t('sleep.duration.average')}
+      chip={renderBadge(duration)}
+    />
+  )
+}

@@ -1,0 +1,93 @@
+import type {ReactElement} from 'react'
+
+import {Card} from '@components/Card'
+import {Divider} from '@components/Divider'
+import {Text} from '@components/Text'
+import type {SleepDay, SleepSession} from '@data/models/sleep'
+import {sumStageMinutes} from '@domain/sleep/sleepDurations'
+import {type Localization, useLocalization} from '@i18n/localization'
+import {useTheme} from '@styles/theme'
+
+import {CardHeader} from '../components/CardHeader'
+import {formatTimes} from '../formatTimes'
+import {DurationRow} from './DurationRow'
+import {formatNight, type SleepCardProps, useSelectedSleepDay} from './sleepView'
+import {StageChart} from './StageChart'
+import {listStages, STAGE_COLORS} from './stages'
+
+function getNote({main, inBed}: SleepDay, {t}: Localization): string | undefined {
+  if (inBed) return t('sleep.stages.inBed', {source: inBed.sourceName})
+  if (!main) return t('sleep.stages.shortSleep')
+  return main.hasStages ? undefined : t('sleep.stages.noStages', {source: main.sourceName})
+}
+
+function StageTotals({session}: {session: SleepSession}): ReactElement[] {
+  const {t, format} = useLocalization()
+  const {fills} = useTheme()
+
+  return listStages(session).map(stage => {
+    const minutes = sumStageMinutes(session, stage)
+    const hasShare = session.hasStages && stage !== 'awake'
+    return (
+      <DurationRow
+        key={stage}
+        testID={`stage-total-${stage}`}
+        label={t(`sleep.stages.name.${stage}`)}
+        color={fills[STAGE_COLORS[stage]]}
+        detail={hasShare ? format.percent(minutes / session.asleepMin) : undefined}
+        minutes={minutes}
+      />
+    )
+  })
+}
+
+/** The selected night in detail: its stages and naps, or what was recorded instead. */
+export function StagesCard({view, sleepDays}: SleepCardProps): ReactElement | null {
+  const localization = useLocalization()
+  const {t} = localization
+  const {fills, colors} = useTheme()
+  const sleepDay = useSelectedSleepDay({view, sleepDays})
+  if (!sleepDay) return null
+
+  const {day, main, naps, inBed} = sleepDay
+  const nightLabel = formatNight(day, view.today, localization)
+  const note = getNote(sleepDay, localization)
+
+  return (
+    <Card testID="sleep-stages">
+      {main ? (
+        <>
+          <StageChart session={main} nightLabel={nightLabel} />
+          <Divider />
+          <StageTotals session={main} />
+          {naps.length > 0 && <Divider />}
+        </>
+      ) : (
+        <CardHeader title={t('sleep.stages.title')} hint={nightLabel} />
+      )}
+      {naps.map(nap => (
+        <DurationRow
+          key={nap.start}
+          testID="nap-duration"
+          label={t(main ? 'sleep.stages.nap' : 'sleep.stages.name.asleep')}
+          color={fills.body}
+          detail={formatTimes(nap, localization)}
+          minutes={nap.asleepMin}
+        />
+      ))}
+      {inBed && (
+        <DurationRow
+          label={t('sleep.stages.inBedLabel')}
+          color={colors.textMuted}
+          detail={formatTimes(inBed, localization)}
+          minutes={inBed.inBedMin}
+        />
+      )}
+      {note && (
+        <Text variant="bodySmall" color="textMuted">
+          {note}
+        </Text>
+      )}
+    </Card>
+  )
+}

@@ -1,0 +1,58 @@
+import type {LegendItem} from '@components/charts/Legend'
+import {convertSeries} from '@components/charts/metricAxis'
+import type {ChartLayer} from '@components/charts/types'
+import type {ValueRange} from '@data/models/sample'
+import type {SleepDuration} from '@domain/sleep/sleepDurations'
+import type {Localization} from '@i18n/localization'
+import type {Theme} from '@styles/theme'
+
+interface DurationChartInput {
+  /** One entry per bucket. */
+  durations: (SleepDuration | null)[]
+  highlightedIndex: number | null
+  usualRange?: ValueRange
+  localization: Localization
+  theme: Theme
+}
+
+function getBarColors({fills, colors}: Theme): Record<SleepDuration['kind'], string> {
+  return {asleep: fills.sleep, shortSleep: fills.body, inBed: colors.textMuted}
+}
+
+export function createDurationLayers(input: DurationChartInput): ChartLayer[] {
+  const {durations, highlightedIndex, usualRange, localization, theme} = input
+  const barColors = getBarColors(theme)
+  const minutes = durations.map(duration => duration?.minutes ?? null)
+  const napMinutes = durations.map(duration => duration?.napMin || null)
+  const bars: ChartLayer = {
+    kind: 'bars',
+    values: convertSeries('sleep', minutes, localization),
+    color: durations.map(duration => barColors[duration?.kind ?? 'asleep']),
+    stacked: {values: convertSeries('sleep', napMinutes, localization), color: barColors.shortSleep},
+    highlightedIndex
+  }
+  if (!usualRange) return [bars]
+
+  const {convertMetric} = localization.format
+  const range = {low: convertMetric('sleep', usualRange.low), high: convertMetric('sleep', usualRange.high)}
+  return [{kind: 'band', range, color: barColors.asleep}, bars]
+}
+
+/** Names only what the chart holds. */
+export function listDurationLegend({durations, usualRange, localization, theme}: DurationChartInput): LegendItem[] {
+  const {t, format} = localization
+  const barColors = getBarColors(theme)
+  const hasKind = (kind: SleepDuration['kind']): boolean => durations.some(duration => duration?.kind === kind)
+  const items: LegendItem[] = []
+
+  if (usualRange) {
+    const label = t('metrics.usualRange', {range: format.metricRange('sleep', usualRange)})
+    items.push({label, color: barColors.asleep, shape: 'band'})
+  }
+  if (hasKind('shortSleep') || durations.some(duration => duration?.napMin)) {
+    const label = t(hasKind('shortSleep') ? 'sleep.duration.napsAndShortSleep' : 'sleep.duration.naps')
+    items.push({label, color: barColors.shortSleep, shape: 'bar'})
+  }
+  if (hasKind('inBed')) items.push({label: t('sleep.duration.inBed'), color: barColors.inBed, shape: 'bar'})
+  return items
+}

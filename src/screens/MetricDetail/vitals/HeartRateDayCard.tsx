@@ -1,0 +1,42 @@
+import type {ReactElement} from 'react'
+
+import {Card} from '@components/Card'
+import {InlineHealthError} from '@components/InlineHealthError'
+import {QueryBoundary} from '@components/QueryBoundary'
+import {Skeleton} from '@components/Skeleton'
+import type {DayKey} from '@data/models/time'
+import {useLocalization} from '@i18n/localization'
+import {useToday} from '@queries/core/useToday'
+import {useHeartRateSlots} from '@queries/metrics/useHeartRateSlots'
+
+import {CardFigure} from '../components/CardFigure'
+import {CardHeader} from '../components/CardHeader'
+import {HeartRateDayChart} from './HeartRateDayChart'
+
+export function HeartRateDayCard({day, sourceId}: {day: DayKey; sourceId?: string}): ReactElement {
+  const {t, format} = useLocalization()
+  const today = useToday()
+
+  return (
+    <Card testID="heart-rate-day">
+      <CardHeader title={t('sleep.heartRateDay.title')} hint={format.relativeDay(day, today)} />
+      <QueryBoundary
+        query={useHeartRateSlots(day, sourceId)}
+        skeleton={
+          <>
+            <Skeleton width={140} height={47} />
+            <Skeleton height={199} />
+          </>
+        }
+        renderError={(error, onRetry) => <InlineHealthError error={error} onRetry={onRetry} />}>
+        {slots =>
+          slots.some(slot => slot.range) ? (
+            <HeartRateDayChart day={day} slots={slots} />
+          ) : (
+            <CardFigure testID="heart-rate-range" quantity={null} />
+          )
+        }
+      </QueryBoundary>
+    </Card>
+  )
+}
