@@ -90,7 +90,8 @@ const config: ExpoConfig = {
       }
     ],
     ['react-native-maps', {androidGoogleMapsApiKey: googleMapsApiKey}],
-    './plugins/withoutDataExtraction'
+    './plugins/withoutDataExtraction',
+    './plugins/withNativeTargets'
   ],
   extra: {hasGoogleMapsKey: Boolean(googleMapsApiKey)}
 }
