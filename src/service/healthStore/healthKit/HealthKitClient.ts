@@ -4,12 +4,13 @@ import type {
   SampleTypeIdentifierWriteable
 } from '@kingstinct/react-native-healthkit'
 
+import {READ_TYPES} from '@data/models/access'
 import {SECOND_MS} from '@data/models/time'
 
 import {getHealthErrorCode, HealthStoreError} from '../HealthStoreError'
 import {toHealthStoreError} from './errors'
 import type {HealthKitDependencies, HealthKitLibrary} from './HealthKitLibrary'
-import {listReadIdentifiers, READ_TYPES} from './identifiers'
+import {listReadIdentifiers} from './identifiers'
 
 const ALREADY_REQUESTED: AuthorizationRequestStatus = 2
 const REOPEN_DELAY_MS = SECOND_MS

@@ -1,12 +1,12 @@
 import type {AuthorizationStatus} from '@kingstinct/react-native-healthkit'
 import {min} from 'd3-array'
 
-import type {AccessStatus, ReadType} from '@data/models/access'
+import {type AccessStatus, READ_TYPES, type ReadType} from '@data/models/access'
 import {WRITABLE_TYPES} from '@data/models/metric'
 
 import {readOptional} from '../HealthStoreError'
 import type {HealthKitClient} from './HealthKitClient'
-import {EFFORT, getIdentifier, listReadIdentifiers, READ_TYPES, WRITE_IDENTIFIERS} from './identifiers'
+import {EFFORT, getIdentifier, listReadIdentifiers, WRITE_IDENTIFIERS} from './identifiers'
 import {querySources} from './sources'
 
 type WriteType = keyof typeof WRITE_IDENTIFIERS
@@ -36,7 +36,7 @@ export async function getAccessStatus(client: HealthKitClient): Promise<AccessSt
       platform: 'healthKit',
       availability: 'unavailable',
       unsupportedTypes: [],
-      deniedReadTypes: READ_TYPES,
+      deniedReadTypes: [...READ_TYPES],
       deniedWriteTypes: WRITE_TYPES,
       canSaveEffort: false
     }

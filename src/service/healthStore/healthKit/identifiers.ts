@@ -63,8 +63,6 @@ export const WORKOUT_QUANTITIES = {
   cyclingCadence: {identifier: 'HKQuantityTypeIdentifierCyclingCadence', unit: 'count/min'}
 } satisfies Record<string, QuantityMapping>
 
-export const READ_TYPES = [...Object.keys(QUANTITIES), 'standHours', 'sleep', 'workouts'] as ReadType[]
-
 export function getIdentifier(type: ReadType): SampleTypeIdentifier {
   if (type === 'standHours') return STAND_HOUR
   if (type === 'sleep') return SLEEP
