@@ -6,18 +6,27 @@ import {isCumulativeType} from '@domain/metrics/metricTypes'
 
 import type {HealthContext} from '../core/healthContext'
 import {useHealthQuery} from '../core/useHealthQuery'
-import {loadFirstSourceBuckets} from '../metrics/loadBuckets'
+import {loadTotalBuckets} from '../metrics/loadBuckets'
 import {loadDailyValues} from '../metrics/loadDailyValues'
+import {readSourceBuckets} from './storeReads'
+
+function listSourceIds(items: readonly {sourceId?: string}[]): string[] {
+  return [...new Set(items.flatMap(({sourceId}) => sourceId ?? []))]
+}
 
 async function loadContributingSourceIds(context: HealthContext, type: MetricType, day: DayKey): Promise<string[]> {
   const range = {firstDay: day, lastDay: day}
-  const contributions = isCumulativeType(type)
-    ? await loadFirstSourceBuckets(context, type, range, 'hour')
-    : await loadDailyValues(context, type, range)
-  return [...new Set(contributions.flatMap(({sourceId}) => sourceId ?? []))]
+  if (!isCumulativeType(type)) return listSourceIds(await loadDailyValues(context, type, range))
+
+  const hours = await loadTotalBuckets(context, type, range, 'hour')
+  if (hours.every(hour => hour.sourceId !== undefined)) return listSourceIds(hours)
+
+  // The store does not say which sources its own merge used.
+  const {records} = await readSourceBuckets(context, type, range, 'day')
+  return listSourceIds(records.filter(record => record.day === day))
 }
 
-/** The sources behind the value of `day`. For a total, each source that is the first with data in some hour. */
+/** The sources behind the value of `day`. For a total that the store merged, every source with data that day. */
 export function useContributingSourceIds(type: MetricType, day: DayKey): UseQueryResult<string[]> {
   return useHealthQuery(['contributingSourceIds', type, day], context => loadContributingSourceIds(context, type, day))
 }

@@ -3,6 +3,7 @@ import {extent, greatest} from 'd3-array'
 import type {HealthSample} from '@data/models/sample'
 import type {StressThresholds} from '@data/models/stress'
 import type {DayKey} from '@data/models/time'
+import {getSourcePreferences} from '@domain/sources/sourcePreferences'
 import {getStressThresholds, STRESS_RULE, type StressSignals} from '@domain/stress/stressRule'
 import {getTrailingRange} from '@domain/time/days'
 
@@ -10,7 +11,6 @@ import type {HealthContext} from '../core/healthContext'
 import {loadIfGranted} from '../core/loadIfGranted'
 import {loadDailyValues} from '../metrics/loadDailyValues'
 import {loadSamples} from '../metrics/loadSamples'
-import {getSourcePreferences} from '../sources/loadSourceOrder'
 import {loadUnmergedWorkouts} from '../workoutList/loadWorkouts'
 
 export interface StressInputs {

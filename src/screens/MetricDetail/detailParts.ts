@@ -6,6 +6,9 @@ import type {ChartRange} from '@data/models/time'
 
 import {MetricChartCard} from './generic/MetricChartCard'
 import type {MetricView} from './metricView'
+import {SleepChartCard} from './sleep/SleepChartCard'
+import {SleepSections} from './sleep/SleepSections'
+import {VitalSections} from './vitals/VitalSections'
 
 /** What differs between metrics. The frame round these parts is the same for all. */
 interface DetailParts {
@@ -16,5 +19,8 @@ interface DetailParts {
 }
 
 export function getDetailParts(type: MetricType): DetailParts {
+  if (type === 'sleep') return {ChartCard: SleepChartCard, Sections: SleepSections, initialRange: 'week'}
+  if (METRICS[type].aggregation === 'vital')
+    return {ChartCard: MetricChartCard, Sections: VitalSections, initialRange: 'week'}
   return {ChartCard: MetricChartCard, initialRange: METRICS[type].aggregation === 'measurement' ? 'month' : 'week'}
 }
