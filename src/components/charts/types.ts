@@ -52,6 +52,8 @@ export interface BarsLayer extends BarStyle {
 export interface RangeBarsLayer extends BarStyle {
   kind: 'rangeBars'
   ranges: (ValueRange | null)[]
+  /** A dot on each bar, such as its mean. */
+  marks?: {values: Series; color: string}
 }
 
 export interface LineLayer {
@@ -60,6 +62,8 @@ export interface LineLayer {
   color: string
   hasArea?: boolean
   hasEndDot?: boolean
+  /** Draws a ring at each value. */
+  hasPoints?: boolean
   /** The point that is marked while nothing is selected. */
   highlightedIndex?: number | null
   isDashed?: boolean

@@ -1,5 +1,7 @@
-import type {ReactElement} from 'react'
+import {Fragment, type ReactElement} from 'react'
 import {G, Rect} from 'react-native-svg'
+
+import {useTheme} from '@styles/theme'
 
 import {listBarParts} from '../geometry/bars'
 import type {Plot} from '../geometry/plot'
@@ -9,11 +11,16 @@ import type {BarsLayer, RangeBarsLayer} from '../types'
 const BAR_OPACITY = 0.6
 
 export function Bars({layer, plot}: {layer: BarsLayer | RangeBarsLayer; plot: Plot}): ReactElement {
+  const {colors} = useTheme()
   const bars = plot.xValues.flatMap((_, index) => listBarParts(layer, plot, index))
   return (
-    <G fillOpacity={BAR_OPACITY}>
+    <G>
       {bars.map(({color, radius, ...frame}, index) => (
-        <Rect key={index} {...frame} rx={radius} fill={color} />
+        // The opaque rectangle keeps grid lines and bands from showing through the bar.
+        <Fragment key={index}>
+          <Rect {...frame} rx={radius} fill={colors.surface} />
+          <Rect {...frame} rx={radius} fill={color} fillOpacity={BAR_OPACITY} />
+        </Fragment>
       ))}
     </G>
   )

@@ -8,6 +8,7 @@ import type {Plot} from '../geometry/plot'
 import type {LineLayer} from '../types'
 
 const ISOLATED_POINT_RADIUS = 2.75
+const RING_RADIUS = 3.25
 const END_DOT_RADIUS = 5
 
 /** Two stops at each threshold make the color change without a blend. Offsets run from the top of the plot. */
@@ -61,6 +62,20 @@ export function Line({layer, plot}: {layer: LineLayer; plot: Plot}): ReactElemen
       {isolatedPoints.map(({x, y, value}, index) => (
         <Circle key={index} cx={x} cy={y} r={ISOLATED_POINT_RADIUS} fill={getLineColorAt(layer, value)} />
       ))}
+      {layer.hasPoints &&
+        segments
+          .flat()
+          .map(({x, y}, index) => (
+            <Circle
+              key={index}
+              cx={x}
+              cy={y}
+              r={RING_RADIUS}
+              fill={colors.surface}
+              stroke={layer.color}
+              strokeWidth={2}
+            />
+          ))}
       {layer.hasEndDot && endPoint && (
         <Circle
           cx={endPoint.x}

@@ -9,6 +9,8 @@ import type {Theme} from '@styles/theme'
 import {getLineMaxGap} from '../metricView'
 import type {ChartData} from './chartData'
 
+const MAX_MARKED_POINT_COUNT = 12
+
 interface LayerInput {
   type: MetricType
   data: ChartData
@@ -45,17 +47,11 @@ export function createChartLayers({
     }
     case 'rangeBars': {
       const ranges = data.readingRanges.map(range => range && convertRange(range))
-      return [
-        ...band,
-        {kind: 'rangeBars', ranges, color, highlightedIndex},
-        {kind: 'dots', values, color: colors.textPrimary}
-      ]
+      return [...band, {kind: 'rangeBars', ranges, color, highlightedIndex, marks: {values, color: colors.textPrimary}}]
     }
-    case 'line':
-      return [
-        ...band,
-        {kind: 'dots', values, color},
-        {kind: 'line', values, color, highlightedIndex, maxGap: getLineMaxGap(type), hasArea: !usualRange}
-      ]
+    case 'line': {
+      const hasPoints = values.filter(value => value !== null).length <= MAX_MARKED_POINT_COUNT
+      return [...band, {kind: 'line', values, color, highlightedIndex, hasPoints, maxGap: getLineMaxGap(type)}]
+    }
   }
 }

@@ -56,7 +56,7 @@ export function SourcePicker({label, options, value, onChange, isOpen, onOpenCha
       props={{role: 'button', 'aria-expanded': isOpen, 'aria-label': t('metrics.source.pickerLabel', {label, name})}}
       labelProps={{numberOfLines: 1, maxFontSizeMultiplier: 2}}
       containerStyle={isOpen ? styles.openContainer : styles.closedContainer}
-      style={styles.button}
+      style={[styles.button, isOpen && styles.openButton]}
       labelStyle={styles.label}
       arrowIconContainerStyle={styles.icon}
       dropDownContainerStyle={styles.list}
@@ -66,7 +66,7 @@ export function SourcePicker({label, options, value, onChange, isOpen, onOpenCha
 }
 
 const useStyles = createStyles(({colors}) => ({
-  closedContainer: {width: 'auto', maxWidth: '100%'},
+  closedContainer: {width: 'auto', maxWidth: '100%', marginHorizontal: -SPACING.xs},
   openContainer: {width: '100%'},
   // The border has the screen's color, which leaves a 36 pt pill inside the 44 pt target, as on a Chip.
   button: {
@@ -75,12 +75,12 @@ const useStyles = createStyles(({colors}) => ({
     maxWidth: '100%',
     minHeight: TOUCH_TARGET,
     paddingHorizontal: 14,
-    marginHorizontal: -SPACING.xs,
     borderWidth: SPACING.xs,
     borderColor: colors.background,
     borderRadius: RADIUS.full,
     backgroundColor: colors.surface
   },
+  openButton: {marginLeft: -SPACING.xs},
   label: {...TEXT_STYLES.labelLarge, flex: 0, flexShrink: 1, flexBasis: 'auto', color: colors.textSecondary},
   icon: {marginLeft: 6},
   // In the layout and not above it: Android cannot scroll a list that lies outside its parent.
