@@ -62,3 +62,8 @@ export function stepAmount(type: WritableType, amount: number, unit: Measurement
   const {stepsPerUnit} = UNITS[unit]
   return Math.min(max, Math.max(min, (Math.round(amount * stepsPerUnit) + direction) / stepsPerUnit))
 }
+
+/** `value` minus `previousValue` in `unit`, each rounded to one decimal first, so that it matches the displayed values. */
+export function computeDisplayedChange(value: number, previousValue: number, unit: MeasurementUnit): number {
+  return (Math.round(toUnitAmount(value, unit) * 10) - Math.round(toUnitAmount(previousValue, unit) * 10)) / 10
+}

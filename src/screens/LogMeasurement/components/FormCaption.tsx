@@ -1,0 +1,34 @@
+import {View} from 'react-native'
+import type {ReactElement} from 'react'
+
+import {Text} from '@components/Text'
+import type {WritableType} from '@data/models/metric'
+import type {HealthSample} from '@data/models/sample'
+import {useHealthStoreName} from '@hooks/useHealthStoreName'
+import {formatDayAndTime, formatMeasurement} from '@i18n/format/measurementFormat'
+import {joinQuantity} from '@i18n/format/quantity'
+import {useLocalization} from '@i18n/localization'
+import {useToday} from '@queries/core/useToday'
+
+export function FormCaption({type, latestSample}: {type: WritableType; latestSample?: HealthSample}): ReactElement {
+  const localization = useLocalization()
+  const {t} = localization
+  const today = useToday()
+  const store = useHealthStoreName()
+
+  return (
+    <View>
+      {latestSample && (
+        <Text variant="bodySmall" color="textMuted" align="center">
+          {t('body.log.lastEntry', {
+            value: joinQuantity(formatMeasurement(type, latestSample.value, localization)),
+            time: formatDayAndTime(latestSample.end, today, localization)
+          })}
+        </Text>
+      )}
+      <Text variant="bodySmall" color="textMuted" align="center">
+        {t('body.log.destination', {store})}
+      </Text>
+    </View>
+  )
+}
