@@ -1,9 +1,11 @@
 import type {DailyValue, HealthSample} from '@data/models/sample'
 import {getDayEnd} from '@domain/time/days'
 
+export const BMI_BOUNDARIES = [18.5, 25, 30]
+
 type HeightSample = Pick<HealthSample, 'end' | 'value'>
 
-export function computeBmi(weightKg: number, heightM: number): number {
+function computeBmi(weightKg: number, heightM: number): number {
   return weightKg / heightM ** 2
 }
 
@@ -21,4 +23,14 @@ export function computeBmiSeries(weights: readonly DailyValue[], heights: readon
     const height = findHeightAt(heights, weight.time ?? getDayEnd(weight.day) - 1)
     return height ? [{...weight, value: computeBmi(weight.value, height.value)}] : []
   })
+}
+
+/** The count of `BMI_BOUNDARIES` at or below `bmi` as displayed, so that 24.96 lies in the band that starts at 25. */
+export function getBmiBandIndex(bmi: number): number {
+  return BMI_BOUNDARIES.filter(boundary => boundary <= Math.round(bmi * 10) / 10).length
+}
+
+/** The weight in kg at which a person of `heightM` has `bmi`. */
+export function computeWeightAtBmi(bmi: number, heightM: number): number {
+  return bmi * heightM ** 2
 }

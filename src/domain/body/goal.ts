@@ -4,7 +4,7 @@ import {shiftDay} from '@domain/time/days'
 import {DAYS_PER_WEEK} from './trend'
 
 /** `startKg` is the trend when the goal was set. It decides whether the goal is to lose or to gain. */
-interface WeightGoal {
+export interface WeightGoal {
   targetKg: number
   startKg: number
 }
@@ -15,6 +15,16 @@ export type GoalProjection =
 const MAX_PROJECTION_DAYS = 365
 /** A smaller distance is displayed as 0.0 kg. */
 const REACHED_TOLERANCE_KG = 0.05
+
+/** A new target in the direction of `previousGoal` keeps its start, and so its progress. Any other starts at `trendKg`. */
+export function createGoal(targetKg: number, trendKg: number, previousGoal?: WeightGoal): WeightGoal {
+  if (!previousGoal) return {targetKg, startKg: trendKg}
+  const direction = Math.sign(targetKg - trendKg)
+  const keepsDirection = [previousGoal.targetKg, targetKg].every(
+    kg => Math.sign(kg - previousGoal.startKg) === direction
+  )
+  return {targetKg, startKg: keepsDirection ? previousGoal.startKg : trendKg}
+}
 
 function isGoalReached({targetKg, startKg}: WeightGoal, trendKg: number): boolean {
   const remainingKg = targetKg - trendKg

@@ -1,7 +1,7 @@
 import {mean, sum} from 'd3-array'
 
 import type {DailyValue} from '@data/models/sample'
-import type {DayKey} from '@data/models/time'
+import type {DayKey, DayRange} from '@data/models/time'
 import {countDaysBetween, getTrailingRange, isDayInRange} from '@domain/time/days'
 
 /** Days to read before a visible range. An older value weighs less than 0.02% in the trend. */
@@ -41,4 +41,10 @@ export function computeWeeklyRate(values: readonly DailyValue[], lastDay: DayKey
   const meanY = mean(points, ({y}) => y) ?? 0
   const dailySlope = sum(points, ({x, y}) => (x - meanX) * (y - meanY)) / sum(points, ({x}) => (x - meanX) ** 2)
   return dailySlope * DAYS_PER_WEEK
+}
+
+/** The last value of `trend` in `range` minus the first. Null with fewer than two values in `range`. */
+export function computeTrendChange(trend: readonly DailyValue[], range: DayRange): number | null {
+  const values = trend.filter(({day}) => isDayInRange(day, range))
+  return values.length < 2 ? null : values[values.length - 1].value - values[0].value
 }

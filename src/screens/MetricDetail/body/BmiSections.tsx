@@ -1,0 +1,83 @@
+import {useNavigation} from '@react-navigation/native'
+import type {ReactElement} from 'react'
+
+import {Card} from '@components/Card'
+import {Divider} from '@components/Divider'
+import {ListCard} from '@components/ListCard'
+import {ListRow} from '@components/ListRow'
+import {QueryBoundary} from '@components/QueryBoundary'
+import {Skeleton} from '@components/Skeleton'
+import {StatRow} from '@components/StatRow'
+import {Text} from '@components/Text'
+import type {HealthSample} from '@data/models/sample'
+import {BMI_BOUNDARIES, computeWeightAtBmi} from '@domain/body/bmi'
+import {toDayKey} from '@domain/time/days'
+import {joinQuantity} from '@i18n/format/quantity'
+import {useLocalization} from '@i18n/localization'
+import {type BmiReading, useBmiReading} from '@queries/body/useBmiReading'
+import {RADIUS} from '@styles/layout'
+
+import type {MetricView} from '../metricView'
+import {BmiScale, formatBmiBoundary} from './BmiScale'
+import {LogButton} from './LogButton'
+
+function ScaleCard({bmi, height}: {bmi: number; height: HealthSample}): ReactElement {
+  const localization = useLocalization()
+  const {t, format} = localization
+  return (
+    <Card>
+      <Text variant="overline">{t('body.bmi.scale')}</Text>
+      <BmiScale bmi={bmi} />
+      <Text variant="bodyMedium" color="textSecondary">
+        {t('body.bmi.scaleDetail', {height: joinQuantity(format.height(height.value))})}
+      </Text>
+      <Divider />
+      <StatRow
+        stats={BMI_BOUNDARIES.map(boundary => ({
+          label: t('body.bmi.boundary', {value: formatBmiBoundary(boundary, localization)}),
+          quantity: format.metric('weight', computeWeightAtBmi(boundary, height.value))
+        }))}
+      />
+    </Card>
+  )
+}
+
+/** The scale and the height behind the BMI, or the offer to log a height. */
+export function BmiSections({view: {day, today, sourceId}}: {view: MetricView}): ReactElement {
+  const {t, format} = useLocalization()
+  const navigation = useNavigation()
+  const query = useBmiReading(day, sourceId)
+
+  function renderReading({bmi, height, newerHeight}: BmiReading): ReactElement {
+    if (!height) return <LogButton type="height" />
+    const heightDetail = newerHeight
+      ? t('body.bmi.newerHeight', {height: joinQuantity(format.height(newerHeight.value))})
+      : t('body.entries.timeAndSource', {
+          time: format.relativeDay(toDayKey(height.end), today),
+          source: height.sourceName
+        })
+    return (
+      <>
+        <LogButton type="weight" />
+        {bmi !== undefined && <ScaleCard bmi={bmi} height={height} />}
+        <ListCard>
+          <ListRow
+            testID="bmi-height"
+            icon="human-male-height"
+            color="body"
+            title={t('common.metric.height')}
+            subtitle={heightDetail}
+            value={joinQuantity(format.height(height.value))}
+            onPress={() => navigation.navigate('MeasurementEntries', {type: 'height'})}
+          />
+        </ListCard>
+      </>
+    )
+  }
+
+  return (
+    <QueryBoundary query={query} skeleton={<Skeleton height={200} radius={RADIUS.lg} />} renderError={() => null}>
+      {renderReading}
+    </QueryBoundary>
+  )
+}

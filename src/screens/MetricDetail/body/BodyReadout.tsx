@@ -1,0 +1,60 @@
+import type {ReactElement} from 'react'
+
+import {Badge} from '@components/Badge'
+import {type ChartSelection, useSelectedIndex} from '@components/charts/selection'
+import {computeTrendChange} from '@domain/body/trend'
+import {shiftDay} from '@domain/time/days'
+import {formatDayAndTime} from '@i18n/format/measurementFormat'
+import {joinQuantity} from '@i18n/format/quantity'
+import {useLocalization} from '@i18n/localization'
+import type {BodySeries} from '@queries/body/useBodySeries'
+
+import {Readout} from '../components/Readout'
+import type {MetricView} from '../metricView'
+
+interface Props {
+  view: MetricView
+  series: BodySeries
+  selection: ChartSelection
+}
+
+/** The selected entry with its trend, or else the latest entry with the trend's change over the period. */
+export function BodyReadout({
+  view: {type, period, today},
+  series: {values, trend, reading},
+  selection
+}: Props): ReactElement {
+  const localization = useLocalization()
+  const {t, format} = localization
+  const index = useSelectedIndex(selection)
+
+  const selectedDay = index === null ? undefined : shiftDay(period.firstDay, index)
+  const selectedTrend = trend.find(({day}) => day === selectedDay)
+  const entry = values.find(({day}) => day === selectedDay) ?? (reading.kind === 'value' ? reading.value : undefined)
+
+  function renderBadge(): ReactElement | null {
+    if (selectedTrend) {
+      return (
+        <Badge
+          color="body"
+          label={t('body.trend.value', {value: joinQuantity(format.metric(type, selectedTrend.value))})}
+        />
+      )
+    }
+    const change = computeTrendChange(trend, period)
+    if (change === null) return null
+    const label = t('body.trend.changeSince', {
+      change: joinQuantity(format.metricChange(type, change)),
+      date: format.date(trend[0].day, 'dayMonth')
+    })
+    return <Badge testID="range-change" color="body" label={label} />
+  }
+
+  return (
+    <Readout
+      label={entry?.time === undefined ? t(`common.metric.${type}`) : formatDayAndTime(entry.time, today, localization)}
+      quantity={entry ? format.metric(type, entry.value) : null}
+      chip={renderBadge()}
+    />
+  )
+}

@@ -1,0 +1,36 @@
+import type {ReactElement} from 'react'
+
+import {toWritableType} from '@domain/body/entries'
+
+import type {MetricView} from '../metricView'
+import {BmiSections} from './BmiSections'
+import {CompositionCard} from './CompositionCard'
+import {GoalSection} from './goal/GoalSection'
+import {LogButton} from './LogButton'
+import {RecentEntries} from './RecentEntries'
+import {RelatedTiles} from './tiles/RelatedTiles'
+import {TrendCard} from './TrendCard'
+
+/** Everything below the chart card of weight, body fat and BMI. */
+export function BodySections({view}: {view: MetricView}): ReactElement {
+  if (view.type === 'bmi') {
+    return (
+      <>
+        <BmiSections view={view} />
+        <RelatedTiles view={view} />
+      </>
+    )
+  }
+
+  const type = toWritableType(view.type)
+  return (
+    <>
+      <LogButton type={type} />
+      <TrendCard view={view} />
+      {type === 'weight' && <GoalSection today={view.today} />}
+      <RelatedTiles view={view} />
+      {type === 'bodyFat' && <CompositionCard view={view} />}
+      <RecentEntries type={type} view={view} />
+    </>
+  )
+}

@@ -1,0 +1,68 @@
+import type {ReactElement} from 'react'
+
+import {Badge} from '@components/Badge'
+import {Card} from '@components/Card'
+import {Divider} from '@components/Divider'
+import {QueryBoundary} from '@components/QueryBoundary'
+import {Skeleton} from '@components/Skeleton'
+import {StatRow} from '@components/StatRow'
+import {Text} from '@components/Text'
+import {joinQuantity} from '@i18n/format/quantity'
+import {useLocalization} from '@i18n/localization'
+import {type TrendOverview, useTrendOverview} from '@queries/body/useTrendOverview'
+import {RADIUS} from '@styles/layout'
+
+import type {MetricView} from '../metricView'
+import {CardFigure} from './CardFigure'
+
+/** The trend, its weekly rate and its recent changes. The chart card above it shows a failed read. */
+export function TrendCard({view: {type, day, today, sourceId}}: {view: MetricView}): ReactElement {
+  const {t, format} = useLocalization()
+  const query = useTrendOverview(type, day, sourceId)
+
+  function renderOverview({trend, weeklyRate, changes}: TrendOverview): ReactElement {
+    return (
+      <Card>
+        <CardFigure
+          testID={`${type}-trend`}
+          label={
+            trend.day === today
+              ? t('body.trend.title')
+              : t('body.trend.titleOnDay', {day: format.relativeDay(trend.day, today)})
+          }
+          quantity={format.metric(type, trend.value)}>
+          {weeklyRate !== null && (
+            <Badge
+              testID="weekly-rate"
+              color="body"
+              label={t('body.trend.weeklyRate', {change: joinQuantity(format.metricChange(type, weeklyRate))})}
+            />
+          )}
+        </CardFigure>
+        {weeklyRate === null && (
+          <Text variant="bodyMedium" color="textSecondary">
+            {t('body.trend.noRate')}
+          </Text>
+        )}
+        {changes.some(({change}) => change !== null) && (
+          <>
+            <Divider />
+            <StatRow
+              stats={changes.map(({dayCount, change}) => ({
+                testID: `trend-change-${dayCount}`,
+                label: t('body.trend.days', {days: dayCount}),
+                quantity: change === null ? null : format.metricChange(type, change)
+              }))}
+            />
+          </>
+        )}
+      </Card>
+    )
+  }
+
+  return (
+    <QueryBoundary query={query} skeleton={<Skeleton height={145} radius={RADIUS.lg} />} renderError={() => null}>
+      {overview => overview && renderOverview(overview)}
+    </QueryBoundary>
+  )
+}

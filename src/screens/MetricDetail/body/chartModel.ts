@@ -1,0 +1,40 @@
+import {extent} from 'd3-array'
+
+import {getBucketTicks} from '@components/charts/geometry/ticks'
+import {getPeriodAxis} from '@components/charts/periodAxis'
+import type {BucketAxis} from '@components/charts/types'
+import type {DailyValue} from '@data/models/sample'
+import type {DayKey} from '@data/models/time'
+import type {Period} from '@domain/ranges/periods'
+import {countDaysBetween, listDays} from '@domain/time/days'
+import type {Localization} from '@i18n/localization'
+
+/** A goal this close to the entries is drawn even when they are nearly flat. */
+const GOAL_MARGIN_KG = 5
+
+/** One slot for each day of `period`, so that every entry has its own dot in 6M and Year too. */
+export function getDailyAxis(period: Period, localization: Localization): BucketAxis {
+  const {firstDay, lastDay, buckets} = period
+  const {ticks = getBucketTicks(buckets.length), formatTick} = getPeriodAxis(period, localization)
+  const bucketStartIndexes = buckets.map(bucket => countDaysBetween(firstDay, bucket.firstDay))
+  return {
+    kind: 'buckets',
+    count: countDaysBetween(firstDay, lastDay) + 1,
+    ticks: ticks.map(bucketIndex => bucketStartIndexes[bucketIndex]),
+    formatTick: dayIndex => formatTick(bucketStartIndexes.indexOf(dayIndex))
+  }
+}
+
+/** `items` by their index on the daily axis of `period`. */
+export function indexByDay<Item extends {day: DayKey}>(items: Item[], period: Period): (Item | undefined)[] {
+  const itemsByDay = new Map(items.map(item => [item.day, item]))
+  return listDays(period).map(day => itemsByDay.get(day))
+}
+
+/** A goal is outside the chart when drawing it would flatten the entries to less than a third of the height. */
+export function getGoalPosition(goalKg: number, values: DailyValue[]): 'inside' | 'above' | 'below' {
+  const [low = goalKg, high = goalKg] = extent(values, ({value}) => value)
+  const margin = Math.max(GOAL_MARGIN_KG, 2 * (high - low))
+  if (goalKg < low - margin) return 'below'
+  return goalKg > high + margin ? 'above' : 'inside'
+}

@@ -1,0 +1,89 @@
+import {View} from 'react-native'
+import type {ReactElement} from 'react'
+
+import {Card} from '@components/Card'
+import {Icon} from '@components/Icon'
+import {Text} from '@components/Text'
+import type {DayKey} from '@data/models/time'
+import {computeGoalProgress, projectGoal, type WeightGoal} from '@domain/body/goal'
+import {computeDisplayedChange, UNITS_BY_TYPE} from '@domain/body/measurementUnits'
+import {joinQuantity} from '@i18n/format/quantity'
+import {useLocalization} from '@i18n/localization'
+import type {TrendOverview} from '@queries/body/useTrendOverview'
+import {RADIUS, SPACING} from '@styles/layout'
+import {createStyles} from '@styles/theme'
+
+import {CardFigure} from '../CardFigure'
+
+interface Props {
+  goal: WeightGoal
+  /** Null without a recent entry, and undefined until it has loaded. */
+  overview?: TrendOverview | null
+  today: DayKey
+  onPress: () => void
+}
+
+function GoalProgress({
+  goal,
+  overview,
+  today
+}: {
+  goal: WeightGoal
+  overview: TrendOverview
+  today: DayKey
+}): ReactElement {
+  const styles = useStyles()
+  const {t, format, units} = useLocalization()
+  const trendKg = overview.trend.value
+  const projection = projectGoal(goal, trendKg, overview.weeklyRate, today)
+  const remainingAmount = Math.abs(computeDisplayedChange(goal.targetKg, trendKg, UNITS_BY_TYPE.weight[units]))
+  const remaining = joinQuantity([{value: format.number(remainingAmount, 1), unit: format.metricUnit('weight')}])
+
+  return (
+    <>
+      <View style={styles.progress}>
+        <View style={styles.track}>
+          <View style={[styles.fill, {width: `${computeGoalProgress(goal, trendKg) * 100}%`}]} />
+        </View>
+        <View style={styles.labels}>
+          <Text variant="bodySmall" color="textMuted">
+            {t('body.goal.start', {value: joinQuantity(format.metric('weight', goal.startKg))})}
+          </Text>
+          <Text variant="labelMedium" color="accent">
+            {projection.status === 'reached' ? t('body.goal.reached') : t('body.goal.remaining', {value: remaining})}
+          </Text>
+        </View>
+      </View>
+      <Text testID="goal-projection" variant="bodyMedium" color="textSecondary">
+        {t(
+          `body.goal.projection.${projection.status}`,
+          'day' in projection ? {date: format.date(projection.day, 'dayMonthYear')} : {}
+        )}
+      </Text>
+    </>
+  )
+}
+
+export function GoalCard({goal, overview, today, onPress}: Props): ReactElement {
+  const {t, format} = useLocalization()
+  return (
+    <Card testID="weight-goal" onPress={onPress}>
+      <CardFigure label={t('body.goal.title')} quantity={format.metric('weight', goal.targetKg)}>
+        <Icon name="pencil-outline" color="textMuted" />
+      </CardFigure>
+      {overview && <GoalProgress goal={goal} overview={overview} today={today} />}
+      {overview === null && (
+        <Text variant="bodyMedium" color="textSecondary">
+          {t('body.goal.noTrend')}
+        </Text>
+      )}
+    </Card>
+  )
+}
+
+const useStyles = createStyles(({colors}) => ({
+  progress: {gap: SPACING.sm},
+  track: {height: 8, borderRadius: RADIUS.full, backgroundColor: colors.surfaceRaised},
+  fill: {height: 8, minWidth: 8, borderRadius: RADIUS.full, backgroundColor: colors.accent},
+  labels: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.md}
+}))

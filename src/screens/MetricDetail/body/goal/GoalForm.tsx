@@ -1,0 +1,72 @@
+import type {ReactElement} from 'react'
+import {useController, useForm} from 'react-hook-form'
+
+import {Button} from '@components/Button'
+import {MeasurementField} from '@components/MeasurementField'
+import {createInitialInput} from '@components/MeasurementField/index.util'
+import {showNotice} from '@components/Notice/showNotice'
+import {createGoal, type WeightGoal} from '@domain/body/goal'
+import {type MeasurementInput, parseMeasurementInput} from '@domain/body/measurementInput'
+import {useLocalization} from '@i18n/localization'
+import {useAppDispatch} from '@store/hooks'
+import {updateProfile} from '@store/profileSlice'
+
+interface Props {
+  goal?: WeightGoal
+  trendKg: number
+  onDone: () => void
+}
+
+export function GoalForm({goal, trendKg, onDone}: Props): ReactElement {
+  const localization = useLocalization()
+  const {t} = localization
+  const dispatch = useAppDispatch()
+  const {control, handleSubmit, formState} = useForm<{input: MeasurementInput}>({
+    mode: 'onChange',
+    defaultValues: {input: createInitialInput('weight', goal?.targetKg ?? trendKg, localization)}
+  })
+  const {field, fieldState} = useController({
+    control,
+    name: 'input',
+    rules: {validate: input => parseMeasurementInput('weight', input).error}
+  })
+  const isUnchanged = goal !== undefined && !fieldState.isDirty
+
+  const submitForm = handleSubmit(({input}) => {
+    const targetKg = parseMeasurementInput('weight', input).value
+    // Saving an unchanged goal must not restart its progress.
+    if (targetKg !== undefined && !isUnchanged)
+      dispatch(updateProfile({weightGoal: createGoal(targetKg, trendKg, goal)}))
+    onDone()
+  })
+
+  function removeGoal(): void {
+    dispatch(updateProfile({weightGoal: undefined}))
+    onDone()
+    showNotice({
+      tone: 'info',
+      title: t('body.goal.removed'),
+      action: {label: t('common.undo'), onPress: () => dispatch(updateProfile({weightGoal: goal}))}
+    })
+  }
+
+  return (
+    <>
+      <MeasurementField
+        type="weight"
+        label={t('body.goal.title')}
+        input={field.value}
+        reference={{value: trendKg, formatHint: change => t('body.goal.changeHint', {change})}}
+        onChange={field.onChange}
+        onSubmit={() => void submitForm()}
+      />
+      <Button
+        testID="goal-save"
+        label={t('common.save')}
+        isDisabled={!formState.isValid}
+        onPress={() => void submitForm()}
+      />
+      {goal && <Button variant="plain" label={t('body.goal.remove')} onPress={removeGoal} />}
+    </>
+  )
+}
