@@ -4,6 +4,8 @@ import type {MetricType} from '@data/models/metric'
 import {METRICS} from '@data/models/metricTable'
 import type {ChartRange} from '@data/models/time'
 
+import {BodyChartCard} from './body/BodyChartCard'
+import {BodySections} from './body/BodySections'
 import {MetricChartCard} from './generic/MetricChartCard'
 import type {MetricView} from './metricView'
 import {SleepChartCard} from './sleep/SleepChartCard'
@@ -20,6 +22,8 @@ interface DetailParts {
 
 export function getDetailParts(type: MetricType): DetailParts {
   if (type === 'sleep') return {ChartCard: SleepChartCard, Sections: SleepSections, initialRange: 'week'}
+  if (type === 'weight' || type === 'bodyFat' || type === 'bmi')
+    return {ChartCard: BodyChartCard, Sections: BodySections, initialRange: 'month'}
   if (METRICS[type].aggregation === 'vital')
     return {ChartCard: MetricChartCard, Sections: VitalSections, initialRange: 'week'}
   return {ChartCard: MetricChartCard, initialRange: METRICS[type].aggregation === 'measurement' ? 'month' : 'week'}
