@@ -60,6 +60,7 @@ const config: ExpoConfig = {
   locales: Object.fromEntries(LOCALES.map(locale => [locale, `./src/i18n/native/${locale}.json`])),
   ios: {
     bundleIdentifier: APP_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID,
     config: {usesNonExemptEncryption: false},
     infoPlist: {CFBundleAllowMixedLocalizations: true}
   },

@@ -64,6 +64,7 @@ export class FakeHealthStore implements HealthStore {
   }
 
   async requestBackgroundAccess(): Promise<boolean> {
+    if (this.behavior.grantsBackgroundAccess) this.configure({hasBackgroundAccess: true})
     return this.behavior.grantsBackgroundAccess
   }
 

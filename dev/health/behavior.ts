@@ -22,6 +22,8 @@ export interface HealthStoreBehavior {
   canSaveEffort: boolean
   grantsRouteConsent: boolean
   grantsBackgroundAccess: boolean
+  /** Health Connect's background permission. `requestBackgroundAccess` sets it. */
+  hasBackgroundAccess: boolean
 }
 
 export const DEFAULT_BEHAVIOR: HealthStoreBehavior = {
@@ -36,7 +38,8 @@ export const DEFAULT_BEHAVIOR: HealthStoreBehavior = {
   historyStart: null,
   canSaveEffort: true,
   grantsRouteConsent: true,
-  grantsBackgroundAccess: true
+  grantsBackgroundAccess: true,
+  hasBackgroundAccess: false
 }
 
 const WRITE_TYPES: WriteType[] = [...WRITABLE_TYPES, 'effort']
@@ -54,7 +57,8 @@ export function toAccessStatus(behavior: HealthStoreBehavior): AccessStatus {
     unsupportedTypes,
     deniedReadTypes: deniedReadTypes === 'all' ? supportedReadTypes : deniedReadTypes,
     deniedWriteTypes: deniedWriteTypes === 'all' ? supportedWriteTypes : deniedWriteTypes,
-    canSaveEffort
+    canSaveEffort,
+    canReadInBackground: availability === 'available' && (platform === 'healthKit' || behavior.hasBackgroundAccess)
   }
 }
 

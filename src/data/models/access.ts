@@ -13,6 +13,8 @@ export interface AccessStatus {
   deniedReadTypes: ReadType[]
   deniedWriteTypes: (WritableType | 'effort')[]
   canSaveEffort: boolean
+  /** False when Health Connect would answer a background read with an error, or with only this app's records. */
+  canReadInBackground: boolean
 }
 
 export interface RingGoals {

@@ -26,8 +26,10 @@ describe.each(STORES)('access to %s', (_, createStore) => {
     expect(await store.listSources('daylightMin')).toEqual([])
   })
 
-  it('grants background access', async () => {
-    expect(await createStore().requestBackgroundAccess()).toBe(true)
+  it('reads in the background once that is granted', async () => {
+    const store = createStore()
+    expect(await store.requestBackgroundAccess()).toBe(true)
+    expect(await store.getAccessStatus()).toMatchObject({canReadInBackground: true})
   })
 })
 

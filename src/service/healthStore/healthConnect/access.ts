@@ -54,7 +54,8 @@ export async function getAccessStatus(client: HealthConnectClient): Promise<Acce
     deniedWriteTypes: WRITABLE_TYPES.filter(
       type => !includesPermission(granted, {accessType: 'write', recordType: RECORD_TYPES[type]})
     ),
-    canSaveEffort: false
+    canSaveEffort: false,
+    canReadInBackground: includesPermission(granted, BACKGROUND_PERMISSION)
   }
 }
 

@@ -38,7 +38,8 @@ export async function getAccessStatus(client: HealthKitClient): Promise<AccessSt
       unsupportedTypes: [],
       deniedReadTypes: [...READ_TYPES],
       deniedWriteTypes: WRITE_TYPES,
-      canSaveEffort: false
+      canSaveEffort: false,
+      canReadInBackground: false
     }
   }
 
@@ -52,7 +53,8 @@ export async function getAccessStatus(client: HealthKitClient): Promise<AccessSt
     unsupportedTypes: READ_TYPES.filter(type => !supportedTypes.includes(type)),
     deniedReadTypes: isReadable ? [] : supportedTypes,
     deniedWriteTypes: writeTypes.filter((_, index) => writeStatuses[index] === SHARING_DENIED),
-    canSaveEffort: client.isSupported(EFFORT)
+    canSaveEffort: client.isSupported(EFFORT),
+    canReadInBackground: true
   }
 }
 
