@@ -60,7 +60,7 @@ export async function loadStressInputs(
     context.reader.query('heartRate', firstTime - windowMs, lastTime + windowMs + 1),
     loadIfGranted(loadUnmergedWorkouts(context, getTrailingRange(day, 2)))
   ])
-  const {disabledIds} = getSourcePreferences(context.settings, 'heartRate')
+  const disabledIds = context.settings.disabledSources.heartRate ?? []
   const heartRateSamples = heartRates.filter(sample => !disabledIds.includes(sample.sourceId))
   return {thresholds, signals: {hrvSamples, heartRateSamples, workouts: workouts ?? []}}
 }
