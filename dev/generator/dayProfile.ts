@@ -8,6 +8,8 @@ export interface DayProfile extends TimeInterval {
   day: DayKey
   /** Days before the day on which the history was created. */
   daysAgo: number
+  /** Days since a fixed Monday. */
+  dayIndex: number
   /** 0 is Sunday. */
   weekday: number
   /** Scales workout durations over a block of three rising weeks and one easy week. */
@@ -28,7 +30,7 @@ export interface DayProfile extends TimeInterval {
 }
 
 const BLOCK_START_DAY = '2000-01-03'
-const WEEKLY_VOLUMES = [0.92, 1.04, 1.16, 0.74]
+const WEEKLY_VOLUMES = [0.95, 1, 1.14, 0.82]
 const BLOCK_DAY_COUNT = WEEKLY_VOLUMES.length * 7
 const PEAK_FATIGUE_BLOCK_DAY = 20
 const MIDSUMMER_BLOCK_DAY = 180
@@ -40,7 +42,7 @@ const MISSING_DAYS_AGO = [24, 52, 53, 131, 132, 133, 260]
 const RING_DAY_COUNT = 35
 /** The ring records fewer nights than the watch, which therefore stays the first source. */
 const RING_PROBABILITY = 0.75
-const TODAY_RECOVERY = 0.9
+const TODAY_RECOVERY = 1.05
 
 function getCyclePhase(dayIndex: number, peakDayIndex: number, periodDayCount: number): number {
   return Math.cos((2 * Math.PI * (dayIndex - peakDayIndex)) / periodDayCount)
@@ -53,8 +55,8 @@ export function getTimeOfDay({end}: TimeInterval, hour: number): number {
 
 function createNight(dayInterval: TimeInterval, weekday: number, recovery: number, random: Random): TimeInterval {
   const isWeekend = weekday === 0 || weekday === 6
-  const bedtimeHour = random.getNormal(isWeekend ? -0.2 : -1.25, 0.3) - 0.15 * recovery
-  const wakeHour = isWeekend ? random.getNormal(8.05, 0.25) : random.getNormal(6.6, 0.14)
+  const bedtimeHour = random.getNormal(isWeekend ? 0.1 : -0.85, 0.42) - 0.15 * recovery
+  const wakeHour = isWeekend ? random.getNormal(7.95, 0.28) : random.getNormal(6.6, 0.14)
   return {start: getTimeOfDay(dayInterval, bedtimeHour), end: getTimeOfDay(dayInterval, wakeHour)}
 }
 
@@ -71,18 +73,20 @@ export function createDayProfile(day: DayKey, today: DayKey): DayProfile {
   const weekday = new Date(interval.start).getDay()
   const fitness = 1 / (1 + Math.exp((daysAgo - 170) / 80))
   const fatigue = getCyclePhase(dayIndex, PEAK_FATIGUE_BLOCK_DAY, BLOCK_DAY_COUNT)
-  const recovery = daysAgo === 0 ? TODAY_RECOVERY : random.getNormal(-0.85 * fatigue, 0.7)
+  const recovery = daysAgo === 0 ? TODAY_RECOVERY : random.getUniform(-0.9, 0.9) - 0.8 * fatigue
+  const restingHRNoise = daysAgo === 0 ? -0.5 : random.getUniform(-2.2, 2.2)
   const nightRecording = getNightRecording(daysAgo)
 
   return {
     ...interval,
     day,
     daysAgo,
+    dayIndex,
     weekday,
     trainingVolume: WEEKLY_VOLUMES[Math.floor((dayIndex % BLOCK_DAY_COUNT) / 7)],
     fitness,
     recovery,
-    restingHR: Math.round(random.getNormal(58.5 - 4.5 * fitness - 1.9 * recovery, 0.6)),
+    restingHR: Math.round(58.5 - 4.5 * fitness - 0.8 * recovery + restingHRNoise),
     night: createNight(interval, weekday, recovery, random),
     nightRecording,
     hasData: !MISSING_DAYS_AGO.includes(daysAgo),

@@ -16,7 +16,7 @@ export interface WorkoutPlan {
 
 export const RECORDING_STEP_S = 10
 
-const SKIP_PROBABILITY = 0.14
+const SKIP_PROBABILITY = 0.06
 const NOTES_PROBABILITY = 0.3
 const RATING_PROBABILITY = 0.45
 const POOL_LENGTH_M = 25
@@ -39,7 +39,7 @@ function planWorkout(profile: DayProfile, session: Session, random: Random): Wor
   const pauseMs = pauseMinutes * MINUTE_MS
   const speedFactor = random.getNormal(0.92 + 0.08 * profile.fitness, 0.018)
   const distanceM = speed && roundToMultiple(speed * speedFactor * durationS, name === 'swim' ? POOL_LENGTH_M : 1)
-  const course = isIndoor ? undefined : random.pickItem(COURSES)
+  const course = isIndoor ? undefined : COURSES[profile.dayIndex % COURSES.length]
   const hasNotes = random.getBoolean(NOTES_PROBABILITY) || (isInLastWeek(profile) && pauseMs > 0)
   const isRated = random.getBoolean(RATING_PROBABILITY) && profile.daysAgo > 0
 
