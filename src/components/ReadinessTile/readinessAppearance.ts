@@ -46,13 +46,14 @@ export function describeUnscoredReadiness(
   {t, format}: Localization
 ): UnscoredText {
   const state = getUnscoredState(readiness, readiness.day === today)
+  const titleState = state === 'calibrated' || state === 'pastCalibrating' ? 'calibrating' : state
   const values = {
     dayCount: readiness.status === 'calibrating' ? readiness.dayCount : 0,
     requiredCount: MIN_BASELINE_DAY_COUNT,
     time: format.timeOfDay(MORNING_CUTOFF_HOUR * 60)
   }
   return {
-    title: t(`scores.readiness.unscored.${state}.title`, values),
+    title: t(`scores.readiness.unscored.${titleState}.title`, values),
     hint: t(`scores.readiness.unscored.${state}.hint`),
     message: t(`scores.readiness.unscored.${state}.message`, values)
   }

@@ -1,6 +1,5 @@
-import {range, sort, sum} from 'd3-array'
-
 import {SLEEP_NEED_MIN} from '@domain/sleep/sleepDebt'
+import {roundPreservingSum} from '@domain/statistics/roundPreservingSum'
 
 export const BASE_SCORE = 50
 export const MAX_SCORE = 100
@@ -33,14 +32,6 @@ interface ScoreInputs {
 
 function clamp(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max)
-}
-
-/** Rounds by largest remainder, so that the results add up to the rounded sum of `values`. */
-function roundPreservingSum(values: number[]): number[] {
-  const floors = values.map(Math.floor)
-  const roundUpCount = Math.round(sum(values)) - sum(floors)
-  const roundUpIndexes = sort(range(values.length), index => floors[index] - values[index]).slice(0, roundUpCount)
-  return floors.map((floor, index) => floor + (roundUpIndexes.includes(index) ? 1 : 0))
 }
 
 /** A missing term contributes 0 points. */

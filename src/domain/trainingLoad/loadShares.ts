@@ -1,6 +1,7 @@
 import {rollups, sort, sum} from 'd3-array'
 
 import type {ActivityType} from '@data/models/activityTable'
+import {roundPreservingSum} from '@domain/statistics/roundPreservingSum'
 
 import type {ScoredWorkout} from './trainingLoad'
 import {isLoadEstimated} from './workoutLoad'
@@ -8,8 +9,8 @@ import {isLoadEstimated} from './workoutLoad'
 export interface LoadShare<Key> {
   key: Key
   load: number
-  /** Of the total load, from 0 to 1. */
-  fraction: number
+  /** Of the total load, in whole percent. The shares of one list add up to 100. */
+  percent: number
 }
 
 /** A zone number from 1 to 5, or the load of the workouts without enough heart rate. */
@@ -17,11 +18,13 @@ export type ZoneShareKey = number | 'estimated'
 
 function sumShares<Key>(parts: {key: Key; load: number}[]): LoadShare<Key>[] {
   const totalLoad = sum(parts, part => part.load)
-  return rollups(
+  const totals = rollups(
     parts.filter(part => part.load > 0),
     ownParts => sum(ownParts, part => part.load),
     part => part.key
-  ).map(([key, load]) => ({key, load, fraction: load / totalLoad}))
+  )
+  const percents = roundPreservingSum(totals.map(([, load]) => (100 * load) / totalLoad))
+  return totals.map(([key, load], index) => ({key, load, percent: percents[index]}))
 }
 
 /** Largest share first. */

@@ -70,18 +70,23 @@ describe('load shares', () => {
       createScoredWorkout(2, 30)
     ]
     expect(getActivityShares(workouts)).toEqual([
-      {key: 'cycling', load: 150, fraction: 0.75},
-      {key: 'running', load: 50, fraction: 0.25}
+      {key: 'cycling', load: 150, percent: 75},
+      {key: 'running', load: 50, percent: 25}
     ])
   })
 
   it('splits load by weighted zone time and lists estimated load last', () => {
     const workouts = [createScoredWorkout(1, 40), createScoredWorkout(0, 60, {zoneDurations: [300, 0, 600, 0, 600, 0]})]
     expect(getZoneShares(workouts)).toEqual([
-      {key: 2, load: 20, fraction: 0.2},
-      {key: 4, load: 40, fraction: 0.4},
-      {key: 'estimated', load: 40, fraction: 0.4}
+      {key: 2, load: 20, percent: 20},
+      {key: 4, load: 40, percent: 40},
+      {key: 'estimated', load: 40, percent: 40}
     ])
+  })
+
+  it('rounds the shares so that they add up to 100', () => {
+    const workouts = ['running', 'cycling', 'yoga'].map(activityType => createScoredWorkout(0, 50, {activityType}))
+    expect(getActivityShares(workouts).map(share => share.percent)).toEqual([34, 33, 33])
   })
 
   it('is empty when the total load is 0', () => {

@@ -16,6 +16,7 @@ import {createStyles, useTheme} from '@styles/theme'
 import {describeTerm} from '../index.util'
 
 const BAR_HALF_WIDTH = 26
+const BAR_HEIGHT = 8
 const MIN_BAR_WIDTH = 3
 /** The points that fill one half of the bar, unless a term has more. */
 const MIN_FULL_SCALE_POINTS = 15
@@ -27,6 +28,7 @@ function PointsBar({fraction}: {fraction: number}): ReactElement {
   const width = Math.max(Math.abs(fraction) * BAR_HALF_WIDTH, MIN_BAR_WIDTH)
   return (
     <View style={barStyles.track}>
+      <View style={barStyles.rail} />
       <View style={barStyles.centerLine} />
       {fraction > 0 && <View style={[barStyles.bar, barStyles.positive, {width, backgroundColor: fills.accent}]} />}
       {fraction < 0 && <View style={[barStyles.bar, barStyles.negative, {width, backgroundColor: fills.warning}]} />}
@@ -78,8 +80,15 @@ const styles = StyleSheet.create({
 
 const useBarStyles = createStyles(({colors}) => ({
   track: {width: 2 * BAR_HALF_WIDTH, height: 16, alignItems: 'center', justifyContent: 'center'},
-  centerLine: {width: 1, height: 16, backgroundColor: colors.border},
-  bar: {position: 'absolute', height: 8},
+  rail: {
+    position: 'absolute',
+    width: '100%',
+    height: BAR_HEIGHT,
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.surfaceRaised
+  },
+  centerLine: {width: 2, height: '100%', borderRadius: RADIUS.full, backgroundColor: colors.border},
+  bar: {position: 'absolute', height: BAR_HEIGHT},
   positive: {left: BAR_HALF_WIDTH, borderTopRightRadius: RADIUS.full, borderBottomRightRadius: RADIUS.full},
   negative: {right: BAR_HALF_WIDTH, borderTopLeftRadius: RADIUS.full, borderBottomLeftRadius: RADIUS.full}
 }))

@@ -16,29 +16,27 @@ import {useTheme, ZONE_COLORS} from '@styles/theme'
 interface Share {
   label: string
   color: string
-  fraction: number
+  percent: number
 }
 
-/** One labelled bar per share, scaled to the largest. */
 function ShareBars({title, shares}: {title: string; shares: Share[]}): ReactElement {
   const {format} = useLocalization()
   const {colors} = useTheme()
-  const largestFraction = Math.max(...shares.map(share => share.fraction))
   return (
     <View style={styles.group}>
       <Text role="heading" variant="overline">
         {title}
       </Text>
-      {shares.map(({label, color, fraction}) => (
+      {shares.map(({label, color, percent}) => (
         <View key={label} accessible testID="load-share" style={styles.row}>
           <Text variant="bodyMedium" style={styles.label}>
             {label}
           </Text>
           <View style={[styles.track, {backgroundColor: colors.surfaceRaised}]}>
-            <View style={[styles.bar, {width: `${(100 * fraction) / largestFraction}%`, backgroundColor: color}]} />
+            <View style={[styles.bar, {width: `${percent}%`, backgroundColor: color}]} />
           </View>
           <Text variant="labelLarge" align="right" isTabular style={styles.percent}>
-            {format.percent(fraction)}
+            {format.percent(percent / 100)}
           </Text>
         </View>
       ))}
@@ -49,15 +47,15 @@ function ShareBars({title, shares}: {title: string; shares: Share[]}): ReactElem
 export function SharesSection({period, workouts}: {period: Period; workouts: ScoredWorkout[]}): ReactElement | null {
   const {t, format} = useLocalization()
   const {colors, fills} = useTheme()
-  const activityShares = getActivityShares(workouts).map(({key, fraction}) => ({
+  const activityShares = getActivityShares(workouts).map(({key, percent}) => ({
     label: t(`common.activity.${key}`),
     color: fills[ACTIVITIES[key].color],
-    fraction
+    percent
   }))
-  const zoneShares = getZoneShares(workouts).map(({key, fraction}) =>
+  const zoneShares = getZoneShares(workouts).map(({key, percent}) =>
     key === 'estimated'
-      ? {label: t('scores.load.shares.estimated'), color: colors.textMuted, fraction}
-      : {label: t('scores.load.shares.zone', {zone: key}), color: fills[ZONE_COLORS[key - 1]], fraction}
+      ? {label: t('scores.load.shares.estimated'), color: colors.textMuted, percent}
+      : {label: t('scores.load.shares.zone', {zone: key}), color: fills[ZONE_COLORS[key - 1]], percent}
   )
   if (activityShares.length === 0) return null
 

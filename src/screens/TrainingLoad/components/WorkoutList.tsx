@@ -19,14 +19,13 @@ function LoadRow({scoredWorkout}: {scoredWorkout: ScoredWorkout}): ReactElement 
   const {t, format} = useLocalization()
   const today = useToday()
   const {workout, load} = scoredWorkout
-  const subtitle = t(
-    workout.duplicates.length > 0 ? 'scores.load.workouts.mergedSubtitle' : 'scores.load.workouts.subtitle',
-    {
-      day: format.relativeDay(toDayKey(workout.start), today),
-      duration: joinQuantity(format.duration(workout.durationS / 60)),
-      sources: listSourceNames(workout.duplicates).join(', ')
-    }
-  )
+  const summary = t('scores.load.workouts.subtitle', {
+    day: format.relativeDay(toDayKey(workout.start), today),
+    duration: joinQuantity(format.duration(workout.durationS / 60))
+  })
+  const sources = listSourceNames(workout.duplicates).join(', ')
+  const subtitle =
+    workout.duplicates.length > 0 ? `${summary}\n${t('scores.load.workouts.merged', {sources})}` : summary
   const caption = t(isLoadEstimated(scoredWorkout) ? 'scores.load.workouts.estimatedLoad' : 'scores.load.workouts.load')
   return (
     <WorkoutRow
