@@ -43,7 +43,7 @@ export function listMarkers(
     key: marker.label,
     kind: 'distance'
   }))
-  for (const kind of ['finish', 'start', 'cursor'] as const) {
+  for (const kind of ['start', 'finish', 'cursor'] as const) {
     const coordinate = drawing[kind]
     if (coordinate) markers.push({key: kind, kind, coordinate})
   }

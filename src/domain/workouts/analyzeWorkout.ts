@@ -52,13 +52,18 @@ function selectSpeedSeries({workout, series}: WorkoutRecording, distance: Distan
     : createStepSeries(workout, series.speed, minSpeedMps)
 }
 
+function toAltitudeSeries({timesMs, altitudesM}: ElevationProfile): StepSeries {
+  return {startsMs: timesMs, endsMs: timesMs.slice(1).concat(timesMs.slice(-1)), values: altitudesM}
+}
+
 /** Takes time linear in the number of points and samples. */
 export function analyzeWorkout(recording: WorkoutRecording): WorkoutAnalysis {
   const {workout, route, series} = recording
   const activeMs = getTotalActiveMs(getActiveIntervals(workout))
   const track = cleanRoute(workout, route)
   const distance = createDistanceCurve(workout, series.distance, track)
-  const elevation = track && createElevationProfile(track)
+  // Altitudes of a swim are GPS noise.
+  const elevation = track && workout.activityType !== 'swimming' ? createElevationProfile(track) : null
   const heartRate = createHeartRateSeries(workout, series.heartRate)
   const cadence = createStepSeries(workout, series.cadence)
   const power = createStepSeries(workout, series.power)
@@ -76,9 +81,7 @@ export function analyzeWorkout(recording: WorkoutRecording): WorkoutAnalysis {
     charts: {
       heartRate: createChart(heartRate),
       speed: createChart(selectSpeedSeries(recording, distance)),
-      elevation: createChart(
-        elevation && {startsMs: elevation.timesMs, endsMs: elevation.timesMs, values: elevation.altitudesM}
-      ),
+      elevation: createChart(elevation && toAltitudeSeries(elevation)),
       cadence: createChart(cadence),
       power: createChart(power)
     },

@@ -1,3 +1,5 @@
+import {sum} from 'd3-array'
+
 import type {SeriesPoint, Workout} from '@data/models/workout'
 
 import {interpolate} from './curve'
@@ -25,7 +27,10 @@ function accumulateSamples(samples: readonly SeriesPoint[], intervals: ActiveInt
   const distancesM: number[] = []
   let timeMs = 0
   let distanceM = 0
+  let coveredUntil = -Infinity
   for (const sample of sortSamples(samples)) {
+    if (sample.end <= coveredUntil) continue
+    coveredUntil = sample.end
     const startMs = getActiveMs(intervals, sample.start)
     const endMs = getActiveMs(intervals, sample.end)
     if (endMs === startMs && isPaused(intervals, sample)) continue
@@ -34,7 +39,7 @@ function accumulateSamples(samples: readonly SeriesPoint[], intervals: ActiveInt
       timesMs.push(startMs)
       distancesM.push(distanceM)
     }
-    timeMs = Math.max(timeMs, endMs)
+    timeMs = endMs
     distanceM += sample.value
     timesMs.push(timeMs)
     distancesM.push(distanceM)
@@ -44,6 +49,26 @@ function accumulateSamples(samples: readonly SeriesPoint[], intervals: ActiveInt
 
 export function getTotalDistanceM({distancesM}: DistanceCurve): number {
   return distancesM.at(-1) ?? 0
+}
+
+/**
+ * A step that overlaps a pause has no measured distance, but part of it is active time. That time is covered at
+ * the track's mean speed, so that it does not count as a standstill in the split that holds the pause.
+ */
+function bridgeGaps(track: Track): DistanceCurve {
+  const {timesMs, sections} = track
+  const measuredMs = sum(sections, ({firstIndex, lastIndex}) => timesMs[lastIndex] - timesMs[firstIndex])
+  const metresPerMs = getTotalDistanceM(track) / measuredMs
+  let sectionIndex = 1
+  let bridgedM = 0
+  const distancesM = track.distancesM.map((distanceM, index) => {
+    if (index === sections[sectionIndex]?.firstIndex) {
+      bridgedM += (timesMs[index] - timesMs[sections[sectionIndex - 1].lastIndex]) * metresPerMs
+      sectionIndex++
+    }
+    return distanceM + bridgedM
+  })
+  return {timesMs, distancesM}
 }
 
 /** False for a recording that misses much of both the time and the distance, since scaling would distort it. */
@@ -68,10 +93,11 @@ export function createDistanceCurve(
   const recording = [sampleCurve, track].find(curve => curve && isRepresentative(curve, activeMs, workout.distanceM))
   if (!recording) return null
 
-  const recordedM = getTotalDistanceM(recording)
-  const totalM = workout.distanceM || recordedM
-  const scaledDistancesM = recording.distancesM.map(distanceM => (distanceM / recordedM) * totalM)
-  return {timesMs: [0].concat(recording.timesMs, activeMs), distancesM: [0].concat(scaledDistancesM, totalM)}
+  const curve = recording === track ? bridgeGaps(track) : recording
+  const curveM = getTotalDistanceM(curve)
+  const totalM = workout.distanceM || getTotalDistanceM(recording)
+  const scaledDistancesM = curve.distancesM.map(distanceM => (distanceM / curveM) * totalM)
+  return {timesMs: [0].concat(curve.timesMs, activeMs), distancesM: [0].concat(scaledDistancesM, totalM)}
 }
 
 export function getDistanceAtTime({timesMs, distancesM}: DistanceCurve, timeMs: number): number {

@@ -40,7 +40,7 @@ export function createSplitTable(splits: Split[], activityType: ActivityType, lo
   const {speedStyle} = ACTIVITIES[activityType]
   const showsSpeed = speedStyle === 'speed'
   const hasHeartRate = splits.some(({avgHR}) => avgHR !== undefined)
-  const hasElevation = speedStyle !== 'swimPace' && splits.some(split => split.elevationChangeM !== undefined)
+  const hasElevation = splits.some(split => split.elevationChangeM !== undefined)
   const splitLengthM = getSplitLengthM(activityType, units)
   const elevationUnitM = units === 'metric' ? 1 : METRES_PER_FOOT
   const highestSpeedMps = max(splits, ({speedMps}) => speedMps) ?? 1

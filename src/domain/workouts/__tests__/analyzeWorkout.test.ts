@@ -77,6 +77,18 @@ describe('charts', () => {
     expect(charts.speed.filter(point => point.followsGap)).toHaveLength(1)
   })
 
+  it('connects the altitudes of a sparse route', () => {
+    const {charts} = analyzeRecording({route: createRoute({stepS: 60})})
+
+    expect(charts.elevation.map(point => point.followsGap)).toEqual(Array(16).fill(false))
+  })
+
+  it('has no elevation for a swim', () => {
+    const {charts} = analyzeRecording({workout: createWorkout({activityType: 'swimming'}), route: createRoute()})
+
+    expect(charts.elevation).toEqual([])
+  })
+
   it('has none for values that were not recorded', () => {
     expect(Object.values(analyzeRecording().charts).flat()).toEqual([])
   })

@@ -55,6 +55,19 @@ describe('calculateSplits', () => {
     expect(getDurationsS({workout, route: createRoute({elapsedS: 1200, getNorthM})})).toEqual([300, 300, 300])
   })
 
+  it('keeps the pace of a split whose pause falls between two points', () => {
+    const workout = createWorkout({elapsedS: 1020, distanceM: 3000, pauses: [createPause(390, 510)]})
+    const getNorthM = seconds => (seconds - Math.min(Math.max(seconds - 390, 0), 120)) / 0.3
+
+    expect(getDurationsS({workout, route: createRoute({elapsedS: 1020, stepS: 60, getNorthM})})).toEqual([300, 300, 300])
+  })
+
+  it('counts a repeated distance sample once', () => {
+    const samples = createSamples(Array(15).fill(200), 60)
+
+    expect(getDurationsS({distance: [...samples, samples[2]]})).toEqual([300, 300, 300])
+  })
+
   it('ignores the route after an open pause', () => {
     const workout = createWorkout({pauses: [createPause(600)]})
 
