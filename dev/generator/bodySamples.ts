@@ -7,7 +7,7 @@ import {createReading} from './vitalSamples'
 import type {WorkoutPlan} from './workoutPlans'
 
 const HEIGHT_M = 1.79
-const WEIGH_IN_PROBABILITY = 0.72
+const WEIGH_IN_PROBABILITY = 0.88
 const PHONE_COPY_PROBABILITY = 0.15
 
 /** From 0 today toward 1 in the distant past. */
