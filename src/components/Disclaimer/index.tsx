@@ -1,0 +1,18 @@
+import {StyleSheet} from 'react-native'
+import type {ReactElement} from 'react'
+
+import {Text} from '@components/Text'
+import {useLocalization} from '@i18n/localization'
+import {SPACING} from '@styles/layout'
+
+/** The not-medical notice at the foot of a screen. */
+export function Disclaimer(): ReactElement {
+  const {t} = useLocalization()
+  return (
+    <Text variant="bodySmall" color="textMuted" align="center" style={styles.text}>
+      {t('common.disclaimer')}
+    </Text>
+  )
+}
+
+const styles = StyleSheet.create({text: {paddingTop: SPACING.xs}})

@@ -1,0 +1,31 @@
+import type {UseQueryResult} from '@tanstack/react-query'
+
+import {type AccessStatus, READ_TYPES} from '@data/models/access'
+import {METRIC_TYPES} from '@data/models/metric'
+
+import type {HealthContext} from '../core/healthContext'
+import {loadIfGranted} from '../core/loadIfGranted'
+import {useHealthQuery} from '../core/useHealthQuery'
+import {loadMetricOverview} from '../metrics/loadMetricOverview'
+
+/** What keeps the whole dashboard from showing data, if anything. */
+export type StoreState = Exclude<AccessStatus['availability'], 'available'> | 'denied' | 'empty' | 'ready'
+
+/** Makes the same reads as today's cards, so it adds no store call. */
+async function loadIsStoreEmpty(context: HealthContext): Promise<boolean> {
+  const overviews = await Promise.all(
+    METRIC_TYPES.map(type => loadIfGranted(loadMetricOverview(context, type, context.today)))
+  )
+  return overviews.every(overview => !overview || (overview.history.length === 0 && overview.reading.kind === 'noData'))
+}
+
+async function loadStoreState(context: HealthContext): Promise<StoreState> {
+  const {availability, deniedReadTypes, unsupportedTypes} = await context.reader.getAccessStatus()
+  if (availability !== 'available') return availability
+  if (READ_TYPES.every(type => deniedReadTypes.includes(type) || unsupportedTypes.includes(type))) return 'denied'
+  return (await loadIsStoreEmpty(context)) ? 'empty' : 'ready'
+}
+
+export function useStoreState(): UseQueryResult<StoreState> {
+  return useHealthQuery(['storeState'], loadStoreState)
+}

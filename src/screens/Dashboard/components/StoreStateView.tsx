@@ -1,0 +1,31 @@
+import type {ReactElement} from 'react'
+
+import {Button} from '@components/Button'
+import {AccessDeniedView} from '@components/HealthErrorView'
+import {StateView} from '@components/StateView'
+import {StoreUnavailableView} from '@components/StoreUnavailableView'
+import {useOpenAccessSettings} from '@hooks/useOpenAccessSettings'
+import {useLocalization} from '@i18n/localization'
+import {useAccessStatus} from '@queries/core/useAccessStatus'
+import type {StoreState} from '@queries/dashboard/useStoreState'
+
+function ConnectHint(): ReactElement {
+  const {t} = useLocalization()
+  const openAccessSettings = useOpenAccessSettings()
+  const store = t(`common.healthStore.${useAccessStatus().data?.platform ?? 'healthKit'}`)
+  return (
+    <StateView
+      icon="heart-plus-outline"
+      title={t('dashboard.empty.title')}
+      message={t('dashboard.empty.message', {store})}>
+      <Button label={t('dashboard.empty.action', {store})} onPress={openAccessSettings} />
+    </StateView>
+  )
+}
+
+/** Says why the dashboard has nothing to show, and what to do next. */
+export function StoreStateView({state}: {state: Exclude<StoreState, 'ready'>}): ReactElement {
+  if (state === 'denied') return <AccessDeniedView />
+  if (state === 'empty') return <ConnectHint />
+  return <StoreUnavailableView availability={state} />
+}

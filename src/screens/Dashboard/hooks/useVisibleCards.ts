@@ -1,0 +1,50 @@
+import {useCallback, useLayoutEffect, useMemo, useRef} from 'react'
+import {AccessibilityInfo} from 'react-native'
+import {reorderItems} from 'react-native-reorderable-list'
+
+import type {MetricType} from '@data/models/metric'
+import {applyVisibleOrder} from '@domain/dashboard/cardOrder'
+import {useCardOrder} from '@hooks/useCardOrder'
+import {useLocalization} from '@i18n/localization'
+import {updateConfig} from '@store/configSlice'
+import {useAppSelector, useAppStore} from '@store/hooks'
+
+interface VisibleCards {
+  types: MetricType[]
+  /** Saves the new order. Its identity survives a reorder, so that the cards that did not move do not render. */
+  moveCard: (type: MetricType, offset: number) => void
+}
+
+export function useVisibleCards(): VisibleCards {
+  const store = useAppStore()
+  const {t} = useLocalization()
+  const cardOrder = useCardOrder()
+  const hiddenCards = useAppSelector(state => state.config.hiddenCards)
+  const types = useMemo(() => cardOrder.filter(type => !hiddenCards.includes(type)), [cardOrder, hiddenCards])
+
+  const latestTypes = useRef(types)
+  useLayoutEffect(() => {
+    latestTypes.current = types
+  }, [types])
+
+  const moveCard = useCallback(
+    (type: MetricType, offset: number) => {
+      const visibleTypes = latestTypes.current
+      const fromIndex = visibleTypes.indexOf(type)
+      const toIndex = fromIndex + offset
+      if (toIndex < 0 || toIndex >= visibleTypes.length) return
+      const visibleOrder = reorderItems(visibleTypes, fromIndex, toIndex)
+      store.dispatch(updateConfig({cardOrder: applyVisibleOrder(store.getState().config.cardOrder, visibleOrder)}))
+      AccessibilityInfo.announceForAccessibility(
+        t('dashboard.card.moved', {
+          metric: t(`common.metric.${type}`),
+          position: toIndex + 1,
+          total: visibleTypes.length
+        })
+      )
+    },
+    [store, t]
+  )
+
+  return {types, moveCard}
+}
