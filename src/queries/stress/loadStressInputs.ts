@@ -3,7 +3,6 @@ import {extent, greatest} from 'd3-array'
 import type {HealthSample} from '@data/models/sample'
 import type {StressThresholds} from '@data/models/stress'
 import type {DayKey} from '@data/models/time'
-import {getSourcePreferences} from '@domain/sources/sourcePreferences'
 import {getStressThresholds, STRESS_RULE, type StressSignals} from '@domain/stress/stressRule'
 import {getTrailingRange} from '@domain/time/days'
 

@@ -1,0 +1,27 @@
+import {type ReactElement, useState} from 'react'
+
+import {PermissionNotice} from '@components/PermissionNotice'
+import {useOpenAccessSettings} from '@hooks/useOpenAccessSettings'
+import {useRequestBackgroundAccess} from '@hooks/useRequestBackgroundAccess'
+import {useLocalization} from '@i18n/localization'
+import {useAccessStatus} from '@queries/core/useAccessStatus'
+
+/** Shown while the health store refuses background reads. After a refusal the system stops asking, so it opens Settings. */
+export function BackgroundAccessNotice({message}: {message: string}): ReactElement | null {
+  const {t} = useLocalization()
+  const {data: status} = useAccessStatus()
+  const requestAccess = useRequestBackgroundAccess()
+  const openAccessSettings = useOpenAccessSettings()
+  const [isRefused, setIsRefused] = useState(false)
+
+  if (status?.availability !== 'available' || status.canReadInBackground) return null
+  return (
+    <PermissionNotice
+      icon="sync-off"
+      title={t('widgets.backgroundAccess.title')}
+      message={message}
+      actionLabel={t(isRefused ? 'common.openSettings' : 'widgets.backgroundAccess.allow')}
+      onPress={isRefused ? openAccessSettings : async () => setIsRefused(!(await requestAccess()))}
+    />
+  )
+}

@@ -1,0 +1,103 @@
+import type {MetricType} from '@data/models/metric'
+import type {StressThresholds} from '@data/models/stress'
+import type {Workout} from '@data/models/workout'
+import type {MetricChange} from '@domain/metrics/summary'
+import type {Readiness} from '@domain/readiness/readiness'
+import {getTrailingRange} from '@domain/time/days'
+import {encodeOutline} from '@domain/workouts/outline'
+import {cleanRoute} from '@domain/workouts/track'
+
+import type {HealthContext} from '../core/healthContext'
+import {loadIfGranted} from '../core/loadIfGranted'
+import {type ActivityRing, loadActivityRings} from '../metrics/loadActivityRings'
+import {type DayReading, loadMetricOverview} from '../metrics/loadMetricOverview'
+import {loadRecentChanges} from '../metrics/loadRecentChanges'
+import {loadReadiness} from '../scores/readiness'
+import {loadStressThresholds} from '../stress/loadStressInputs'
+import {loadWorkouts} from '../workoutList/loadWorkouts'
+
+const VITAL_TYPES: MetricType[] = ['spo2', 'hrv', 'restingHR', 'heartRate', 'respRate']
+const WORKOUT_DAY_COUNT = 30
+const RECENT_WORKOUT_COUNT = 3
+
+export interface MetricContent {
+  type: MetricType
+  reading: DayReading | null
+}
+
+/** The health values of a snapshot, before formatting. Null stands for a type that the user denied. */
+export interface SnapshotContent {
+  loadedAt: number
+  star: MetricContent
+  steps: MetricContent
+  vitals: MetricContent[]
+  rings: ActivityRing[] | null
+  changes: MetricChange[]
+  readiness: Readiness | null
+  /** Newest first. */
+  workouts: Workout[] | null
+  /** Of the newest workout. */
+  routeOutline: string[]
+  stressThresholds: StressThresholds | null
+}
+
+async function loadMetric(context: HealthContext, type: MetricType): Promise<MetricContent> {
+  const overview = await loadIfGranted(loadMetricOverview(context, type, context.today))
+  return {type, reading: overview?.reading ?? null}
+}
+
+async function loadRecentWorkouts(context: HealthContext): Promise<Workout[]> {
+  const workouts = await loadWorkouts(context, getTrailingRange(context.today, WORKOUT_DAY_COUNT))
+  return Promise.all(
+    workouts
+      .slice(-RECENT_WORKOUT_COUNT)
+      .reverse()
+      .map(async workout =>
+        workout.hasTotals
+          ? workout
+          : {...workout, ...(await loadIfGranted(context.reader.getWorkoutTotals(workout.id)))}
+      )
+  )
+}
+
+async function loadRouteOutline(context: HealthContext, workout: Workout): Promise<string[]> {
+  if (workout.hasRoute === false) return []
+  const route = await loadIfGranted(context.reader.getRoute(workout.id))
+  const track = route?.status === 'available' && cleanRoute(workout, route.points)
+  return track ? encodeOutline(track) : []
+}
+
+/**
+ * Uses the dashboard's reads. Only the route, which the Pro widget alone shows, and Health Connect's workout totals
+ * cost further store calls. Rejects when a read fails for any reason but denied access.
+ */
+export async function loadSnapshotContent(
+  context: HealthContext,
+  starMetric: MetricType,
+  isPro: boolean
+): Promise<SnapshotContent> {
+  const [star, steps, vitals, rings, changes, readiness, workouts, stressThresholds] = await Promise.all([
+    loadMetric(context, starMetric),
+    loadMetric(context, 'steps'),
+    Promise.all(VITAL_TYPES.map(type => loadMetric(context, type))),
+    loadIfGranted(loadActivityRings(context, context.today)),
+    loadRecentChanges(context, context.today),
+    loadIfGranted(loadReadiness(context, context.today)),
+    loadIfGranted(loadRecentWorkouts(context)),
+    loadIfGranted(loadStressThresholds(context, context.today))
+  ])
+  const lastWorkout = workouts?.at(0)
+  const routeOutline = isPro && lastWorkout ? await loadRouteOutline(context, lastWorkout) : []
+  return {
+    loadedAt: context.now,
+    star,
+    steps,
+    vitals,
+    rings,
+    changes,
+    readiness,
+    workouts,
+    routeOutline,
+    stressThresholds
+  }
+}

@@ -1,0 +1,60 @@
+import type {ReactElement} from 'react'
+
+import {Card} from '@components/Card'
+import {InlineHealthError} from '@components/InlineHealthError'
+import {QueryBoundary} from '@components/QueryBoundary'
+import {Skeleton} from '@components/Skeleton'
+import {StatRow} from '@components/StatRow'
+import {Text} from '@components/Text'
+import type {StressThresholds} from '@data/models/stress'
+import {STRESS_RULE} from '@domain/stress/stressRule'
+import {useLocalization} from '@i18n/localization'
+import type {HealthContext} from '@queries/core/healthContext'
+import {useHealthQuery} from '@queries/core/useHealthQuery'
+import {loadStressThresholds} from '@queries/stress/loadStressInputs'
+import {HealthStoreError} from '@service/healthStore/HealthStoreError'
+
+/** The thresholds need no heart rate samples, but no alert can fire without them. */
+async function loadUsableThresholds(context: HealthContext): Promise<StressThresholds | null> {
+  const {deniedReadTypes} = await context.reader.getAccessStatus()
+  if (deniedReadTypes.includes('heartRate'))
+    throw new HealthStoreError('notGranted', 'Read access to heartRate is denied.')
+  return loadStressThresholds(context, context.today)
+}
+
+export function ThresholdsCard(): ReactElement {
+  const {t, format} = useLocalization()
+  const query = useHealthQuery(['stressThresholds'], loadUsableThresholds)
+  return (
+    <Card>
+      <QueryBoundary
+        query={query}
+        skeleton={<Skeleton height={40} />}
+        renderError={(error, onRetry) => <InlineHealthError error={error} onRetry={onRetry} />}>
+        {thresholds =>
+          thresholds ? (
+            // Rounded toward the side that meets the rule.
+            <StatRow
+              stats={[
+                {
+                  label: t('widgets.stress.maxHrv'),
+                  quantity: format.metric('hrv', Math.floor(thresholds.maxHrv)),
+                  testID: 'stress-max-hrv'
+                },
+                {
+                  label: t('widgets.stress.minHeartRate'),
+                  quantity: format.metric('heartRate', Math.ceil(thresholds.minHeartRate)),
+                  testID: 'stress-min-heart-rate'
+                }
+              ]}
+            />
+          ) : (
+            <Text variant="bodyMedium" color="textSecondary">
+              {t('widgets.stress.noBaseline', {days: STRESS_RULE.minBaselineDayCount})}
+            </Text>
+          )
+        }
+      </QueryBoundary>
+    </Card>
+  )
+}
