@@ -19,6 +19,9 @@ export const DARK_PALETTE = {
   energyFill: '#FF8A5C',
   exerciseFill: '#B6E35A',
   bodyFill: '#4CC9F0',
+  accentFill: '#2FD9A8',
+  warningFill: '#FFC24D',
+  heartFill: '#FF7391',
   backdrop: '#000000',
   switchThumb: '#FFFFFF'
 }
@@ -47,6 +50,9 @@ export const LIGHT_PALETTE: Palette = {
   energyFill: '#F2652E',
   exerciseFill: '#62A60A',
   bodyFill: '#0C9BD0',
+  accentFill: '#0A9F7A',
+  warningFill: '#D98200',
+  heartFill: '#E23A68',
   backdrop: '#0E1B1E',
   switchThumb: '#FFFFFF'
 }

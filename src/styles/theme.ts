@@ -24,9 +24,17 @@ export function applyOpacity(color: string, opacity: number): string {
 }
 
 function createTheme(colors: Palette, isDark: boolean): Theme {
-  const {accent, warning, danger, heart, sleep, energyFill, exerciseFill, bodyFill} = colors
-  const fills = {accent, warning, danger, heart, sleep, energy: energyFill, exercise: exerciseFill, body: bodyFill}
-  const tintOpacity = isDark ? 0.15 : 0.08
+  const fills = {
+    accent: colors.accentFill,
+    warning: colors.warningFill,
+    danger: colors.danger,
+    energy: colors.energyFill,
+    exercise: colors.exerciseFill,
+    body: colors.bodyFill,
+    heart: colors.heartFill,
+    sleep: colors.sleep
+  }
+  const tintOpacity = isDark ? 0.15 : 0.1
   const tints = Object.fromEntries(Object.entries(fills).map(([name, fill]) => [name, applyOpacity(fill, tintOpacity)]))
   return {isDark, colors, fills, tints: tints as Theme['tints']}
 }

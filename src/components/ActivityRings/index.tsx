@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react'
+import {Fragment, type ReactElement} from 'react'
 import Svg from 'react-native-svg'
 
 import {ProgressArc} from '@components/ProgressArc'
@@ -7,6 +7,9 @@ import {applyOpacity, useTheme} from '@styles/theme'
 
 /** From the outer ring inwards. */
 export const RING_COLORS: readonly AccentColor[] = ['energy', 'exercise', 'body']
+
+/** How far the shadow of a second lap reaches past its tip, in points. */
+const LAP_SHADOW_LENGTH = 2
 
 interface Props {
   size: number
@@ -18,21 +21,33 @@ interface Props {
 }
 
 export function ActivityRings({size, fractions, colors = RING_COLORS, thickness = 0.11}: Props): ReactElement {
-  const {fills} = useTheme()
+  const {fills, colors: palette} = useTheme()
   const strokeWidth = size * thickness
   return (
     <Svg width={size} height={size} aria-hidden>
-      {fractions.map((fraction, index) => (
-        <ProgressArc
-          key={colors[index]}
-          center={size / 2}
-          radius={(size - strokeWidth) / 2 - index * strokeWidth * 1.16}
-          strokeWidth={strokeWidth}
-          fraction={fraction}
-          color={fills[colors[index]]}
-          trackColor={applyOpacity(fills[colors[index]], 0.17)}
-        />
-      ))}
+      {fractions.map((fraction, index) => {
+        const color = fills[colors[index]]
+        const radius = (size - strokeWidth) / 2 - index * strokeWidth * 1.16
+        const arc = {center: size / 2, radius, strokeWidth, color}
+        const lapFraction = Math.max(fraction % 1, 0.001)
+        return (
+          <Fragment key={colors[index]}>
+            <ProgressArc {...arc} fraction={fraction} trackColor={applyOpacity(color, 0.17)} />
+            {fraction >= 1 && (
+              <>
+                <ProgressArc
+                  {...arc}
+                  strokeWidth={strokeWidth - 1}
+                  fraction={lapFraction + LAP_SHADOW_LENGTH / (2 * Math.PI * radius)}
+                  color={applyOpacity(palette.backdrop, 0.55)}
+                  trackColor="none"
+                />
+                <ProgressArc {...arc} fraction={lapFraction} trackColor="none" />
+              </>
+            )}
+          </Fragment>
+        )
+      })}
     </Svg>
   )
 }

@@ -54,7 +54,7 @@ export function Button(props: Props): ReactElement {
       <Text variant={background ? 'titleMedium' : 'titleSmall'} color={textColor} align="center" style={styles.label}>
         {label}
       </Text>
-      {hasProMark && <ProMark />}
+      {hasProMark && <ProMark isOnAccent={variant === 'primary'} />}
     </Touchable>
   )
 }

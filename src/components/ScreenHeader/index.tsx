@@ -8,21 +8,30 @@ import {useLocalization} from '@i18n/localization'
 import {SCREEN_MARGIN, SPACING, TOUCH_TARGET} from '@styles/layout'
 
 interface Props {
-  title: string
+  /** Absent over a map. */
+  title?: string
+  isOverMap?: boolean
   /** One IconButton. */
   action?: ReactNode
 }
 
 /** The bar of a stack screen: back button, centered title and an optional action. */
-export function ScreenHeader({title, action}: Props): ReactElement {
+export function ScreenHeader({title, isOverMap, action}: Props): ReactElement {
   const {t} = useLocalization()
   const goBack = useGoBack()
   return (
     <View style={styles.header}>
-      <IconButton icon="chevron-left" label={t('common.back')} onPress={goBack} />
-      <Text role="heading" variant="titleMedium" align="center" maxFontSizeMultiplier={1.4} style={styles.title}>
-        {title}
-      </Text>
+      <IconButton
+        icon="chevron-left"
+        background={isOverMap ? 'background' : 'surface'}
+        label={t('common.back')}
+        onPress={goBack}
+      />
+      {title && (
+        <Text role="heading" variant="titleMedium" align="center" maxFontSizeMultiplier={1.4} style={styles.title}>
+          {title}
+        </Text>
+      )}
       <View style={styles.action}>{action}</View>
     </View>
   )
@@ -32,6 +41,8 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
     gap: SPACING.sm,
     paddingHorizontal: SCREEN_MARGIN,
     paddingVertical: SPACING.sm

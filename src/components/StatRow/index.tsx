@@ -15,10 +15,15 @@ export interface Stat {
   testID?: string
 }
 
+interface Props {
+  stats: Stat[]
+  variant?: 'titleMedium' | 'headlineSmall'
+}
+
 const MISSING_QUANTITY: Quantity = [{value: '–'}]
 
 /** A card's footer: up to three labelled figures between vertical rules. */
-export function StatRow({stats}: {stats: Stat[]}): ReactElement {
+export function StatRow({stats, variant = 'titleMedium'}: Props): ReactElement {
   const styles = useStyles()
   const isStacked = useIsLargeText()
   return (
@@ -26,7 +31,7 @@ export function StatRow({stats}: {stats: Stat[]}): ReactElement {
       {stats.map(({label, quantity, testID}, index) => (
         <View key={label} accessible style={!isStacked && [styles.cell, index > 0 && styles.laterCell]}>
           <Text variant="overline">{label}</Text>
-          <ValueText testID={testID} quantity={quantity ?? MISSING_QUANTITY} variant="titleMedium" />
+          <ValueText testID={testID} quantity={quantity ?? MISSING_QUANTITY} variant={variant} />
         </View>
       ))}
     </View>

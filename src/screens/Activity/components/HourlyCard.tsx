@@ -5,6 +5,7 @@ import {Card} from '@components/Card'
 import {CardError} from '@components/CardError'
 import {Chart} from '@components/charts/Chart'
 import {type ChartSelection, useChartSelection, useSelectedIndex} from '@components/charts/selection'
+import type {YAxis} from '@components/charts/types'
 import {QueryBoundary} from '@components/QueryBoundary'
 import {Skeleton} from '@components/Skeleton'
 import {Text} from '@components/Text'
@@ -22,6 +23,8 @@ import {useTheme} from '@styles/theme'
 import {type HourValue, listHourValues} from '../index.util'
 
 const CHART_HEIGHT = 116
+/** An hour either counts as stood or does not, so the axis needs no labels. */
+const STAND_AXIS: YAxis = {domain: {low: 0, high: 1}, ticks: [0], formatTick: () => ''}
 const LABELLED_HOURS = [0, 6, 12, 18]
 
 interface Props {
@@ -102,7 +105,7 @@ export function HourlyCard({type, day, color, goal}: Props): ReactElement {
                 ticks,
                 formatTick: index => format.time(hours[index].start)
               }}
-              yAxis={{formatTick: format.number}}
+              yAxis={type === 'standHours' ? STAND_AXIS : {formatTick: format.number}}
               layers={[{kind: 'bars', values: hours.map(({value}) => value), color: fills[color]}]}
               selection={selection}
               accessibilityLabel={t('dashboard.activity.chart', {metric, total: formatValue(total)})}
