@@ -1,9 +1,9 @@
 import {getSampleId} from '../../../dev/health/records'
 
 export const QUANTITY_PREFIX = 'HKQuantityTypeIdentifier'
-export const STAND_HOUR = 'HKCategoryTypeIdentifierAppleStandHour'
-export const SLEEP = 'HKCategoryTypeIdentifierSleepAnalysis'
-export const WRIST_TEMPERATURE_BASELINE = 35
+const STAND_HOUR = 'HKCategoryTypeIdentifierAppleStandHour'
+const SLEEP = 'HKCategoryTypeIdentifierSleepAnalysis'
+const WRIST_TEMPERATURE_BASELINE = 35
 
 /** By identifier suffix: the type, the unit that the double answers in, and its factor from the canonical unit. */
 const QUANTITY_TYPES = {

@@ -10,7 +10,7 @@ import {toTimeRangeFilter} from './timeRange'
 const MAX_PAGE_SIZE = 5000
 
 /** The library throws on a key whose value is null or undefined, so `options` must omit the unused ones. */
-export function readPage<T extends RecordType>(
+function readPage<T extends RecordType>(
   client: HealthConnectClient,
   recordType: T,
   options: ReadRecordsOptions

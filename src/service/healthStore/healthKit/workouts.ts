@@ -1,7 +1,7 @@
 import type {QueryStatisticsResponse, WorkoutProxyTyped, WorkoutQueryOptions} from '@kingstinct/react-native-healthkit'
 
 import {MINUTE_MS, SECOND_MS, type TimeInterval} from '@data/models/time'
-import type {SeriesType, Workout} from '@data/models/workout'
+import type {SeriesType, Workout, WorkoutTotals} from '@data/models/workout'
 
 import {omitZero, selectWorkoutsStartingIn} from '../common/workouts'
 import {readOptional} from '../HealthStoreError'
@@ -60,6 +60,10 @@ export async function listWorkouts(client: HealthKitClient, range: TimeInterval)
 
 export function hasWorkoutBefore(client: HealthKitClient, time: number): Promise<boolean> {
   return visitWorkouts(client, {filter: {date: {endDate: new Date(time)}}, limit: 1}, proxies => proxies.length > 0)
+}
+
+export async function getWorkoutTotals(client: HealthKitClient, workoutId: string): Promise<WorkoutTotals> {
+  return (await visitWorkout(client, workoutId, ({distanceM, energyKcal}) => ({distanceM, energyKcal}))) ?? {}
 }
 
 export function getWorkout(client: HealthKitClient, workoutId: string): Promise<Workout | null> {
