@@ -3,18 +3,20 @@ import {AccessibilityInfo} from 'react-native'
 
 import {Text} from '@components/Text'
 
+interface Props {
+  message: string
+  isError: boolean
+  testID: string
+}
+
 /** A field's hint or error. Screen readers announce an error when it appears. */
-export function FieldMessage({message, isError}: {message: string; isError: boolean}): ReactElement {
+export function FieldMessage({message, isError, testID}: Props): ReactElement {
   useEffect(() => {
     if (isError) AccessibilityInfo.announceForAccessibility(message)
   }, [isError, message])
 
   return (
-    <Text
-      testID={isError ? 'measurement-error' : 'measurement-hint'}
-      variant="bodyMedium"
-      color={isError ? 'danger' : 'textMuted'}
-      align="center">
+    <Text testID={testID} variant="bodyMedium" color={isError ? 'danger' : 'textMuted'} align="center">
       {message}
     </Text>
   )

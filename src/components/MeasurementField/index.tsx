@@ -11,13 +11,14 @@ import {
   stepMeasurementInput
 } from '@domain/body/measurementInput'
 import {computeDisplayedChange, UNITS_BY_TYPE} from '@domain/body/measurementUnits'
+import {getDecimalSeparator} from '@i18n/format/measurementFormat'
 import {joinQuantity} from '@i18n/format/quantity'
 import {useLocalization} from '@i18n/localization'
 
 import {AmountInput} from './AmountInput'
 import {FieldMessage} from './FieldMessage'
 import {useStyles} from './index.styled'
-import {formatInputError, getDecimalSeparator, getUnitLabel} from './index.util'
+import {formatInputError, getUnitLabel} from './index.util'
 import {StepButton} from './StepButton'
 
 interface Props {
@@ -90,7 +91,11 @@ export function MeasurementField({type, label, input, reference, onChange, onSub
         </View>
         <StepButton direction={1} onStep={stepInput} />
       </View>
-      <FieldMessage message={getMessage()} isError={isInvalid} />
+      <FieldMessage
+        testID={error ? 'measurement-error' : 'measurement-hint'}
+        message={getMessage()}
+        isError={isInvalid}
+      />
       {units.length > 1 && (
         <View role="radiogroup" style={styles.units}>
           {units.map(option => (

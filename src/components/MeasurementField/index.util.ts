@@ -1,22 +1,9 @@
 import type {WritableType} from '@data/models/metric'
-import {createMeasurementInput, type InputError, type MeasurementInput} from '@domain/body/measurementInput'
-import {getLimitsInUnit, type MeasurementUnit, UNITS_BY_TYPE} from '@domain/body/measurementUnits'
+import type {InputError} from '@domain/body/measurementInput'
+import {getLimitsInUnit, type MeasurementUnit} from '@domain/body/measurementUnits'
 import {INCHES_PER_FOOT} from '@domain/units/conversions'
 import {joinQuantity} from '@i18n/format/quantity'
 import type {Localization} from '@i18n/localization'
-
-export function getDecimalSeparator({format}: Localization): string {
-  return format.number(0, 1).charAt(1)
-}
-
-/** The input that shows canonical `value` in the user's unit system. */
-export function createInitialInput(
-  type: WritableType,
-  value: number | undefined,
-  localization: Localization
-): MeasurementInput {
-  return createMeasurementInput(value, UNITS_BY_TYPE[type][localization.units], getDecimalSeparator(localization))
-}
 
 export function getUnitLabel(unit: MeasurementUnit, {t}: Localization): string {
   return unit === 'feetAndInches' ? t('body.field.feetAndInches') : t(`common.unit.${unit}`)

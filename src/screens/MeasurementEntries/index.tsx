@@ -74,6 +74,8 @@ function EntryList({type, onLog}: {type: WritableType; onLog: () => void}): Reac
         getItemType={item => item.kind}
         contentContainerStyle={contentStyle}
         refreshControl={<HealthRefreshControl />}
+        // A new entry appears at the top, where the default would keep it above the viewport.
+        maintainVisibleContentPosition={{disabled: true}}
         onEndReached={loadNextPage}
         onEndReachedThreshold={2}
         ListEmptyComponent={renderEmptyState()}

@@ -75,7 +75,7 @@ export function DateTimeField({time, error, onChange}: Props): ReactElement {
           </View>
         ))}
       </ListCard>
-      {error && <FieldMessage message={error} isError />}
+      {error && <FieldMessage testID="measurement-error" message={error} isError />}
     </>
   )
 }

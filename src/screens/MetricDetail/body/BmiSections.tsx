@@ -12,6 +12,7 @@ import {Text} from '@components/Text'
 import type {HealthSample} from '@data/models/sample'
 import {BMI_BOUNDARIES, computeWeightAtBmi} from '@domain/body/bmi'
 import {toDayKey} from '@domain/time/days'
+import {formatMeasurement} from '@i18n/format/measurementFormat'
 import {joinQuantity} from '@i18n/format/quantity'
 import {useLocalization} from '@i18n/localization'
 import {type BmiReading, useBmiReading} from '@queries/body/useBmiReading'
@@ -29,7 +30,7 @@ function ScaleCard({bmi, height}: {bmi: number; height: HealthSample}): ReactEle
       <Text variant="overline">{t('body.bmi.scale')}</Text>
       <BmiScale bmi={bmi} />
       <Text variant="bodyMedium" color="textSecondary">
-        {t('body.bmi.scaleDetail', {height: joinQuantity(format.height(height.value))})}
+        {t('body.bmi.scaleDetail', {height: joinQuantity(formatMeasurement('height', height.value, localization))})}
       </Text>
       <Divider />
       <StatRow
@@ -42,16 +43,17 @@ function ScaleCard({bmi, height}: {bmi: number; height: HealthSample}): ReactEle
   )
 }
 
-/** The scale and the height behind the BMI, or the offer to log a height. */
+/** The scale and the height behind the BMI. */
 export function BmiSections({view: {day, today, sourceId}}: {view: MetricView}): ReactElement {
-  const {t, format} = useLocalization()
+  const localization = useLocalization()
+  const {t, format} = localization
   const navigation = useNavigation()
   const query = useBmiReading(day, sourceId)
 
-  function renderReading({bmi, height, newerHeight}: BmiReading): ReactElement {
-    if (!height) return <LogButton type="height" />
+  function renderReading({bmi, height, newerHeight}: BmiReading): ReactElement | null {
+    if (!height) return null
     const heightDetail = newerHeight
-      ? t('body.bmi.newerHeight', {height: joinQuantity(format.height(newerHeight.value))})
+      ? t('body.bmi.newerHeight', {height: joinQuantity(formatMeasurement('height', newerHeight.value, localization))})
       : t('body.entries.timeAndSource', {
           time: format.relativeDay(toDayKey(height.end), today),
           source: height.sourceName
@@ -67,7 +69,7 @@ export function BmiSections({view: {day, today, sourceId}}: {view: MetricView}):
             color="body"
             title={t('common.metric.height')}
             subtitle={heightDetail}
-            value={joinQuantity(format.height(height.value))}
+            value={joinQuantity(formatMeasurement('height', height.value, localization))}
             onPress={() => navigation.navigate('MeasurementEntries', {type: 'height'})}
           />
         </ListCard>

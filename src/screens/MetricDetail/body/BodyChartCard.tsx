@@ -3,10 +3,7 @@ import type {ReactElement} from 'react'
 import {Card} from '@components/Card'
 import {useChartSelection} from '@components/charts/selection'
 import {QueryBoundary} from '@components/QueryBoundary'
-import {StateView} from '@components/StateView'
-import {METRICS} from '@data/models/metricTable'
 import {getRangeStatistics} from '@domain/ranges/rangeStatistics'
-import {useLocalization} from '@i18n/localization'
 import {type BodySeries, useBodySeries} from '@queries/body/useBodySeries'
 
 import {ChartCardSkeleton} from '../components/ChartCardSkeleton'
@@ -14,29 +11,19 @@ import {StatisticsRow} from '../components/StatisticsRow'
 import {SummaryText} from '../components/SummaryText'
 import type {MetricView} from '../metricView'
 import {BodyChart} from './BodyChart'
+import {BodyEmptyState, isEmptyState} from './BodyEmptyState'
 import {BodyReadout} from './BodyReadout'
 
 /** The chart card of weight, body fat and BMI. */
 export function BodyChartCard({view}: {view: MetricView}): ReactElement {
-  const {type, period, day, today, sourceId} = view
-  const {t} = useLocalization()
+  const {type, period, day, sourceId} = view
   const query = useBodySeries(type, period, day, sourceId)
   // `view.selection` counts buckets, and this chart counts days in every range.
   const selection = useChartSelection([period.firstDay, period.lastDay, sourceId].join())
 
   function renderSeries(series: BodySeries): ReactElement {
-    const {kind} = series.reading
-    if (kind === 'noHeight' || (kind === 'noData' && day === today)) {
-      return (
-        <StateView
-          testID="latest-value"
-          icon={METRICS[type].icon}
-          color="body"
-          title={t('common.state.noData')}
-          message={t(`body.empty.${type === 'bmi' || type === 'bodyFat' ? type : 'weight'}`)}
-        />
-      )
-    }
+    if (isEmptyState(series, view))
+      return <BodyEmptyState type={type} isHeightMissing={series.reading.kind === 'noHeight'} />
     return (
       <Card>
         <BodyReadout view={view} series={series} selection={selection} />

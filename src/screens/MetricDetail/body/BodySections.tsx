@@ -1,9 +1,11 @@
 import type {ReactElement} from 'react'
 
 import {toWritableType} from '@domain/body/entries'
+import {useBodySeries} from '@queries/body/useBodySeries'
 
 import type {MetricView} from '../metricView'
 import {BmiSections} from './BmiSections'
+import {isEmptyState} from './BodyEmptyState'
 import {CompositionCard} from './CompositionCard'
 import {GoalSection} from './goal/GoalSection'
 import {LogButton} from './LogButton'
@@ -13,6 +15,10 @@ import {TrendCard} from './TrendCard'
 
 /** Everything below the chart card of weight, body fat and BMI. */
 export function BodySections({view}: {view: MetricView}): ReactElement {
+  const series = useBodySeries(view.type, view.period, view.day, view.sourceId).data
+  // The empty state holds the Log button.
+  if (series && isEmptyState(series, view)) return <RelatedTiles view={view} />
+
   if (view.type === 'bmi') {
     return (
       <>

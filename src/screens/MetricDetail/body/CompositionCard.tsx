@@ -2,7 +2,7 @@ import type {ReactElement} from 'react'
 
 import {Card} from '@components/Card'
 import {Chart} from '@components/charts/Chart'
-import {convertSeries, getMetricAxis} from '@components/charts/metricAxis'
+import {convertSeries} from '@components/charts/metricAxis'
 import {formatBucketLabel, getPeriodAxis} from '@components/charts/periodAxis'
 import {useChartSelection} from '@components/charts/selection'
 import {type Series} from '@components/charts/types'
@@ -21,11 +21,13 @@ import {useTheme} from '@styles/theme'
 import type {MetricView} from '../metricView'
 import {CompositionReadout} from './CompositionReadout'
 
+const CHANGE_TICK_STEP = 0.5
+
 function CompositionChart({view, days}: {view: MetricView; days: BodyComposition[]}): ReactElement {
   const {period, today, sourceId} = view
   const localization = useLocalization()
   const {t, format} = localization
-  const {fills} = useTheme()
+  const {colors, fills} = useTheme()
   const selection = useChartSelection([period.firstDay, period.lastDay, sourceId].join())
 
   const getMeans = (mass: 'fatMassKg' | 'leanMassKg'): Series =>
@@ -37,6 +39,16 @@ function CompositionChart({view, days}: {view: MetricView; days: BodyComposition
   const leanMasses = getMeans('leanMassKg')
   const formatMass = (massKg: number | null): string => joinQuantity(format.metric('weight', massKg ?? 0))
 
+  // The masses lie tens of kilograms apart, so the chart shows the change of each on one scale.
+  const firstIndex = fatMasses.findIndex(massKg => massKg !== null)
+  const toChanges = (masses: Series): Series =>
+    convertSeries(
+      'weight',
+      masses.map(massKg => massKg && massKg - (masses[firstIndex] ?? 0)),
+      localization
+    )
+  const line = {kind: 'line', hasEndDot: true, maxGap: period.buckets.length} as const
+
   return (
     <>
       <CompositionReadout view={view} fatMasses={fatMasses} leanMasses={leanMasses} selection={selection} />
@@ -44,15 +56,10 @@ function CompositionChart({view, days}: {view: MetricView; days: BodyComposition
         testID="composition-chart"
         height={140}
         xAxis={getPeriodAxis(period, localization)}
-        yAxis={getMetricAxis('weight', localization)}
+        yAxis={{minTickStep: CHANGE_TICK_STEP, formatTick: tick => format.signedNumber(tick, 1)}}
         layers={[
-          {
-            kind: 'bars',
-            values: convertSeries('weight', leanMasses, localization),
-            color: fills.sleep,
-            stacked: {values: convertSeries('weight', fatMasses, localization), color: fills.body},
-            highlightedIndex: fatMasses.findLastIndex(mass => mass !== null)
-          }
+          {...line, values: toChanges(leanMasses), color: colors.textSecondary, isDashed: true},
+          {...line, values: toChanges(fatMasses), color: fills.body}
         ]}
         selection={selection}
         accessibilityLabel={t('body.chart.label', {
@@ -67,6 +74,12 @@ function CompositionChart({view, days}: {view: MetricView; days: BodyComposition
           })
         }
       />
+      <Text variant="bodySmall" color="textMuted">
+        {t('body.composition.changeSince', {
+          unit: format.metricUnit('weight') ?? '',
+          date: format.date(days[0].day, 'dayMonthYear')
+        })}
+      </Text>
     </>
   )
 }
@@ -82,7 +95,7 @@ export function CompositionCard({view}: {view: MetricView}): ReactElement {
       <Card>
         <QueryBoundary
           query={query}
-          skeleton={<Skeleton height={240} />}
+          skeleton={<Skeleton height={270} />}
           renderError={(error, onRetry) => <InlineHealthError error={error} onRetry={onRetry} />}>
           {days =>
             days.length > 0 ? (

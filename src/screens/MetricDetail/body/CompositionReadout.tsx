@@ -25,24 +25,36 @@ interface Props {
 export function CompositionReadout({view: {period, today}, fatMasses, leanMasses, selection}: Props): ReactElement {
   const localization = useLocalization()
   const {t, format} = localization
-  const {fills} = useTheme()
+  const {colors, fills} = useTheme()
   const selectedIndex = useSelectedIndex(selection)
   const hasSelectedMass = selectedIndex !== null && fatMasses[selectedIndex] !== null
   const index = hasSelectedMass ? selectedIndex : fatMasses.findLastIndex(mass => mass !== null)
 
   const masses = [
-    {testID: 'fat-mass', label: t('body.composition.fatMass'), color: fills.body, massKg: fatMasses[index]},
-    {testID: 'lean-mass', label: t('body.composition.leanMass'), color: fills.sleep, massKg: leanMasses[index]}
-  ]
+    {
+      testID: 'fat-mass',
+      label: t('body.composition.fatMass'),
+      color: fills.body,
+      shape: 'line',
+      massKg: fatMasses[index]
+    },
+    {
+      testID: 'lean-mass',
+      label: t('body.composition.leanMass'),
+      color: colors.textSecondary,
+      shape: 'dashedLine',
+      massKg: leanMasses[index]
+    }
+  ] as const
 
   return (
     <View style={styles.readout}>
       <Text variant="overline">{formatBucketLabel(period, index, today, localization)}</Text>
       <View style={styles.masses}>
-        {masses.map(({testID, label, color, massKg}) => (
+        {masses.map(({testID, massKg, ...legendItem}) => (
           <View key={testID} accessible style={styles.mass}>
             {massKg !== null && <ValueText testID={testID} quantity={format.metric('weight', massKg)} isTabular />}
-            <Legend items={[{label, color, shape: 'bar'}]} />
+            <Legend items={[legendItem]} />
           </View>
         ))}
       </View>
