@@ -18,5 +18,6 @@ export interface DevHost {
   /** Reloads the app with a launch request. */
   requestLaunch(parameters: LaunchParameters): Promise<void>
   clearStorage(): Promise<void>
-  registerBackgroundTasks?(services: Services): void
+  /** The production entry's start-up work, where the host can run it. */
+  prepareApp?(services: Services): void
 }

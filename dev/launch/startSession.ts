@@ -75,6 +75,6 @@ export async function startSession(host: DevHost): Promise<DevSession> {
   }
   // The fake keeps no purchases of its own, so it resumes from the entitlement that the app cached.
   billing.configure({entitlement: (await loadStore(services)).getState().entitlement.cached})
-  host.registerBackgroundTasks?.(services)
+  host.prepareApp?.(services)
   return {host, services}
 }

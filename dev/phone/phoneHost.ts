@@ -4,11 +4,12 @@ import {reloadAppAsync} from 'expo'
 import {registerDevMenuItems} from 'expo-dev-client'
 
 import {NativeDateTimePicker} from '@service/dateTimePicker/NativeDateTimePicker'
-import {expoFileSharing} from '@service/fileSharing/expoFileSharing'
+import {expoFileSharing, removeSharedFiles} from '@service/fileSharing/expoFileSharing'
 import {expoNotifications} from '@service/notifications/expoNotifications'
 import {selectRouteMap} from '@service/routeMap/selectRouteMap'
 import {nativeSnapshotPublisher} from '@service/snapshotPublisher/nativeSnapshotPublisher'
 
+import {registerBackgroundTasks} from '../../src/tasks/registerBackgroundTasks'
 import type {DevHost, DevMenuItem} from '../launch/DevHost'
 
 const LAUNCH_REQUEST_KEY = 'dev:launchRequest'
@@ -43,5 +44,10 @@ export const phoneHost: DevHost = {
     await reloadAppAsync()
   },
 
-  clearStorage: () => AsyncStorage.clear()
+  clearStorage: () => AsyncStorage.clear(),
+
+  prepareApp(services) {
+    removeSharedFiles()
+    registerBackgroundTasks(services)
+  }
 }
