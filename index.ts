@@ -14,6 +14,7 @@ import type {Services} from '@service/services'
 import {nativeSnapshotPublisher} from '@service/snapshotPublisher/nativeSnapshotPublisher'
 
 import {App} from './src/App'
+import {registerBackgroundTasks} from './src/tasks/registerBackgroundTasks'
 
 const services: Services = {
   healthStore: createHealthStore(systemClock),
@@ -29,4 +30,5 @@ const services: Services = {
 
 void preventAutoHideAsync()
 removeSharedFiles()
+registerBackgroundTasks(services)
 registerRootComponent(() => createElement(App, {services}))

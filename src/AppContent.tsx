@@ -6,6 +6,8 @@ import {NoticeHost} from '@components/Notice/NoticeHost'
 import {PreferencesProvider} from '@components/PreferencesProvider'
 import {useEntitlementRefresh} from '@hooks/useEntitlementRefresh'
 import {useSaveFailureNotice} from '@hooks/useSaveFailureNotice'
+import {useSnapshotPublishing} from '@hooks/useSnapshotPublishing'
+import {useStressAlerts} from '@hooks/useStressAlerts'
 import {RootNavigator} from '@navigation/RootNavigator'
 import {createQueryClient} from '@queries/core/createQueryClient'
 import {useAutomaticRefresh} from '@queries/core/useAutomaticRefresh'
@@ -17,6 +19,8 @@ function AppEffects(): null {
   useAutomaticRefresh()
   useEntitlementRefresh()
   useSaveFailureNotice()
+  useSnapshotPublishing()
+  useStressAlerts()
   return null
 }
 

@@ -68,7 +68,7 @@ export function StarTile({type, day, today}: Props): ReactElement {
               text={describeTile({type, data, day, today}, localization)}
               variant="display"
               isStale={error !== null}
-              testID="star-value"
+              testID="star-metric-value"
             />
           </View>
           {values.some(value => value !== null) && (
@@ -83,7 +83,7 @@ export function StarTile({type, day, today}: Props): ReactElement {
           )}
         </View>
       )}
-      {!data && error && <InlineHealthError error={error} onRetry={refetch} testID="star-value" />}
+      {!data && error && <InlineHealthError error={error} onRetry={refetch} testID="star-metric-value" />}
       {!data && !error && <Skeleton height={76} />}
     </Card>
   )
