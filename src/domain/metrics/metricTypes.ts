@@ -9,8 +9,8 @@ export type MeasurementType = 'weight' | 'bodyFat' | 'vo2max' | 'height'
 /** A metric that the store holds, and that has its own sources. */
 export type StoredMetricType = Exclude<MetricType, 'bmi'>
 
-export function isCumulativeType(type: MetricType): type is CumulativeType {
-  return METRICS[type].aggregation === 'cumulative'
+export function isCumulativeType(type: MetricType | 'height'): type is CumulativeType {
+  return type !== 'height' && METRICS[type].aggregation === 'cumulative'
 }
 
 export function isVitalType(type: MetricType): type is VitalType {

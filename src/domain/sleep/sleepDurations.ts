@@ -2,6 +2,7 @@ import {mean} from 'd3-array'
 
 import type {SessionStage, SleepDay, SleepSession} from '@data/models/sleep'
 
+import {roundPreservingSum} from '../statistics/roundPreservingSum'
 import {sumNapMinutes} from './sleepDebt'
 import {sumMinutes} from './sleepSessions'
 
@@ -30,6 +31,23 @@ export function averageSleepDuration(sleepDays: readonly SleepDay[]): SleepDurat
   return inBedMin === undefined ? null : {kind: 'inBed', minutes: inBedMin, napMin: 0}
 }
 
-export function sumStageMinutes({segments}: SleepSession, stage: SessionStage): number {
-  return sumMinutes(segments.filter(segment => segment.stage === stage))
+export interface StageTotal {
+  stage: SessionStage
+  minutes: number
+  /** The percentage of the time asleep. Absent for time awake. */
+  sharePct?: number
+}
+
+/** Whole minutes and percentages for each of `stages`, rounded so that they add up to the time asleep and to 100. */
+export function listStageTotals({segments, asleepMin}: SleepSession, stages: readonly SessionStage[]): StageTotal[] {
+  const sumStage = (stage: SessionStage): number => sumMinutes(segments.filter(segment => segment.stage === stage))
+  const stageMinutes = stages.map(stage => (stage === 'awake' ? 0 : sumStage(stage)))
+  const wholeMinutes = roundPreservingSum(stageMinutes)
+  const sharesPct = roundPreservingSum(stageMinutes.map(minutes => (100 * minutes) / asleepMin))
+
+  return stages.map((stage, index) =>
+    stage === 'awake'
+      ? {stage, minutes: Math.round(sumStage(stage))}
+      : {stage, minutes: wholeMinutes[index], sharePct: sharesPct[index]}
+  )
 }

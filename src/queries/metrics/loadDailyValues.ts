@@ -3,10 +3,10 @@ import type {DailyValue} from '@data/models/sample'
 import type {DayRange} from '@data/models/time'
 import {computeBmiSeries} from '@domain/body/bmi'
 import {averageSamplesByDay, selectLatestByDay, sumBucketsByDay, toDailyValue} from '@domain/metrics/dailyValues'
-import {isCumulativeType, isVitalType, type VitalType} from '@domain/metrics/metricTypes'
+import {type CumulativeType, isCumulativeType, isVitalType, type VitalType} from '@domain/metrics/metricTypes'
 import {listSleepValues} from '@domain/sleep/sleepDays'
 import {mergeBucketsBySource} from '@domain/sources/mergeBuckets'
-import {countDaysBetween} from '@domain/time/days'
+import {countDaysBetween, toDayKey} from '@domain/time/days'
 
 import type {HealthContext} from '../core/healthContext'
 import {loadSleepDays} from '../sleep/loadSleepDays'
@@ -16,6 +16,22 @@ import {loadSamples} from './loadSamples'
 
 /** Up to this length a vital comes from samples, which Readiness and overnight values share. Beyond it, from buckets. */
 const MAX_SAMPLE_DAY_COUNT = 92
+
+async function loadTotals(
+  context: HealthContext,
+  type: CumulativeType,
+  range: DayRange,
+  sourceId?: string
+): Promise<DailyValue[]> {
+  const [buckets, historyStart] = await Promise.all([
+    loadTotalBuckets(context, type, range, 'day', sourceId),
+    context.reader.getHistoryStart()
+  ])
+  const totals = sumBucketsByDay(buckets)
+  // The store returns only a part of the day on which the readable history starts.
+  const isFirstDayPartial = historyStart !== null && totals.at(0)?.day === toDayKey(historyStart - 1)
+  return isFirstDayPartial ? totals.slice(1) : totals
+}
 
 async function loadVitalValues(
   context: HealthContext,
@@ -37,7 +53,7 @@ export async function loadDailyValues(
   range: DayRange,
   sourceId?: string
 ): Promise<DailyValue[]> {
-  if (isCumulativeType(type)) return sumBucketsByDay(await loadTotalBuckets(context, type, range, 'day', sourceId))
+  if (isCumulativeType(type)) return loadTotals(context, type, range, sourceId)
   if (isVitalType(type)) return loadVitalValues(context, type, range, sourceId)
 
   if (type === 'sleep') return listSleepValues(await loadSleepDays(context, range, sourceId))

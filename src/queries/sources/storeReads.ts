@@ -61,6 +61,6 @@ export async function readRecentRecords(context: HealthContext, type: SampleType
   const range = getRecentRange(type, context.today)
   if (type === 'sleep') return (await readSleep(context, range)).records
 
-  const isDense = type === 'heartRate' || (type !== 'height' && isCumulativeType(type))
+  const isDense = type === 'heartRate' || isCumulativeType(type)
   return (await (isDense ? readSourceBuckets(context, type, range, 'day') : readSamples(context, type, range))).records
 }

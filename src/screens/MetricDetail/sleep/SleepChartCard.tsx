@@ -25,6 +25,9 @@ import {SleepReadout} from './SleepReadout'
 import {findLatestSleepDay, type SleepCardProps} from './sleepView'
 import {useSleepHistory} from './useSleepHistory'
 
+/** Puts a grid line at the need of 8 hours. */
+const TICK_STEP_HOURS = 4
+
 function DurationCard({view, sleepDays}: SleepCardProps): ReactElement {
   const localization = useLocalization()
   const {t, format} = localization
@@ -58,7 +61,7 @@ function DurationCard({view, sleepDays}: SleepCardProps): ReactElement {
       <Chart
         testID="metric-chart"
         xAxis={getPeriodAxis(period, localization)}
-        yAxis={getMetricAxis('sleep', localization)}
+        yAxis={{...getMetricAxis('sleep', localization), minTickStep: TICK_STEP_HOURS}}
         layers={createDurationLayers(chartInput)}
         selection={selection}
         accessibilityLabel={t('sleep.duration.chartLabel', {period: format.dayRange(period)})}

@@ -4,7 +4,7 @@ import {Card} from '@components/Card'
 import {Divider} from '@components/Divider'
 import {Text} from '@components/Text'
 import type {SleepDay, SleepSession} from '@data/models/sleep'
-import {sumStageMinutes} from '@domain/sleep/sleepDurations'
+import {listStageTotals} from '@domain/sleep/sleepDurations'
 import {type Localization, useLocalization} from '@i18n/localization'
 import {useTheme} from '@styles/theme'
 
@@ -25,20 +25,16 @@ function StageTotals({session}: {session: SleepSession}): ReactElement[] {
   const {t, format} = useLocalization()
   const {fills} = useTheme()
 
-  return listStages(session).map(stage => {
-    const minutes = sumStageMinutes(session, stage)
-    const hasShare = session.hasStages && stage !== 'awake'
-    return (
-      <DurationRow
-        key={stage}
-        testID={`stage-total-${stage}`}
-        label={t(`sleep.stages.name.${stage}`)}
-        color={fills[STAGE_COLORS[stage]]}
-        detail={hasShare ? format.percent(minutes / session.asleepMin) : undefined}
-        minutes={minutes}
-      />
-    )
-  })
+  return listStageTotals(session, listStages(session)).map(({stage, minutes, sharePct}) => (
+    <DurationRow
+      key={stage}
+      testID={`stage-total-${stage}`}
+      label={t(`sleep.stages.name.${stage}`)}
+      color={fills[STAGE_COLORS[stage]]}
+      detail={session.hasStages && sharePct !== undefined ? format.percent(sharePct / 100) : undefined}
+      minutes={minutes}
+    />
+  ))
 }
 
 /** The selected night in detail: its stages and naps, or what was recorded instead. */
