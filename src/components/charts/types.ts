@@ -62,7 +62,7 @@ export interface LineLayer {
   color: string
   hasArea?: boolean
   hasEndDot?: boolean
-  /** Draws a ring at each value. */
+  /** Draws a ring at each value, unless there are too many to tell apart. */
   hasPoints?: boolean
   /** The point that is marked while nothing is selected. */
   highlightedIndex?: number | null

@@ -100,13 +100,29 @@ test('labels neither overlap nor leave the plot', () => {
   const labelArbitrary = fc.record({text: fc.string({minLength: 1, maxLength: 12}), x: fc.integer({min: 0, max: 220})})
   fc.assert(
     fc.property(fc.array(labelArbitrary, {minLength: 1, maxLength: 7}), labels => {
-      const positioned = layOutLabels(
-        labels.sort((first, second) => first.x - second.x),
-        220,
-        11
-      )
+      const positioned = layOutLabels([labels.sort((first, second) => first.x - second.x)], 220, 11)
       const edges = [0, ...positioned.flatMap(({left, width}) => [left, left + width]), 220]
       expect(pairs(edges).every(([first, second]) => first <= second)).toBe(true)
     })
   )
+})
+
+test('four dates that do not fit become three evenly spaced ones', () => {
+  const monthAxis = {kind: 'buckets', count: 30, formatTick: index => `12月${index + 1}日`}
+  const layout = createChartLayout({
+    width: 200,
+    height: 160,
+    fontSize: 11,
+    xAxis: monthAxis,
+    yAxis: {formatTick: String},
+    layers: []
+  })
+  expect(layout.xLabels.map(({text}) => text)).toEqual(['12月1日', '12月16日', '12月30日'])
+})
+
+test('the mark of a range bar is centred on its value', () => {
+  const layer = {kind: 'rangeBars', ranges: [{low: 50, high: 150}], color: 'red', marks: {values: [70], color: 'white'}}
+  const plot = createPlot([layer])
+  const [, mark] = listBarParts(layer, plot, 0)
+  expect(mark.y + mark.height / 2).toBeCloseTo(plot.yScale(70))
 })

@@ -3,6 +3,11 @@ import {sum} from 'd3-array'
 const MIN_LABEL_GAP = 4
 const FIRST_FULL_WIDTH_CODE_POINT = 0x2e80
 
+interface Label {
+  text: string
+  x: number
+}
+
 export interface PositionedLabel {
   text: string
   left: number
@@ -20,11 +25,7 @@ export function estimateTextWidth(text: string, fontSize: number): number {
 }
 
 /** Centres each label on its `x`, moves it inside `availableWidth`, and drops one that would touch its predecessor. */
-export function layOutLabels(
-  labels: {text: string; x: number}[],
-  availableWidth: number,
-  fontSize: number
-): PositionedLabel[] {
+function positionLabels(labels: Label[], availableWidth: number, fontSize: number): PositionedLabel[] {
   const positionedLabels: PositionedLabel[] = []
   let firstFreeX = 0
   for (const {text, x} of labels) {
@@ -35,4 +36,10 @@ export function layOutLabels(
     firstFreeX = left + width + MIN_LABEL_GAP
   }
   return positionedLabels
+}
+
+/** Positions the first of `labelSets` that fits whole, so that the labels stay evenly spaced, or else the last. */
+export function layOutLabels(labelSets: Label[][], availableWidth: number, fontSize: number): PositionedLabel[] {
+  const layouts = labelSets.map(labels => positionLabels(labels, availableWidth, fontSize))
+  return layouts.find((layout, index) => layout.length === labelSets[index].length) ?? layouts[layouts.length - 1]
 }

@@ -6,10 +6,11 @@ import type {ValueRange} from '@data/models/sample'
 import type {ChartLayer, XAxis, YAxis} from '../types'
 import {estimateTextWidth, layOutLabels, type PositionedLabel} from './labels'
 import {getExtent, listXValues, listYValues} from './layerValues'
-import {getBucketTicks, getInnerTicks, getNearestTicks} from './ticks'
+import {getInnerTicks, getNearestTicks, listBucketTickSets, listThinnedTickSets} from './ticks'
 
 /** Room for a dot on the edge of the data and for half a y label. */
 export const PLOT_INSET = 8
+const BUCKET_AXIS_INSET = 2
 const Y_LABEL_GAP = 8
 const MAX_BAR_WIDTH = 26
 const BAR_WIDTH_RATIO = 0.64
@@ -55,12 +56,13 @@ function resolveYAxis(yAxis: YAxis, layers: ChartLayer[]): {domain: ValueRange; 
   return {domain: {low: Math.min(extent.low, ...ticks), high: Math.max(extent.high, ...ticks)}, ticks}
 }
 
-function resolveXAxis(xAxis: XAxis): {domain: ValueRange; ticks: number[]; inset: number} {
+function resolveXAxis(xAxis: XAxis): {domain: ValueRange; tickSets: number[][]; inset: number} {
   if (xAxis.kind === 'buckets') {
-    return {domain: {low: -0.5, high: xAxis.count - 0.5}, ticks: xAxis.ticks ?? getBucketTicks(xAxis.count), inset: 2}
+    const tickSets = xAxis.ticks ? listThinnedTickSets(xAxis.ticks) : listBucketTickSets(xAxis.count)
+    return {domain: {low: -0.5, high: xAxis.count - 0.5}, tickSets, inset: BUCKET_AXIS_INSET}
   }
   const domain = xAxis.domain ?? getExtent(xAxis.values) ?? UNIT_DOMAIN
-  return {domain, ticks: xAxis.ticks ?? getInnerTicks(domain, xAxis), inset: PLOT_INSET}
+  return {domain, tickSets: listThinnedTickSets(xAxis.ticks ?? getInnerTicks(domain, xAxis)), inset: PLOT_INSET}
 }
 
 export function createChartLayout({width, height, fontSize, xAxis, yAxis, layers}: LayoutInput): ChartLayout {
@@ -74,11 +76,11 @@ export function createChartLayout({width, height, fontSize, xAxis, yAxis, layers
   const xScale = scaleLinear([x.domain.low, x.domain.high], [x.inset, plotWidth - x.inset]).clamp(true)
   const xValues = listXValues(xAxis)
   const barWidth = Math.min(MAX_BAR_WIDTH, (plotWidth / xValues.length) * BAR_WIDTH_RATIO)
-  const xTickLabels = x.ticks.map(tick => ({text: xAxis.formatTick(tick), x: xScale(tick)}))
+  const xLabelSets = x.tickSets.map(ticks => ticks.map(tick => ({text: xAxis.formatTick(tick), x: xScale(tick)})))
 
   return {
     plot: {width: plotWidth, height, xValues, xScale, yScale, barWidth},
-    xLabels: layOutLabels(xTickLabels, plotWidth, fontSize),
+    xLabels: layOutLabels(xLabelSets, plotWidth, fontSize),
     yLabels
   }
 }

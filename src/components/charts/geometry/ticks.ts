@@ -3,6 +3,7 @@ import {range} from 'd3-array'
 import type {ValueRange} from '@data/models/sample'
 
 const MAX_TICK_COUNT = 4
+const DAYS_PER_WEEK = 7
 const DECIMAL_STEPS = range(-2, 13).flatMap(exponent => [1, 2, 5].map(factor => factor * 10 ** exponent))
 const DURATION_STEPS = [
   ...[1, 2, 5, 10, 15, 30],
@@ -39,8 +40,19 @@ export function getInnerTicks({low, high}: ValueRange, options: TickOptions): nu
   return listTicks(step => [Math.ceil(low / step), Math.floor(high / step)], options)
 }
 
-/** Every index of up to seven buckets, else four evenly spaced ones that include the first and the last. */
-export function getBucketTicks(bucketCount: number): number[] {
-  if (bucketCount <= 7) return range(bucketCount)
-  return range(MAX_TICK_COUNT).map(index => Math.round((index * (bucketCount - 1)) / (MAX_TICK_COUNT - 1)))
+/** Every index of up to seven buckets, else `tickCount` evenly spaced ones from the first to the last. */
+export function getBucketTicks(bucketCount: number, tickCount = MAX_TICK_COUNT): number[] {
+  if (bucketCount <= DAYS_PER_WEEK) return range(bucketCount)
+  return range(tickCount).map(index => Math.round((index * (bucketCount - 1)) / (tickCount - 1)))
+}
+
+/** The default ticks of a bucket axis, then sparser sets for a narrow chart. */
+export function listBucketTickSets(bucketCount: number): number[][] {
+  if (bucketCount <= DAYS_PER_WEEK) return listThinnedTickSets(getBucketTicks(bucketCount))
+  return range(MAX_TICK_COUNT, 1, -1).map(tickCount => getBucketTicks(bucketCount, tickCount))
+}
+
+/** `ticks`, then every second one of them. */
+export function listThinnedTickSets(ticks: number[]): number[][] {
+  return [ticks, ticks.filter((_, index) => index % 2 === 0)]
 }

@@ -8,6 +8,7 @@ import type {Plot} from '../geometry/plot'
 import type {LineLayer} from '../types'
 
 const ISOLATED_POINT_RADIUS = 2.75
+const MAX_RING_COUNT = 12
 const RING_RADIUS = 3.25
 const END_DOT_RADIUS = 5
 
@@ -30,7 +31,9 @@ export function Line({layer, plot}: {layer: LineLayer; plot: Plot}): ReactElemen
   const segments = listSegments(layer.values, plot, layer.maxGap)
   const connectedSegments = segments.filter(segment => segment.length > 1)
   const isolatedPoints = segments.filter(segment => segment.length === 1).flat()
-  const endPoint = segments.at(-1)?.at(-1)
+  const points = segments.flat()
+  const ringPoints = layer.hasPoints && points.length <= MAX_RING_COUNT ? points : []
+  const endPoint = points.at(-1)
   const thresholdStops = listThresholdStops(layer, plot)
   const verticalGradient = {gradientUnits: 'userSpaceOnUse', x1: 0, y1: 0, x2: 0, y2: plot.height} as const
 
@@ -62,20 +65,9 @@ export function Line({layer, plot}: {layer: LineLayer; plot: Plot}): ReactElemen
       {isolatedPoints.map(({x, y, value}, index) => (
         <Circle key={index} cx={x} cy={y} r={ISOLATED_POINT_RADIUS} fill={getLineColorAt(layer, value)} />
       ))}
-      {layer.hasPoints &&
-        segments
-          .flat()
-          .map(({x, y}, index) => (
-            <Circle
-              key={index}
-              cx={x}
-              cy={y}
-              r={RING_RADIUS}
-              fill={colors.surface}
-              stroke={layer.color}
-              strokeWidth={2}
-            />
-          ))}
+      {ringPoints.map(({x, y}, index) => (
+        <Circle key={index} cx={x} cy={y} r={RING_RADIUS} fill={colors.surface} stroke={layer.color} strokeWidth={2} />
+      ))}
       {layer.hasEndDot && endPoint && (
         <Circle
           cx={endPoint.x}
