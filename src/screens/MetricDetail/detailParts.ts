@@ -18,13 +18,22 @@ interface DetailParts {
   /** Follows the source controls. */
   Sections?: ComponentType<{view: MetricView}>
   initialRange: ChartRange
+  /** True when the parts have something to offer without data, such as logging a value. */
+  hasOwnEmptyState?: boolean
 }
 
 export function getDetailParts(type: MetricType): DetailParts {
-  if (type === 'sleep') return {ChartCard: SleepChartCard, Sections: SleepSections, initialRange: 'week'}
-  if (type === 'weight' || type === 'bodyFat' || type === 'bmi')
-    return {ChartCard: BodyChartCard, Sections: BodySections, initialRange: 'month'}
-  if (METRICS[type].aggregation === 'vital')
-    return {ChartCard: MetricChartCard, Sections: VitalSections, initialRange: 'week'}
-  return {ChartCard: MetricChartCard, initialRange: METRICS[type].aggregation === 'measurement' ? 'month' : 'week'}
+  if (type === 'weight' || type === 'bodyFat' || type === 'bmi') {
+    return {ChartCard: BodyChartCard, Sections: BodySections, initialRange: 'month', hasOwnEmptyState: true}
+  }
+  switch (METRICS[type].aggregation) {
+    case 'sleep':
+      return {ChartCard: SleepChartCard, Sections: SleepSections, initialRange: 'week'}
+    case 'vital':
+      return {ChartCard: MetricChartCard, Sections: VitalSections, initialRange: 'week'}
+    case 'cumulative':
+      return {ChartCard: MetricChartCard, initialRange: 'week'}
+    case 'measurement':
+      return {ChartCard: MetricChartCard, initialRange: 'month'}
+  }
 }

@@ -7,6 +7,7 @@ import {isMetricType} from '@data/models/metric'
 import {useRouteDay} from '@hooks/useRouteDay'
 import {useLocalization} from '@i18n/localization'
 import type {ScreenProps} from '@navigation/types'
+import {useSupportedMetrics} from '@queries/metrics/useSupportedMetrics'
 
 import {AboutSection} from './components/AboutSection'
 import {AvailabilityGate} from './components/AvailabilityGate'
@@ -18,9 +19,12 @@ export function MetricDetailScreen({route: {params}}: ScreenProps<'MetricDetail'
   const {t} = useLocalization()
   const day = useRouteDay(params.day)
   const {type} = params
+  const isSupported = useSupportedMetrics().includes(type)
   if (!isMetricType(type)) return <UnknownMetric />
 
-  const header = <ScreenHeader title={t(`common.metric.${type}`)} action={<StarButton key={type} type={type} />} />
+  const header = (
+    <ScreenHeader title={t(`common.metric.${type}`)} action={isSupported && <StarButton key={type} type={type} />} />
+  )
   return (
     <Screen testID="metric-detail" header={header} refreshControl={<HealthRefreshControl />}>
       <AvailabilityGate type={type}>

@@ -2,13 +2,14 @@ import {useNavigation} from '@react-navigation/native'
 import type {ReactNode} from 'react'
 
 import {Button} from '@components/Button'
-import {AccessDeniedView} from '@components/HealthErrorView'
+import {HealthErrorView} from '@components/HealthErrorView'
 import {StateView} from '@components/StateView'
 import type {MetricType} from '@data/models/metric'
 import {METRICS} from '@data/models/metricTable'
 import {toStoredType} from '@domain/metrics/metricTypes'
 import {useLocalization} from '@i18n/localization'
 import {useAccessStatus} from '@queries/core/useAccessStatus'
+import {useRefreshHealthData} from '@queries/core/useRefreshHealthData'
 import {useMetricSources} from '@queries/sources/useMetricSources'
 
 /** Replaces `children` with the reason when no period of the metric can have data. */
@@ -16,7 +17,8 @@ export function AvailabilityGate({type, children}: {type: MetricType; children: 
   const {t} = useLocalization()
   const navigation = useNavigation()
   const access = useAccessStatus().data
-  const sources = useMetricSources(type).data ?? []
+  const refreshHealthData = useRefreshHealthData()
+  const {data: sources, error} = useMetricSources(type)
   const storedType = toStoredType(type)
   const {icon, color} = METRICS[type]
 
@@ -25,10 +27,9 @@ export function AvailabilityGate({type, children}: {type: MetricType; children: 
     const title = t('metrics.empty.unsupportedTitle')
     return <StateView testID="latest-value" icon={icon} color={color} title={title} message={message} />
   }
-  if (access?.availability === 'available' && access.deniedReadTypes.includes(storedType)) {
-    return <AccessDeniedView testID="latest-value" />
-  }
-  if (sources.length > 0 && sources.every(({isEnabled}) => !isEnabled)) {
+  // Every query of the screen has failed with this one, so the retry reloads them all.
+  if (error && !sources) return <HealthErrorView testID="latest-value" error={error} onRetry={refreshHealthData} />
+  if (sources?.length && sources.every(({isEnabled}) => !isEnabled)) {
     return (
       <StateView
         testID="latest-value"

@@ -13,7 +13,8 @@ import {useSourceChoice} from '../hooks/useSourceChoice'
 import type {MetricView} from '../metricView'
 import {ComparisonCard} from '../sources/ComparisonCard'
 import {SourceControls} from '../sources/SourceControls'
-import {MissingDataHint} from './MissingDataHint'
+import {EmptyMetric} from './EmptyMetric'
+import {HistoryLimitNotice} from './HistoryLimitNotice'
 import {PeriodStepper} from './PeriodStepper'
 
 export function MetricContent({type, routeDay}: {type: MetricType; routeDay: DayKey}): ReactElement {
@@ -26,6 +27,7 @@ export function MetricContent({type, routeDay}: {type: MetricType; routeDay: Day
   const selection = useChartSelection(JSON.stringify([period.range, period.lastDay, sourceId, comparedSources]))
   const day = isDayInRange(routeDay, period) ? routeDay : period.lastDay
   const view: MetricView = {type, today, period, day, sourceId, selection}
+  if (sourceChoice.sources?.length === 0) return <EmptyMetric view={view} />
 
   return (
     <>
@@ -33,7 +35,7 @@ export function MetricContent({type, routeDay}: {type: MetricType; routeDay: Day
       <PeriodStepper navigation={periodNavigation} />
       {comparedSources ? <ComparisonCard view={view} sources={comparedSources} /> : <ChartCard view={view} />}
       <SourceControls view={view} choice={sourceChoice} />
-      <MissingDataHint view={view} />
+      <HistoryLimitNotice period={period} />
       {Sections && <Sections view={view} />}
     </>
   )

@@ -16,8 +16,9 @@ export function PeriodStepper({navigation: {period, offset, setOffset}}: {naviga
       <Text testID="period-label" variant="labelLarge" color="textSecondary" aria-live="polite" style={styles.label}>
         {format.dayRange(period)}
       </Text>
-      {offset > 0 && <InlineAction testID="current-period" label={t('common.today')} onPress={() => setOffset(0)} />}
+      {offset > 0 && <InlineAction label={t('common.today')} onPress={() => setOffset(0)} />}
       <IconButton
+        testID="previous-period"
         icon="chevron-left"
         background={null}
         label={t('metrics.period.previous')}

@@ -9,8 +9,6 @@ import type {Theme} from '@styles/theme'
 import {getLineMaxGap} from '../metricView'
 import type {ChartData} from './chartData'
 
-const MAX_MARKED_POINT_COUNT = 12
-
 interface LayerInput {
   type: MetricType
   data: ChartData
@@ -49,9 +47,7 @@ export function createChartLayers({
       const ranges = data.readingRanges.map(range => range && convertRange(range))
       return [...band, {kind: 'rangeBars', ranges, color, highlightedIndex, marks: {values, color: colors.textPrimary}}]
     }
-    case 'line': {
-      const hasPoints = values.filter(value => value !== null).length <= MAX_MARKED_POINT_COUNT
-      return [...band, {kind: 'line', values, color, highlightedIndex, hasPoints, maxGap: getLineMaxGap(type)}]
-    }
+    case 'line':
+      return [...band, {kind: 'line', values, color, highlightedIndex, hasPoints: true, maxGap: getLineMaxGap(type)}]
   }
 }

@@ -50,6 +50,7 @@ function ComparisonChart({view, sources, values}: Props & {values: [DailyValue[]
       values: convertSeries(type, means, localization),
       color,
       isDashed,
+      hasPoints: true,
       maxGap: getLineMaxGap(type)
     }
   })

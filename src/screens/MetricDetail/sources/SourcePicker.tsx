@@ -40,6 +40,7 @@ export function SourcePicker({label, options, value, onChange, isOpen, onOpenCha
   const name = options.find(({id}) => id === value)?.name ?? ''
   return (
     <DropDownPicker
+      testID="source-picker"
       items={options.map(option => ({value: option.id, label: option.name}))}
       value={value}
       setValue={getValue => onChange(getValue(value))}
@@ -53,7 +54,11 @@ export function SourcePicker({label, options, value, onChange, isOpen, onOpenCha
       renderListItem={OptionRow}
       ArrowDownIconComponent={OpenIcon}
       ArrowUpIconComponent={CloseIcon}
-      props={{role: 'button', 'aria-expanded': isOpen, 'aria-label': t('metrics.source.pickerLabel', {label, name})}}
+      props={{
+        accessibilityRole: 'button',
+        'aria-expanded': isOpen,
+        'aria-label': t('metrics.source.pickerLabel', {label, name})
+      }}
       labelProps={{numberOfLines: 1, maxFontSizeMultiplier: 2}}
       containerStyle={isOpen ? styles.openContainer : styles.closedContainer}
       style={[styles.button, isOpen && styles.openButton]}
