@@ -5,6 +5,7 @@ import {BandScale} from '@components/BandScale'
 import type {AccentColor} from '@data/models/appearance'
 import {LOAD_BAND_LIMITS, type LoadBand, type TrainingLoad} from '@domain/trainingLoad/trainingLoad'
 import {useLocalization} from '@i18n/localization'
+import type {ColorName} from '@styles/palette'
 
 export const SCALE_BANDS = ['low', 'optimal', 'elevated', 'high'] as const
 
@@ -18,6 +19,11 @@ export const BAND_COLORS = {
 
 /** The ends are chosen so that the labels 1.3 and 1.5 stay apart on a tile. */
 const SCALE_STOPS = [0.6, LOAD_BAND_LIMITS.optimalMin, LOAD_BAND_LIMITS.optimalMax, LOAD_BAND_LIMITS.elevatedMax, 1.7]
+
+/** A ratio against an incomplete baseline can reach 4, so it is shown with less emphasis. */
+export function getRatioColor(band: LoadBand): ColorName {
+  return band === 'buildingBaseline' ? 'textSecondary' : 'textPrimary'
+}
 
 export function LoadBandBadge({band, testID}: {band: LoadBand; testID?: string}): ReactElement {
   const {t} = useLocalization()

@@ -12,17 +12,17 @@ import {useToday} from '@queries/core/useToday'
 import {useTrainingLoad} from '@queries/scores/trainingLoad'
 import {RADIUS} from '@styles/layout'
 
-import {LoadBandBadge, LoadBandScale} from './LoadBand'
+import {getRatioColor, LoadBandBadge, LoadBandScale} from './LoadBand'
 
 const RATIO_TEST_ID = 'training-load-ratio'
 
-function Ratio({load: {ratio, acuteLoad, workoutDayCount}}: {load: TrainingLoad}): ReactElement {
+function Ratio({load: {ratio, band, acuteLoad, workoutDayCount}}: {load: TrainingLoad}): ReactElement {
   const {t, format} = useLocalization()
   const hasWorkouts = workoutDayCount > 0
   const ratioText = ratio === null ? '–' : format.number(ratio, 2)
   return (
     <View>
-      <Text testID={RATIO_TEST_ID} variant={hasWorkouts ? 'headlineLarge' : 'titleSmall'}>
+      <Text testID={RATIO_TEST_ID} variant={hasWorkouts ? 'headlineLarge' : 'titleSmall'} color={getRatioColor(band)}>
         {hasWorkouts ? ratioText : t('scores.load.noWorkouts.title')}
       </Text>
       <Text variant="bodySmall" color="textMuted">

@@ -35,8 +35,9 @@ function ContextRows({
             icon={METRICS.sleep.icon}
             color={METRICS.sleep.color}
             title={t('common.sleepDebt')}
-            subtitle={t('scores.readiness.context.sleepDebtDetail')}
-            value={joinQuantity(format.duration(sleepDebtMin))}
+            subtitle={t('scores.readiness.context.sleepDebtDetail', {
+              duration: joinQuantity(format.duration(sleepDebtMin))
+            })}
             onPress={() => navigation.navigate('MetricDetail', {type: 'sleep', day: date})}
           />
         )}
@@ -47,8 +48,7 @@ function ContextRows({
             icon="run"
             color="exercise"
             title={t('common.trainingLoad')}
-            subtitle={t('scores.readiness.context.loadDetail')}
-            value={format.number(acuteLoad)}
+            subtitle={t('scores.load.acuteCaption', {load: format.number(acuteLoad)})}
             onPress={() => navigation.navigate('TrainingLoad', {day: date})}
           />
         )}

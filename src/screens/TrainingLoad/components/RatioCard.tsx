@@ -4,7 +4,7 @@ import type {ReactElement} from 'react'
 import {Card} from '@components/Card'
 import {Skeleton} from '@components/Skeleton'
 import {Text} from '@components/Text'
-import {LoadBandBadge, LoadBandScale} from '@components/TrainingLoadTile/LoadBand'
+import {getRatioColor, LoadBandBadge, LoadBandScale} from '@components/TrainingLoadTile/LoadBand'
 import {useLocalization} from '@i18n/localization'
 import type {TrainingLoadDetails} from '@queries/scores/trainingLoad'
 import {SPACING} from '@styles/layout'
@@ -29,7 +29,7 @@ export function RatioCard({load}: {load: TrainingLoadDetails}): ReactElement {
     <Card style={styles.card}>
       <Text variant="overline">{t('scores.load.ratioTitle')}</Text>
       <View accessible style={styles.ratio}>
-        <Text testID="load-ratio" variant="display">
+        <Text testID="load-ratio" variant="display" color={getRatioColor(load.band)}>
           {load.ratio === null ? '–' : format.number(load.ratio, 2)}
         </Text>
         <LoadBandBadge testID="load-band" band={load.band} />

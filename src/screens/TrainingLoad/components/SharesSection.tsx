@@ -77,8 +77,8 @@ const styles = StyleSheet.create({
   card: {gap: SPACING.lg},
   group: {gap: SPACING.sm},
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
-  label: {flex: 4},
-  track: {flex: 6, height: BAR_HEIGHT, borderRadius: RADIUS.full},
+  label: {flex: 6},
+  track: {flex: 5, height: BAR_HEIGHT, borderRadius: RADIUS.full},
   bar: {minWidth: BAR_HEIGHT, height: BAR_HEIGHT, borderRadius: RADIUS.full},
   percent: {minWidth: 42}
 })

@@ -8,7 +8,7 @@ import {useChartSelection} from '@components/charts/selection'
 import {Divider} from '@components/Divider'
 import {Skeleton} from '@components/Skeleton'
 import {StatRow} from '@components/StatRow'
-import type {Period} from '@domain/ranges/periods'
+import {hasDailyBuckets, type Period} from '@domain/ranges/periods'
 import {getOptimalLoadRange, type TrainingLoad} from '@domain/trainingLoad/trainingLoad'
 import {useLocalization} from '@i18n/localization'
 import {useToday} from '@queries/core/useToday'
@@ -48,7 +48,9 @@ export function TrendCard({period, history, load}: Props): ReactElement {
   const acuteLoads = getLoadSeries(history, period, 'acuteLoad')
   const chronicLoads = getLoadSeries(history, period, 'chronicLoad')
   const getCaption = (index: number): string =>
-    t('scores.load.trendCaption', {load: format.number(chronicLoads[index] ?? 0)})
+    t(hasDailyBuckets(period) ? 'scores.load.trendCaption' : 'scores.load.trendAverageCaption', {
+      load: format.number(chronicLoads[index] ?? 0)
+    })
 
   return (
     <Card>
