@@ -3,10 +3,9 @@ import {groups, sum} from 'd3-array'
 import type {SampleType} from '@data/models/metric'
 import type {StatisticsBucket, StatisticsInterval} from '@data/models/sample'
 import {HOUR_MS, MINUTE_MS, type TimeInterval} from '@data/models/time'
+import {isCumulativeType} from '@domain/metrics/metricTypes'
 import {mergeBucketsBySource} from '@domain/sources/mergeBuckets'
 import {getDayEnd, getDayStart, toDayKey} from '@domain/time/days'
-
-import {isCumulativeType} from './plausibility'
 
 interface TimedValue extends TimeInterval {
   value: number

@@ -1,10 +1,6 @@
 import type {SampleType} from '@data/models/metric'
-import {METRICS} from '@data/models/metricTable'
 import type {TimeInterval} from '@data/models/time'
-
-export function isCumulativeType(type: SampleType): boolean {
-  return type !== 'height' && METRICS[type].aggregation === 'cumulative'
-}
+import {isCumulativeType} from '@domain/metrics/metricTypes'
 
 /** `end` may be after `now`: some apps keep one record for the whole day and update it. */
 export function isPlausibleInterval({start, end}: TimeInterval, now: number): boolean {

@@ -1,7 +1,7 @@
 import type {QueryStatisticsResponse, StatisticsOptions} from '@kingstinct/react-native-healthkit'
 
 import type {StatisticsBucket} from '@data/models/sample'
-import {isCumulativeType} from '@domain/samples/plausibility'
+import {isCumulativeType} from '@domain/metrics/metricTypes'
 
 import {computeStatistics, getSampleRange, selectNativeBuckets, type StatisticsRequest} from '../common/statistics'
 import {toDateFilter} from './dateFilter'
