@@ -1,6 +1,6 @@
 import {toDayKey} from '@domain/time/days'
 
-import {computeBmiSeries} from '../bmi'
+import {computeBmiSeries, getBmiBandIndex} from '../bmi'
 
 const createWeight = (isoTime, value) => ({day: toDayKey(Date.parse(isoTime)), time: Date.parse(isoTime), value})
 const HEIGHTS = [
@@ -18,4 +18,13 @@ test.each([
 
 test('there is no BMI without a height', () => {
   expect(computeBmiSeries([createWeight('2026-05-01T10:00:00Z', 64)], [])).toEqual([])
+})
+
+test.each([
+  [18.44, 0],
+  [18.5, 1],
+  [24.96, 2],
+  [41, 3]
+])('a BMI of %d lies in band %d, as its displayed value does', (bmi, expectedIndex) => {
+  expect(getBmiBandIndex(bmi)).toBe(expectedIndex)
 })

@@ -1,4 +1,4 @@
-import {computeGoalProgress, projectGoal} from '../goal'
+import {computeGoalProgress, createGoal, projectGoal} from '../goal'
 
 const TODAY = '2026-06-01'
 const LOSS_GOAL = {startKg: 80, targetKg: 70}
@@ -39,5 +39,16 @@ describe('computeGoalProgress', () => {
 
   test('a goal that equals its start has no progress away from the target', () => {
     expect(computeGoalProgress({startKg: 70, targetKg: 70}, 71)).toBe(0)
+  })
+})
+
+describe('createGoal', () => {
+  test.each([
+    ['a first goal starts at the trend', 70, 75, undefined, 75],
+    ['a further target in the same direction keeps the start', 68, 75, LOSS_GOAL, 80],
+    ['a target in the other direction starts at the trend', 78, 75, LOSS_GOAL, 75],
+    ['a target between the start and a trend that moved away starts at the trend', 82, 85, LOSS_GOAL, 85]
+  ])('%s', (_description, targetKg, trendKg, previousGoal, expectedStartKg) => {
+    expect(createGoal(targetKg, trendKg, previousGoal)).toEqual({targetKg, startKg: expectedStartKg})
   })
 })

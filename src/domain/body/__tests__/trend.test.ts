@@ -2,7 +2,7 @@ import fc from 'fast-check'
 
 import {shiftDay} from '@domain/time/days'
 
-import {computeTrend, computeWeeklyRate, TREND_LOOKBACK_DAYS} from '../trend'
+import {computeTrend, computeTrendChange, computeWeeklyRate, TREND_LOOKBACK_DAYS} from '../trend'
 
 const FIRST_DAY = '2026-03-01'
 const createValues = pairs => pairs.map(([dayOffset, value]) => ({day: shiftDay(FIRST_DAY, dayOffset), value}))
@@ -93,5 +93,21 @@ describe('computeWeeklyRate', () => {
   test('needs 7 days between the first and the last value', () => {
     expect(computeWeeklyRate(createLine([24, 26, 28, 30], 0.1), LAST_DAY)).toBeNull()
     expect(computeWeeklyRate(createLine([23, 26, 28, 30], 0.1), LAST_DAY)).toBeCloseTo(0.7)
+  })
+})
+
+describe('computeTrendChange', () => {
+  const trend = createValues([
+    [0, 90],
+    [10, 80],
+    [20, 78.5]
+  ])
+
+  test('uses only the values in the range', () => {
+    expect(computeTrendChange(trend, {firstDay: trend[1].day, lastDay: trend[2].day})).toBe(-1.5)
+  })
+
+  test('needs two values', () => {
+    expect(computeTrendChange(trend, {firstDay: trend[2].day, lastDay: trend[2].day})).toBeNull()
   })
 })

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react'
 import {Card} from '@components/Card'
 import {useChartSelection} from '@components/charts/selection'
 import {QueryBoundary} from '@components/QueryBoundary'
+import {hasDailyBuckets} from '@domain/ranges/periods'
 import {getRangeStatistics} from '@domain/ranges/rangeStatistics'
 import {type BodySeries, useBodySeries} from '@queries/body/useBodySeries'
 
@@ -18,8 +19,9 @@ import {BodyReadout} from './BodyReadout'
 export function BodyChartCard({view}: {view: MetricView}): ReactElement {
   const {type, period, day, sourceId} = view
   const query = useBodySeries(type, period, day, sourceId)
-  // `view.selection` counts buckets, and this chart counts days in every range.
-  const selection = useChartSelection([period.firstDay, period.lastDay, sourceId].join())
+  // This chart has one index for each day, where `view.selection` has one for each week or month of 6M and Year.
+  const dailySelection = useChartSelection([period.firstDay, period.lastDay, sourceId].join())
+  const selection = hasDailyBuckets(period) ? view.selection : dailySelection
 
   function renderSeries(series: BodySeries): ReactElement {
     if (isEmptyState(series, view))

@@ -1,15 +1,11 @@
 import type {ReactElement} from 'react'
 
-import {Button} from '@components/Button'
 import {StateView} from '@components/StateView'
-import {Text} from '@components/Text'
 import type {MetricType} from '@data/models/metric'
 import {METRICS} from '@data/models/metricTable'
 import {toWritableType} from '@domain/body/entries'
-import {useOpenAccessSettings} from '@hooks/useOpenAccessSettings'
 import {useLocalization} from '@i18n/localization'
 import type {BodySeries} from '@queries/body/useBodySeries'
-import {useAccessStatus} from '@queries/core/useAccessStatus'
 
 import type {MetricView} from '../metricView'
 import {LogButton} from './LogButton'
@@ -21,9 +17,6 @@ export function isEmptyState({reading}: BodySeries, {day, today}: MetricView): b
 
 export function BodyEmptyState({type, isHeightMissing}: {type: MetricType; isHeightMissing: boolean}): ReactElement {
   const {t} = useLocalization()
-  const openAccessSettings = useOpenAccessSettings()
-  // HealthKit hides a denied read, so there it looks like an empty metric.
-  const mayBeDenied = useAccessStatus().data?.platform === 'healthKit'
 
   return (
     <StateView
@@ -33,14 +26,6 @@ export function BodyEmptyState({type, isHeightMissing}: {type: MetricType; isHei
       title={t('common.state.noData')}
       message={t(`body.empty.${type === 'bmi' || type === 'bodyFat' ? type : 'weight'}`)}>
       <LogButton type={isHeightMissing ? 'height' : toWritableType(type)} />
-      {mayBeDenied && (
-        <>
-          <Text variant="bodySmall" color="textMuted" align="center">
-            {t('body.empty.accessHint')}
-          </Text>
-          <Button variant="plain" label={t('common.openSettings')} onPress={openAccessSettings} />
-        </>
-      )}
     </StateView>
   )
 }

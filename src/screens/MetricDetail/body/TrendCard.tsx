@@ -13,7 +13,7 @@ import {type TrendOverview, useTrendOverview} from '@queries/body/useTrendOvervi
 import {RADIUS} from '@styles/layout'
 
 import type {MetricView} from '../metricView'
-import {CardFigure} from './CardFigure'
+import {FigureHeader} from './FigureHeader'
 
 /** The trend, its weekly rate and its recent changes. The chart card above it shows a failed read. */
 export function TrendCard({view: {type, day, today, sourceId}}: {view: MetricView}): ReactElement {
@@ -23,7 +23,7 @@ export function TrendCard({view: {type, day, today, sourceId}}: {view: MetricVie
   function renderOverview({trend, weeklyRate, changes}: TrendOverview): ReactElement {
     return (
       <Card>
-        <CardFigure
+        <FigureHeader
           testID={`${type}-trend`}
           label={
             trend.day === today
@@ -38,7 +38,7 @@ export function TrendCard({view: {type, day, today, sourceId}}: {view: MetricVie
               label={t('body.trend.weeklyRate', {change: joinQuantity(format.metricChange(type, weeklyRate))})}
             />
           )}
-        </CardFigure>
+        </FigureHeader>
         {weeklyRate === null && (
           <Text variant="bodyMedium" color="textSecondary">
             {t('body.trend.noRate')}

@@ -13,7 +13,7 @@ import type {TrendOverview} from '@queries/body/useTrendOverview'
 import {RADIUS, SPACING} from '@styles/layout'
 import {createStyles} from '@styles/theme'
 
-import {CardFigure} from '../CardFigure'
+import {FigureHeader} from '../FigureHeader'
 
 interface Props {
   goal: WeightGoal
@@ -68,9 +68,9 @@ export function GoalCard({goal, overview, today, onPress}: Props): ReactElement 
   const {t, format} = useLocalization()
   return (
     <Card testID="weight-goal" onPress={onPress}>
-      <CardFigure label={t('body.goal.title')} quantity={format.metric('weight', goal.targetKg)}>
+      <FigureHeader label={t('body.goal.title')} quantity={format.metric('weight', goal.targetKg)}>
         <Icon name="pencil-outline" color="textMuted" />
-      </CardFigure>
+      </FigureHeader>
       {overview && <GoalProgress goal={goal} overview={overview} today={today} />}
       {overview === null && (
         <Text variant="bodyMedium" color="textSecondary">

@@ -16,7 +16,7 @@ interface Props {
 }
 
 /** The head of a secondary card: a figure under its overline. */
-export function CardFigure({label, quantity, testID, children}: Props): ReactElement {
+export function FigureHeader({label, quantity, testID, children}: Props): ReactElement {
   return (
     <View style={styles.row}>
       <View style={styles.figure}>

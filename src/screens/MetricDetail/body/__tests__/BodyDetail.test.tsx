@@ -1,0 +1,114 @@
+import {fireEvent, screen} from '@testing-library/react-native'
+
+import {createBodyServices, createSample, pressButton, pressElement} from '@test/bodyData'
+import {renderApp} from '@test/renderApp'
+
+async function renderDetail(type, samples, {behavior, ...options} = {}) {
+  return renderApp({path: `/metrics/${type}`, services: await createBodyServices({samples, behavior}), ...options})
+}
+
+const WEEKLY_WEIGHTS = [81.5, 81, 80.5, 80].map((value, index) => createSample('weight', value, 21 - 7 * index))
+const HEIGHT = createSample('height', 2, 1500, {sourceId: 'phone'})
+
+describe('weight', () => {
+  test('the trend weights each entry by the time since the previous one', async () => {
+    await renderDetail('weight', [
+      createSample('weight', 84, 50),
+      createSample('weight', 80, 1),
+      createSample('weight', 77, 0)
+    ])
+    expect(screen.getByTestId('weight-trend')).toHaveTextContent('79.6 kg')
+  })
+
+  test('the weekly rate is given in the selected unit', async () => {
+    await renderDetail('weight', WEEKLY_WEIGHTS, {config: {units: 'imperial'}})
+    expect(screen.getByTestId('weekly-rate')).toHaveTextContent('−1.1 lb a week')
+  })
+
+  test('the change over the range is the change of the trend', async () => {
+    await renderDetail('weight', WEEKLY_WEIGHTS)
+    expect(screen.getByTestId('range-change')).toHaveTextContent('−1.2 kg since 20 Dec')
+  })
+
+  test('the day’s value is its latest entry, whatever the source priority', async () => {
+    const samples = [
+      createSample('weight', 81, 0),
+      createSample('weight', 80.2, 0, {timeOfDay: '12:00', sourceId: 'phone'})
+    ]
+    await renderDetail('weight', samples, {config: {sourcePriority: {weight: ['scale', 'phone']}}})
+    expect(screen.getByTestId('latest-value')).toHaveTextContent('80.2 kg')
+  })
+
+  test('an entry from before the range is shown with its date', async () => {
+    await renderDetail('weight', [createSample('weight', 81, 400)])
+    expect(screen.getByTestId('latest-value')).toHaveTextContent('81.0 kg')
+    expect(screen.getByText('6 Dec 2025, 07:00')).toBeOnTheScreen()
+  })
+
+  test.each(['week', 'month', 'sixMonths', 'year'])('a scrub on %s reads the same entry and trend', async range => {
+    await renderDetail(
+      'weight',
+      [createSample('weight', 84, 8), createSample('weight', 80, 1), createSample('weight', 77, 0)],
+      {isPro: true}
+    )
+    await pressElement(screen.getByTestId(`segment-${range}`))
+    for (let stepCount = 0; stepCount < 2; stepCount++) {
+      fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {nativeEvent: {actionName: 'decrement'}})
+    }
+
+    expect(screen.getByTestId('latest-value')).toHaveTextContent('80.0 kg')
+    expect(screen.getByText('Trend 81.5 kg')).toBeOnTheScreen()
+  })
+
+  test('the BMI tile opens BMI', async () => {
+    await renderDetail('weight', [...WEEKLY_WEIGHTS, HEIGHT])
+    await pressElement(screen.getByTestId('tile-bmi'))
+    expect(screen.getByTestId('latest-value')).toHaveTextContent('20.0')
+  })
+
+  test('denied access to body fat affects only its tile', async () => {
+    await renderDetail('weight', WEEKLY_WEIGHTS, {behavior: {platform: 'healthConnect', deniedReadTypes: ['bodyFat']}})
+    expect(screen.getByTestId('tile-bodyFat')).toHaveTextContent(/Access not granted/)
+    expect(screen.getByTestId('latest-value')).toHaveTextContent('80.0 kg')
+  })
+
+  test('a failed read can be retried', async () => {
+    const {services} = await renderDetail('weight', WEEKLY_WEIGHTS, {behavior: {readError: 'failed'}})
+    services.healthStore.configure({readError: null})
+    await pressButton('Try again')
+
+    expect(screen.getByTestId('latest-value')).toHaveTextContent('80.0 kg')
+    expect(screen.getByTestId('weight-trend')).toBeOnTheScreen()
+  })
+})
+
+describe('body fat', () => {
+  test('fat mass and lean mass come from the latest day with both values', async () => {
+    await renderDetail('bodyFat', [...WEEKLY_WEIGHTS, createSample('bodyFat', 20, 7), createSample('bodyFat', 19, 1)])
+    expect(screen.getByTestId('fat-mass')).toHaveTextContent('16.1 kg')
+    expect(screen.getByTestId('lean-mass')).toHaveTextContent('64.4 kg')
+  })
+
+  test('without such a day, the composition says what to log', async () => {
+    await renderDetail('bodyFat', [...WEEKLY_WEIGHTS, createSample('bodyFat', 19, 1)])
+    expect(screen.getByText(/on the same day/)).toBeOnTheScreen()
+  })
+})
+
+describe('BMI', () => {
+  test('names the height that it uses', async () => {
+    await renderDetail('bmi', [...WEEKLY_WEIGHTS, HEIGHT])
+    expect(screen.getByTestId('bmi-height')).toHaveTextContent(/2 Dec 2022 · Phone200 cm/)
+  })
+
+  test('explains that a height newer than the weight is not used yet', async () => {
+    await renderDetail('bmi', [...WEEKLY_WEIGHTS, HEIGHT, createSample('height', 1.905, 0, {timeOfDay: '12:00'})])
+    expect(screen.getByTestId('bmi-height')).toHaveTextContent(/190\.5 cm applies from your next weight200 cm/)
+  })
+
+  test('offers to log a height when there is none', async () => {
+    await renderDetail('bmi', WEEKLY_WEIGHTS)
+    await pressButton('Log height')
+    expect(screen.getByLabelText('Height (cm)')).toBeOnTheScreen()
+  })
+})
