@@ -8,7 +8,7 @@ export function parseTime(text) {
   return new Date(text.replace(' ', 'T')).getTime()
 }
 
-export function createSample(type, value, time, sourceId = 'watch') {
+export function createSample(type, value, time = `${TODAY} 07:00`, sourceId = 'watch') {
   return {type, value, start: parseTime(time), end: parseTime(time), sourceId, sourceName: sourceId}
 }
 
@@ -25,4 +25,11 @@ export function createNight(day, {bedtime = '23:00', wakeTime = '06:00', stage =
 /** The `dayCount` days that end on `lastDay`, ascending. */
 export function listTrailingDays(dayCount, lastDay = TODAY) {
   return Array.from({length: dayCount}, (_, index) => shiftDay(lastDay, index + 1 - dayCount))
+}
+
+/** One sample a day, of which the last is today's. A null value leaves its day out. */
+export function createDailySamples(type, values) {
+  return listTrailingDays(values.length).flatMap((day, index) =>
+    values[index] === null ? [] : createSample(type, values[index], `${day} 07:00`)
+  )
 }

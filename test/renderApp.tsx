@@ -1,4 +1,4 @@
-import {AppState, Linking} from 'react-native'
+import {AppState, Dimensions, Linking} from 'react-native'
 import {act, render, screen} from '@testing-library/react-native'
 
 import {updateConfig} from '@store/configSlice'
@@ -42,7 +42,9 @@ async function mountApp(services, path) {
  * Renders the whole app on fakes and fake timers at the deep link `path`, after onboarding unless `isFirstLaunch`.
  * Options that are not listed here go to `createFakeServices`.
  */
-export async function renderApp({path = '/', config, profile, isPro, isFirstLaunch, services, ...fakeOptions} = {}) {
+export async function renderApp(options = {}) {
+  const {path = '/', config, profile, isPro, isFirstLaunch, fontScale = 1, services, ...fakeOptions} = options
+  Dimensions.set({window: {width: 390, height: 844, scale: 3, fontScale}})
   jest.useFakeTimers()
   const appServices = services ?? createFakeServices(fakeOptions)
   if (isPro) appServices.billing.configure({entitlement: LIFETIME_ENTITLEMENT})

@@ -25,7 +25,6 @@ export function RingGoalForm({type, goal, onSave}: Props): ReactElement {
   return (
     <>
       <TextField
-        autoFocus
         selectTextOnFocus
         testID="ring-goal-input"
         label={t('dashboard.customize.dailyGoal')}

@@ -1,0 +1,38 @@
+import {DeviceEventEmitter} from 'react-native'
+import {act, fireEvent} from '@testing-library/react-native'
+import {State} from 'react-native-gesture-handler'
+import {getByGestureTestId} from 'react-native-gesture-handler/jest-utils'
+
+import {advanceTime} from './renderApp'
+
+const ROW_HEIGHT = 100
+const LIST_HEIGHT = 4000
+
+function fireLayout(element, y, height) {
+  fireEvent(element, 'layout', {nativeEvent: {layout: {x: 0, y, width: 390, height}}})
+}
+
+/** Long-presses `rows[fromIndex]` of a reorderable list and drags it to `toIndex`, as the native pan reports it. */
+export async function dragRow({list, rows, gestureTestId, fromIndex, toIndex}) {
+  const {handlerTag} = getByGestureTestId(gestureTestId)
+  const startY = (fromIndex + 0.5) * ROW_HEIGHT
+
+  async function emitEvent(eventName, state, oldState, translationY) {
+    const event = {handlerTag, state, oldState, x: 0, y: startY + translationY, translationX: 0, translationY}
+    act(() => DeviceEventEmitter.emit(eventName, {...event, velocityY: toIndex - fromIndex}))
+    await advanceTime(100)
+  }
+
+  fireLayout(list, 0, LIST_HEIGHT)
+  rows.forEach((row, index) => fireLayout(row, index * ROW_HEIGHT, ROW_HEIGHT))
+  await emitEvent('onGestureHandlerStateChange', State.BEGAN, State.UNDETERMINED, 0)
+  fireEvent(rows[fromIndex], 'longPress')
+  await advanceTime(100)
+  await emitEvent('onGestureHandlerStateChange', State.ACTIVE, State.BEGAN, 0)
+  const distance = (toIndex - fromIndex) * ROW_HEIGHT
+  for (const fraction of [0, 0.25, 0.5, 0.75, 1, 1.1]) {
+    await emitEvent('onGestureHandlerEvent', State.ACTIVE, undefined, distance * fraction)
+  }
+  await emitEvent('onGestureHandlerStateChange', State.END, State.ACTIVE, distance)
+  await advanceTime()
+}
