@@ -43,10 +43,7 @@ test('the rings use the goals of the store before those of the settings', async 
 })
 
 test('the rings open the day hour by hour', async () => {
-  const samples = [
-    createSample('steps', 400, '2027-01-10 08:10'),
-    createSample('steps', 900, '2027-01-10 12:30')
-  ]
+  const samples = [createSample('steps', 400, '2027-01-10 08:10'), createSample('steps', 900, '2027-01-10 12:30')]
   await renderApp({data: {samples}})
   fireEvent.press(screen.getByTestId('rings-card'))
   const chart = await screen.findByRole('adjustable', {name: 'Steps by hour, 1,300 in total'})
