@@ -55,7 +55,10 @@ export function RouteOutline({
         listMarkers(markers).map(({key, kind, label, coordinate}) => {
           const {x, y} = project(coordinate)
           return (
-            <View key={key} style={{position: 'absolute', left: x - MARKER_SIZE / 2, top: y - MARKER_SIZE / 2}}>
+            <View
+              key={key}
+              testID={`route-marker-${kind}`}
+              style={{position: 'absolute', left: x - MARKER_SIZE / 2, top: y - MARKER_SIZE / 2}}>
               <RouteMarker kind={kind} label={label} />
             </View>
           )

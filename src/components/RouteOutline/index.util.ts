@@ -12,7 +12,7 @@ export interface RouteStroke extends RouteLine {
 
 export interface RouteMarkerItem {
   key: string
-  kind: 'distance' | 'finish' | 'start' | 'cursor'
+  kind: 'distance' | 'start' | 'finish' | 'cursor'
   coordinate: Coordinate
   label?: string
 }

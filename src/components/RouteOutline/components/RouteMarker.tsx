@@ -20,7 +20,7 @@ export const RouteMarker = memo(function RouteMarker({
   const styles = useStyles()
   const {colors} = useTheme()
   return (
-    <View style={styles.frame} testID={`route-marker-${kind}`}>
+    <View style={styles.frame}>
       <View style={[styles.circle, styles[kind]]}>
         {kind === 'distance' && (
           <Text variant="labelSmall" weight="semiBold" allowFontScaling={false}>
@@ -48,7 +48,7 @@ const useStyles = createStyles(({colors}) => ({
     borderColor: colors.border
   },
   start: {width: 14, height: 14, backgroundColor: colors.background, borderWidth: 3, borderColor: colors.textPrimary},
-  finish: {width: 20, height: 20, backgroundColor: colors.textPrimary},
+  finish: {width: 24, height: 24, backgroundColor: colors.textPrimary, borderWidth: 2, borderColor: colors.background},
   cursor: {width: 30, height: 30, backgroundColor: applyOpacity(colors.textPrimary, 0.22)},
   cursorDot: {width: 13, height: 13, borderRadius: RADIUS.full, backgroundColor: colors.textPrimary}
 }))

@@ -26,6 +26,7 @@ export function ChartTypePicker({chart, activityType}: Props): ReactElement {
       {chart.types.map(type => (
         <Chip
           key={type}
+          testID={`chart-type-${type}`}
           role="radio"
           label={getChartName(type, activityType, localization)}
           isSelected={type === chart.type}

@@ -13,21 +13,24 @@ const OPAQUE_HEADER_OFFSET = 48
 
 interface Props {
   title: string
-  action: ReactNode
+  hasMap: boolean
+  /** `isOverMap` is true while the header floats on the map. */
+  renderAction: (isOverMap: boolean) => ReactNode
   /** Spans the screen's width and extends under the header and the status bar. */
   hero: ReactNode
   children: ReactNode
 }
 
-export function DetailLayout({title, action, hero, children}: Props): ReactElement {
+export function DetailLayout({title, hasMap, renderAction, hero, children}: Props): ReactElement {
   const styles = useStyles()
   const {top} = useSafeAreaInsets()
   const contentStyle = useScreenContentStyle()
   const [isScrolled, setIsScrolled] = useState(false)
+  const isOverMap = hasMap && !isScrolled
   return (
     <View style={styles.screen}>
       <View style={[styles.header, {paddingTop: top}, isScrolled && styles.opaqueHeader]}>
-        <ScreenHeader title={isScrolled ? title : ''} action={action} />
+        <ScreenHeader title={isScrolled ? title : undefined} isOverMap={isOverMap} action={renderAction(isOverMap)} />
       </View>
       <ScrollView
         testID="workout-detail"

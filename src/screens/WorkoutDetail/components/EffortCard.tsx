@@ -36,6 +36,7 @@ export function EffortCard({workout}: {workout: Workout}): ReactElement {
   return (
     <Card>
       <StatRow
+        variant="headlineSmall"
         stats={[
           {
             label: t('workoutDetail.effort.saved'),
@@ -57,7 +58,12 @@ export function EffortCard({workout}: {workout: Workout}): ReactElement {
         </Text>
       )}
       {error && !suggestion && <InlineHealthError error={error} onRetry={() => void refetch()} />}
-      <Button variant="secondary" label={t('workoutDetail.effort.rate')} onPress={() => setIsSheetOpen(true)} />
+      <Button
+        testID="rate-effort"
+        variant="secondary"
+        label={t('workoutDetail.effort.rate')}
+        onPress={() => setIsSheetOpen(true)}
+      />
       <Sheet isOpen={isSheetOpen} title={t('workoutDetail.effort.rate')} onClose={() => setIsSheetOpen(false)}>
         <EffortForm
           workoutId={workout.id}

@@ -59,7 +59,13 @@ export function EffortForm({workoutId, savedEffort, suggestedEffort, onSaved}: P
       {error && isDenial(error) && (
         <Button variant="secondary" label={t('common.openSettings')} onPress={openAccessSettings} />
       )}
-      <Button label={t('common.save')} isDisabled={effort === undefined} isBusy={isPending} onPress={saveEffort} />
+      <Button
+        testID="effort-save"
+        label={t('common.save')}
+        isDisabled={effort === undefined}
+        isBusy={isPending}
+        onPress={saveEffort}
+      />
     </>
   )
 }

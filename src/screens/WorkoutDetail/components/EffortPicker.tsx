@@ -33,6 +33,7 @@ export function EffortPicker({effort, suggestedEffort, onChange}: Props): ReactE
     return (
       <Touchable
         key={value}
+        testID={`effort-${value}`}
         role="radio"
         aria-label={t('workoutDetail.effort.option', {effort: value, level: getLevelName(value)})}
         aria-checked={isSelected}

@@ -47,7 +47,7 @@ export function MapHero({drawing, chart, onPress}: Props): ReactElement {
 
 const useStyles = createStyles(({colors}) => ({
   hero: {
-    backgroundColor: colors.surfaceRaised,
+    backgroundColor: colors.surface,
     borderBottomLeftRadius: RADIUS.lg,
     borderBottomRightRadius: RADIUS.lg,
     overflow: 'hidden'
@@ -60,6 +60,6 @@ const useStyles = createStyles(({colors}) => ({
     bottom: SPACING.xxl,
     padding: SPACING.sm,
     borderRadius: RADIUS.full,
-    backgroundColor: colors.surface
+    backgroundColor: colors.background
   }
 }))

@@ -6,7 +6,13 @@ import {ProMark} from '@components/ProMark'
 import {useLocalization} from '@i18n/localization'
 import {SPACING} from '@styles/layout'
 
-export function ShareButton({hasProMark, onPress}: {hasProMark: boolean; onPress: () => void}): ReactElement {
+interface Props {
+  isOverMap: boolean
+  hasProMark: boolean
+  onPress: () => void
+}
+
+export function ShareButton({isOverMap, hasProMark, onPress}: Props): ReactElement {
   const {t} = useLocalization()
   const feature = t('workoutDetail.shareCard')
   return (
@@ -15,6 +21,7 @@ export function ShareButton({hasProMark, onPress}: {hasProMark: boolean; onPress
         testID="share-workout"
         icon="export-variant"
         label={hasProMark ? t('common.proFeature', {feature}) : feature}
+        background={isOverMap ? 'background' : 'surface'}
         onPress={onPress}
       />
       {hasProMark && (

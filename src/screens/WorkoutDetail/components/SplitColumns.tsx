@@ -39,8 +39,8 @@ export function SplitColumns({cells, isHeader, bar, durationTestID}: Props): Rea
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
-  distance: {minWidth: 38},
-  duration: {minWidth: 54},
+  distance: {minWidth: 42},
+  duration: {minWidth: 50},
   speed: {minWidth: 40},
   bar: {flex: 1},
   heartRate: {minWidth: 34, textAlign: 'right'},

@@ -51,7 +51,8 @@ export function WorkoutContent({details}: {details: WorkoutDetails}): ReactEleme
   return (
     <DetailLayout
       title={format.workoutTitle(workout)}
-      action={<ShareButton hasProMark={!isPro} onPress={openComposer} />}
+      hasMap={drawing !== null}
+      renderAction={isOverMap => <ShareButton isOverMap={isOverMap} hasProMark={!isPro} onPress={openComposer} />}
       hero={
         drawing ? (
           <MapHero drawing={drawing} chart={chart} onPress={openMap} />

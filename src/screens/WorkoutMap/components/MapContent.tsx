@@ -47,7 +47,7 @@ export function MapContent({details: {workout, analysis}}: {details: WorkoutDeta
   return (
     <View style={styles.screen}>
       <View style={[styles.header, {top}]}>
-        <ScreenHeader title="" />
+        <ScreenHeader isOverMap />
       </View>
       <View testID="full-screen-map" style={styles.map}>
         <WorkoutRouteMap drawing={drawing} chart={chart} padding={padding} isInteractive />
@@ -63,6 +63,6 @@ export function MapContent({details: {workout, analysis}}: {details: WorkoutDeta
 const useStyles = createStyles(({colors}) => ({
   screen: {flex: 1, backgroundColor: colors.background},
   header: {position: 'absolute', left: 0, zIndex: 1},
-  map: {flex: 1, backgroundColor: colors.surfaceRaised, overflow: 'hidden'},
+  map: {flex: 1, backgroundColor: colors.surface, overflow: 'hidden'},
   panel: {gap: SPACING.sm, paddingTop: SPACING.md, paddingHorizontal: SCREEN_MARGIN}
 }))
