@@ -3,7 +3,7 @@ import type {ReactElement} from 'react'
 
 import {createStyles} from '@styles/theme'
 
-import {listBarParts} from './geometry/bars'
+import {DIMMED_BAR_OPACITY, hasHighlightedBar, listBarParts} from './geometry/bars'
 import {getLineColorAt} from './geometry/lines'
 import {getIndexX, type Plot} from './geometry/plot'
 import {type ChartSelection, useSelectedIndex} from './selection'
@@ -50,8 +50,12 @@ export function SelectionOverlay({layers, plot, selection}: Props): ReactElement
   const styles = useStyles()
   const index = useSelectedIndex(selection)
   const selectedIndex = index !== null && index < plot.xValues.length ? index : null
+  const hasUndimmedBars = layers.some(
+    layer => (layer.kind === 'bars' || layer.kind === 'rangeBars') && !hasHighlightedBar(layer)
+  )
   return (
     <>
+      {selectedIndex !== null && hasUndimmedBars && <View style={[styles.scrim, {width: plot.width}]} />}
       {selectedIndex !== null && <View style={[styles.cursor, {left: getIndexX(plot, selectedIndex)}]} />}
       {layers.map((layer, layerIndex) => (
         <LayerMarker key={layerIndex} layer={layer} plot={plot} selectedIndex={selectedIndex} />
@@ -62,6 +66,7 @@ export function SelectionOverlay({layers, plot, selection}: Props): ReactElement
 
 const useStyles = createStyles(({colors}) => ({
   cursor: {position: 'absolute', top: 0, bottom: 0, width: 1, marginLeft: -0.5, backgroundColor: colors.textSecondary},
+  scrim: {position: 'absolute', top: 0, bottom: 0, backgroundColor: colors.surface, opacity: 1 - DIMMED_BAR_OPACITY},
   bar: {position: 'absolute'},
   marker: {
     position: 'absolute',

@@ -37,7 +37,7 @@ export interface YAxis extends Axis {
 interface BarStyle {
   /** One color, or one per index. */
   color: string | string[]
-  /** The bar that is drawn at full strength while nothing is selected. */
+  /** The one bar at full strength while nothing is selected. Without it, all are. */
   highlightedIndex?: number | null
 }
 

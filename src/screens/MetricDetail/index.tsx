@@ -14,10 +14,13 @@ import {AvailabilityGate} from './components/AvailabilityGate'
 import {MetricContent} from './components/MetricContent'
 import {StarButton} from './components/StarButton'
 import {UnknownMetric} from './components/UnknownMetric'
+import {useChangeCount} from './hooks/useChangeCount'
 
 export function MetricDetailScreen({route: {params}}: ScreenProps<'MetricDetail'>): ReactElement {
   const {t} = useLocalization()
   const day = useRouteDay(params.day)
+  // Each navigation here, such as the return from a save, starts again at its day with all sources.
+  const visitKey = useChangeCount(params)
   const {type} = params
   const isSupported = useSupportedMetrics().includes(type)
   if (!isMetricType(type)) return <UnknownMetric />
@@ -28,7 +31,7 @@ export function MetricDetailScreen({route: {params}}: ScreenProps<'MetricDetail'
   return (
     <Screen testID="metric-detail" header={header} refreshControl={<HealthRefreshControl />}>
       <AvailabilityGate type={type}>
-        <MetricContent key={`${type} ${params.day}`} type={type} routeDay={day} />
+        <MetricContent key={visitKey} type={type} routeDay={day} />
       </AvailabilityGate>
       <AboutSection type={type} />
     </Screen>

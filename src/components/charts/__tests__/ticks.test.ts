@@ -10,6 +10,10 @@ test('a pace in seconds gets half minutes', () => {
   expect(getNearestTicks({low: 274, high: 352}, {isDuration: true})).toEqual([270, 300, 330, 360])
 })
 
+test('a night in hours gets a line at 8', () => {
+  expect(getNearestTicks({low: 0, high: 8.3}, {isDuration: true})).toEqual([0, 4, 8])
+})
+
 test('a fractional step has no floating point error', () => {
   expect(getNearestTicks({low: -0.2, high: 0.1}, {minTickStep: 0.1})).toEqual([-0.2, -0.1, 0, 0.1])
 })

@@ -1,6 +1,9 @@
 import type {BarsLayer, RangeBarsLayer} from '../types'
 import {getIndexX, type Plot} from './plot'
 
+/** The opacity of the bars beside the selected or highlighted one. */
+export const DIMMED_BAR_OPACITY = 0.6
+
 const MAX_BAR_RADIUS = 6
 const MIN_BAR_HEIGHT = 2
 const STACK_GAP = 1.5
@@ -61,4 +64,9 @@ export function listBarParts(layer: BarsLayer | RangeBarsLayer, plot: Plot, inde
   return layer.kind === 'bars'
     ? listValueBarParts(layer, plot, index, color)
     : listRangeBarParts(layer, plot, index, color)
+}
+
+/** True when the layer's bars are dimmed even without a selection. */
+export function hasHighlightedBar(layer: BarsLayer | RangeBarsLayer): boolean {
+  return typeof layer.highlightedIndex === 'number'
 }

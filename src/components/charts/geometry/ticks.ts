@@ -6,7 +6,7 @@ const MAX_TICK_COUNT = 4
 const DAYS_PER_WEEK = 7
 const DECIMAL_STEPS = range(-2, 13).flatMap(exponent => [1, 2, 5].map(factor => factor * 10 ** exponent))
 const DURATION_STEPS = [
-  ...[1, 2, 5, 10, 15, 30],
+  ...[1, 2, 4, 5, 10, 15, 30],
   ...[1, 2, 3, 4, 5, 10, 15, 20, 30].map(factor => factor * 60),
   ...DECIMAL_STEPS.filter(step => step >= 1).map(factor => factor * 3600)
 ]

@@ -55,6 +55,14 @@ describe('periods', () => {
     expect(getPeriodLabel()).toHaveTextContent('4 Jan – 10 Jan 2027')
   })
 
+  test('a saved entry returns the chart to the current period', async () => {
+    await renderMetric('weight', createDailySamples('weight', [80, null]))
+    await pressControl('Previous period')
+    await pressControl('Log weight')
+    await pressControl('Save')
+    expect(getPeriodLabel()).toHaveTextContent('12 Dec 2026 – 10 Jan 2027')
+  })
+
   test('a change of range clears the selection', async () => {
     await renderMetric('steps', steps)
     await selectEarlierValue(3)
