@@ -1,7 +1,7 @@
 import {SNAPSHOT_VERSION, type WidgetSnapshot} from '@data/models/snapshot'
 import {getDayEnd, toDayKey} from '@domain/time/days'
 import type {Localization} from '@i18n/localization'
-import type {SnapshotContent} from '@queries/snapshot/loadSnapshotContent'
+import type {MetricContent, SnapshotContent} from '@queries/snapshot/loadSnapshotContent'
 
 import {buildMetric, buildReadiness, buildRings, buildTrend, buildWorkout, createLink} from './snapshotParts'
 
@@ -10,9 +10,13 @@ export interface SnapshotSettings {
   stressAlerts: boolean
 }
 
+function describeSteps({reading}: MetricContent, t: Localization['t']): string {
+  if (reading?.kind === 'value') return t('widgets.snapshot.steps', {count: Math.round(reading.value.value)})
+  return t(reading ? 'widgets.snapshot.noSteps' : 'common.state.notGranted')
+}
+
 function buildTexts({loadedAt, steps, workouts}: SnapshotContent, {t, format}: Localization): WidgetSnapshot['texts'] {
   const time = format.time(loadedAt)
-  const stepCount = steps.reading?.kind === 'value' ? Math.round(steps.reading.value.value) : undefined
   return {
     today: t('widgets.today.name'),
     trends: t('widgets.trends.name'),
@@ -20,7 +24,7 @@ function buildTexts({loadedAt, steps, workouts}: SnapshotContent, {t, format}: L
     readiness: t('widgets.readiness.name'),
     workouts: t('common.tab.Workouts'),
     vitals: t('widgets.snapshot.vitals'),
-    steps: stepCount === undefined ? undefined : t('widgets.snapshot.steps', {count: stepCount}),
+    steps: describeSteps(steps, t),
     updated: t('widgets.snapshot.updated', {time}),
     staleUpdated: t('widgets.snapshot.staleUpdated', {date: format.date(toDayKey(loadedAt), 'dayMonth'), time}),
     stale: t('widgets.snapshot.stale'),

@@ -44,10 +44,10 @@ function describeReading(
     }
     case 'shortSleep':
     case 'inBed':
-      return {value: reading.minutes, caption: t(`sleep.duration.${reading.kind}`)}
+      return {value: reading.minutes, caption: t(`dashboard.card.${reading.kind}`)}
     case 'sourcesOff':
     case 'noHeight':
-      return {caption: t(`widgets.snapshot.${reading.kind}`)}
+      return {caption: t(`dashboard.card.${reading.kind}`)}
     case 'noData':
       return {caption: t('common.state.noData')}
     case undefined:

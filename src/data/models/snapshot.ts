@@ -66,7 +66,7 @@ const textsSchema = z.object({
   readiness: z.string(),
   workouts: z.string(),
   vitals: z.string(),
-  steps: z.string().optional(),
+  steps: z.string(),
   updated: z.string(),
   staleUpdated: z.string(),
   stale: z.string(),

@@ -12,7 +12,7 @@ import {useWidgetSnapshot} from '@hooks/useWidgetSnapshot'
 import {useLocalization} from '@i18n/localization'
 import {RADIUS} from '@styles/layout'
 
-import {PreviewPair} from './components/PreviewParts'
+import {PreviewRow} from './components/PreviewParts'
 import {StepsCard} from './components/StepsCard'
 import {WatchPreviews} from './components/WatchPreviews'
 import {WidgetPreviews} from './components/WidgetPreviews'
@@ -20,10 +20,10 @@ import {WATCH_HEIGHT, WATCH_RADIUS, WIDGET_HEIGHT} from './index.styled'
 
 function SkeletonPair({height, radius}: {height: number; radius: number}): ReactElement {
   return (
-    <PreviewPair>
+    <PreviewRow>
       <Skeleton height={height} radius={radius} />
       <Skeleton height={height} radius={radius} />
-    </PreviewPair>
+    </PreviewRow>
   )
 }
 
@@ -37,7 +37,7 @@ export function WidgetGalleryScreen(): ReactElement {
 
   return (
     <Screen header={<ScreenHeader title={t('widgets.gallery.title')} />}>
-      {snapshot && <Text color="textSecondary">{t('widgets.gallery.intro')}</Text>}
+      {(snapshot || query.isPending) && <Text color="textSecondary">{t('widgets.gallery.intro')}</Text>}
       {!snapshot && query.isError && <HealthErrorView error={query.error} onRetry={() => void query.refetch()} />}
       {isDenied && <AccessDeniedView />}
 

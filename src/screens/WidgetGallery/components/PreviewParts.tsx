@@ -16,8 +16,8 @@ export function toQuantity(parts: SnapshotMetric['parts']): Quantity {
   return parts.length > 0 ? parts : [{value: '–'}]
 }
 
-/** Two previews side by side, or stacked when text is large. */
-export function PreviewPair({children}: {children: ReactNode}): ReactElement {
+/** Previews side by side at equal size, or stacked when text is large. */
+export function PreviewRow({children}: {children: ReactNode}): ReactElement {
   const styles = useStyles()
   const isLargeText = useIsLargeText()
   return (

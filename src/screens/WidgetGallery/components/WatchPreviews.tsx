@@ -11,7 +11,7 @@ import {MAX_SCORE} from '@domain/readiness/readinessScore'
 import {DARK_THEME, ThemeContext} from '@styles/theme'
 
 import {useStyles} from '../index.styled'
-import {PreviewPair, toQuantity} from './PreviewParts'
+import {PreviewRow, toQuantity} from './PreviewParts'
 
 const GRAPHIC_SIZE = 100
 
@@ -38,15 +38,13 @@ function WatchPages({snapshot: {rings, readiness, recentWorkouts, vitals, texts}
   const {score} = readiness
   return (
     <>
-      <PreviewPair>
+      <PreviewRow>
         <WatchFrame title={texts.today} testID="watch-today">
           <View style={styles.watchCenter}>
             <ActivityRings size={GRAPHIC_SIZE} fractions={rings.map(ring => ring.fraction)} />
-            {texts.steps && (
-              <Text variant="bodySmall" color="textSecondary" align="center">
-                {texts.steps}
-              </Text>
-            )}
+            <Text variant="bodySmall" color="textSecondary" align="center">
+              {texts.steps}
+            </Text>
           </View>
         </WatchFrame>
         <WatchFrame title={texts.readiness} testID="watch-readiness">
@@ -62,8 +60,8 @@ function WatchPages({snapshot: {rings, readiness, recentWorkouts, vitals, texts}
             </Text>
           </View>
         </WatchFrame>
-      </PreviewPair>
-      <PreviewPair>
+      </PreviewRow>
+      <PreviewRow>
         <WatchFrame title={texts.workouts} testID="watch-workouts">
           {recentWorkouts.length === 0 && (
             <View style={styles.watchCenter}>
@@ -91,7 +89,7 @@ function WatchPages({snapshot: {rings, readiness, recentWorkouts, vitals, texts}
             </View>
           ))}
         </WatchFrame>
-      </PreviewPair>
+      </PreviewRow>
     </>
   )
 }

@@ -14,7 +14,7 @@ import {SPACING} from '@styles/layout'
 import {useTheme} from '@styles/theme'
 
 import {useStyles} from '../index.styled'
-import {PreviewPair, toQuantity, WidgetFrame, WidgetMessage} from './PreviewParts'
+import {PreviewRow, toQuantity, WidgetFrame, WidgetMessage} from './PreviewParts'
 
 const ROUTE_PADDING = {top: SPACING.xxs, right: SPACING.xxs, bottom: SPACING.xxs, left: SPACING.xxs}
 
@@ -103,7 +103,7 @@ export function WidgetPreviews({snapshot}: Props): ReactElement {
   const onUnlock = isPro ? undefined : () => navigation.navigate('Paywall')
   return (
     <>
-      <PreviewPair>
+      <PreviewRow>
         <WidgetFrame name={texts.today} testID="widget-today">
           <Summary subject={star} updated={texts.updated}>
             <ActivityRings size={56} fractions={rings.map(ring => ring.fraction)} />
@@ -112,10 +112,12 @@ export function WidgetPreviews({snapshot}: Props): ReactElement {
         <WidgetFrame name={texts.lastWorkout} testID="widget-last-workout" onUnlock={onUnlock}>
           <LastWorkout snapshot={snapshot} />
         </WidgetFrame>
-      </PreviewPair>
-      <WidgetFrame name={texts.trends} testID="widget-trends" onUnlock={onUnlock}>
-        <Trends snapshot={snapshot} />
-      </WidgetFrame>
+      </PreviewRow>
+      <PreviewRow>
+        <WidgetFrame name={texts.trends} testID="widget-trends" onUnlock={onUnlock}>
+          <Trends snapshot={snapshot} />
+        </WidgetFrame>
+      </PreviewRow>
     </>
   )
 }
