@@ -32,7 +32,7 @@ interface ValueScale {
   convert: (value: number) => number
 }
 
-export function isPaceChart(type: ChartType, activityType: ActivityType): boolean {
+function isPaceChart(type: ChartType, activityType: ActivityType): boolean {
   return type === 'speed' && ACTIVITIES[activityType].speedStyle !== 'speed'
 }
 

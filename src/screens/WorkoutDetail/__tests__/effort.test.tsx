@@ -3,8 +3,6 @@ import {fireEvent, screen} from '@testing-library/react-native'
 import {advanceTime, relaunchApp} from '@test/renderApp'
 import {renderWorkout} from '@test/workoutScreens'
 
-jest.mock('@gorhom/bottom-sheet', () => ({__esModule: true, ...jest.requireActual('@gorhom/bottom-sheet/mock')}))
-
 const ANDROID = {behavior: {platform: 'healthConnect'}}
 
 async function openPicker() {
