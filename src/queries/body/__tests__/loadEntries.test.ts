@@ -1,12 +1,16 @@
-import {DEFAULT_CONFIG} from '@data/models/config'
 import {createHealthContext} from '@queries/core/healthContext'
+import {updateConfig} from '@store/configSlice'
+import {loadStore} from '@store/loadStore'
 import {createBodyServices, createSample} from '@test/bodyData'
 
 import {loadEntries} from '../loadEntries'
 
-async function createContext(storeOptions, settings) {
-  const {healthStore, clock} = await createBodyServices(storeOptions)
-  return {healthStore, context: createHealthContext(healthStore, {...DEFAULT_CONFIG, ...settings}, clock.now())}
+async function createContext(storeOptions, config = {}) {
+  const services = await createBodyServices(storeOptions)
+  const store = await loadStore(services)
+  store.dispatch(updateConfig(config))
+  const {healthStore, clock} = services
+  return {healthStore, context: createHealthContext(healthStore, store, clock.now())}
 }
 
 const listValues = ({entries}) => entries.map(({sample}) => sample.value)
@@ -50,17 +54,17 @@ test('a source that is turned off does not end the paging', async () => {
 })
 
 describe('within 5 minutes of a preferred source’s sample', () => {
-  const SETTINGS = {sourcePriority: {weight: ['scale']}}
+  const CONFIG = {sourcePriority: {weight: ['scale']}}
   const preferredSample = createSample('weight', 70, 0)
   const duplicate = createSample('weight', 70.1, 0, {timeOfDay: '07:02', sourceId: 'phone'})
 
   test('another app’s sample is merged', async () => {
-    const {context} = await createContext({samples: [preferredSample, duplicate]}, SETTINGS)
+    const {context} = await createContext({samples: [preferredSample, duplicate]}, CONFIG)
     expect(listValues(await loadEntries(context, 'weight', 10))).toEqual([70])
   })
 
   test('an own sample stays listed', async () => {
-    const {context} = await createContext({samples: [preferredSample], ownSamples: [duplicate]}, SETTINGS)
+    const {context} = await createContext({samples: [preferredSample], ownSamples: [duplicate]}, CONFIG)
     expect(listValues(await loadEntries(context, 'weight', 10))).toEqual([70.1, 70])
   })
 })

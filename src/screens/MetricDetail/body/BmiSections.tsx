@@ -5,7 +5,6 @@ import {Card} from '@components/Card'
 import {Divider} from '@components/Divider'
 import {ListCard} from '@components/ListCard'
 import {ListRow} from '@components/ListRow'
-import {QueryBoundary} from '@components/QueryBoundary'
 import {Skeleton} from '@components/Skeleton'
 import {StatRow} from '@components/StatRow'
 import {Text} from '@components/Text'
@@ -21,6 +20,7 @@ import {RADIUS} from '@styles/layout'
 import type {MetricView} from '../metricView'
 import {BmiScale, formatBmiBoundary} from './BmiScale'
 import {LogButton} from './LogButton'
+import {SectionBoundary} from './SectionBoundary'
 
 function ScaleCard({bmi, height}: {bmi: number; height: HealthSample}): ReactElement {
   const localization = useLocalization()
@@ -78,8 +78,8 @@ export function BmiSections({view: {day, today, sourceId}}: {view: MetricView}):
   }
 
   return (
-    <QueryBoundary query={query} skeleton={<Skeleton height={200} radius={RADIUS.lg} />} renderError={() => null}>
+    <SectionBoundary title={t('body.bmi.scale')} query={query} skeleton={<Skeleton height={200} radius={RADIUS.lg} />}>
       {renderReading}
-    </QueryBoundary>
+    </SectionBoundary>
   )
 }

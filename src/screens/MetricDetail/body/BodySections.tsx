@@ -15,7 +15,10 @@ import {TrendCard} from './TrendCard'
 
 /** Everything below the chart card of weight, body fat and BMI. */
 export function BodySections({view}: {view: MetricView}): ReactElement {
-  const series = useBodySeries(view.type, view.period, view.day, view.sourceId).data
+  const type = toWritableType(view.type)
+  const {data: series, isError} = useBodySeries(view.type, view.period, view.day, view.sourceId)
+  // The chart card shows this error. After its retry, the sections mount and load again.
+  if (!series && isError) return <LogButton type={type} />
   // The empty state holds the Log button.
   if (series && isEmptyState(series, view)) return <RelatedTiles view={view} />
 
@@ -28,7 +31,6 @@ export function BodySections({view}: {view: MetricView}): ReactElement {
     )
   }
 
-  const type = toWritableType(view.type)
   return (
     <>
       <LogButton type={type} />

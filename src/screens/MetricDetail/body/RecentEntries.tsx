@@ -6,7 +6,6 @@ import {EntryListSkeleton} from '@components/EntryRow/EntryListSkeleton'
 import {EntrySheet} from '@components/EntrySheet'
 import {ListCard} from '@components/ListCard'
 import {ListRow} from '@components/ListRow'
-import {QueryBoundary} from '@components/QueryBoundary'
 import {SectionHeader} from '@components/SectionHeader'
 import type {WritableType} from '@data/models/metric'
 import type {HealthSample} from '@data/models/sample'
@@ -15,6 +14,7 @@ import type {EntryList} from '@queries/body/loadEntries'
 import {useEntries} from '@queries/body/useEntries'
 
 import type {MetricView} from '../metricView'
+import {SectionBoundary} from './SectionBoundary'
 
 const ENTRY_COUNT = 4
 
@@ -44,9 +44,12 @@ export function RecentEntries({type, view: {today, sourceId}}: {type: WritableTy
 
   return (
     <>
-      <QueryBoundary query={query} skeleton={<EntryListSkeleton rowCount={ENTRY_COUNT} />} renderError={() => null}>
+      <SectionBoundary
+        title={t('body.entries.heading')}
+        query={query}
+        skeleton={<EntryListSkeleton rowCount={ENTRY_COUNT} />}>
         {renderList}
-      </QueryBoundary>
+      </SectionBoundary>
       {selectedSample && <EntrySheet type={type} sample={selectedSample} onClose={() => setSelectedSample(null)} />}
     </>
   )

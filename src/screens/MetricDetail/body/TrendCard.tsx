@@ -3,7 +3,6 @@ import type {ReactElement} from 'react'
 import {Badge} from '@components/Badge'
 import {Card} from '@components/Card'
 import {Divider} from '@components/Divider'
-import {QueryBoundary} from '@components/QueryBoundary'
 import {Skeleton} from '@components/Skeleton'
 import {StatRow} from '@components/StatRow'
 import {Text} from '@components/Text'
@@ -14,8 +13,9 @@ import {RADIUS} from '@styles/layout'
 
 import type {MetricView} from '../metricView'
 import {FigureHeader} from './FigureHeader'
+import {SectionBoundary} from './SectionBoundary'
 
-/** The trend, its weekly rate and its recent changes. The chart card above it shows a failed read. */
+/** The trend, its weekly rate and its recent changes. */
 export function TrendCard({view: {type, day, today, sourceId}}: {view: MetricView}): ReactElement {
   const {t, format} = useLocalization()
   const query = useTrendOverview(type, day, sourceId)
@@ -61,8 +61,11 @@ export function TrendCard({view: {type, day, today, sourceId}}: {view: MetricVie
   }
 
   return (
-    <QueryBoundary query={query} skeleton={<Skeleton height={145} radius={RADIUS.lg} />} renderError={() => null}>
+    <SectionBoundary
+      title={t('body.trend.title')}
+      query={query}
+      skeleton={<Skeleton height={145} radius={RADIUS.lg} />}>
       {overview => overview && renderOverview(overview)}
-    </QueryBoundary>
+    </SectionBoundary>
   )
 }
