@@ -65,8 +65,15 @@ export function EntrySheet({type, sample, onClose}: Props): ReactElement {
     }
     return (
       <>
-        <Button variant="secondary" icon="pencil-outline" label={t('body.entries.edit')} onPress={editEntry} />
         <Button
+          testID="edit-entry"
+          variant="secondary"
+          icon="pencil-outline"
+          label={t('body.entries.edit')}
+          onPress={editEntry}
+        />
+        <Button
+          testID="delete-entry"
           variant="destructive"
           icon="trash-can-outline"
           label={t('body.entries.deleteEntry')}

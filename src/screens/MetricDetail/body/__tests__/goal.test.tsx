@@ -35,6 +35,17 @@ test('a goal out of range cannot be saved', async () => {
   expect(screen.getByTestId('goal-save')).toBeDisabled()
 })
 
+test('a typed goal can still be saved after the sheet was closed', async () => {
+  const {store} = await renderWeight(GOAL)
+  await openGoalSheet()
+  await enterText('76')
+  await pressButton('Close')
+  expect(store.getState().profile.weightGoal).toEqual(GOAL)
+
+  await pressButton('Save')
+  expect(store.getState().profile.weightGoal).toEqual({...GOAL, targetKg: 76})
+})
+
 test('a removed goal can be restored', async () => {
   const {store} = await renderWeight(GOAL)
   await openGoalSheet()

@@ -2,14 +2,13 @@ import {type ReactElement, useState} from 'react'
 
 import {ListCard} from '@components/ListCard'
 import {ListRow} from '@components/ListRow'
-import {Sheet} from '@components/Sheet'
 import type {DayKey} from '@data/models/time'
 import {useLocalization} from '@i18n/localization'
 import {useTrendOverview} from '@queries/body/useTrendOverview'
 import {useAppSelector} from '@store/hooks'
 
 import {GoalCard} from './GoalCard'
-import {GoalForm} from './GoalForm'
+import {GoalSheet} from './GoalSheet'
 
 /** The goal always uses today's trend over all sources. A first goal needs a trend to start from. */
 export function GoalSection({today}: {today: DayKey}): ReactElement | null {
@@ -22,7 +21,6 @@ export function GoalSection({today}: {today: DayKey}): ReactElement | null {
   if (trendKg === undefined) return null
 
   const openSheet = (): void => setIsSheetOpen(true)
-  const closeSheet = (): void => setIsSheetOpen(false)
   return (
     <>
       {goal ? (
@@ -38,9 +36,7 @@ export function GoalSection({today}: {today: DayKey}): ReactElement | null {
           />
         </ListCard>
       )}
-      <Sheet isOpen={isSheetOpen} title={t('body.goal.title')} onClose={closeSheet}>
-        <GoalForm goal={goal} trendKg={trendKg} onDone={closeSheet} />
-      </Sheet>
+      {isSheetOpen && <GoalSheet goal={goal} trendKg={trendKg} onClose={() => setIsSheetOpen(false)} />}
     </>
   )
 }

@@ -4,6 +4,7 @@ import {useController, useForm} from 'react-hook-form'
 import {Button} from '@components/Button'
 import {MeasurementField} from '@components/MeasurementField'
 import {showNotice} from '@components/Notice/showNotice'
+import {Sheet} from '@components/Sheet'
 import {createGoal, type WeightGoal} from '@domain/body/goal'
 import {type MeasurementInput, parseMeasurementInput} from '@domain/body/measurementInput'
 import {createInitialInput} from '@i18n/format/measurementFormat'
@@ -14,10 +15,11 @@ import {updateProfile} from '@store/profileSlice'
 interface Props {
   goal?: WeightGoal
   trendKg: number
-  onDone: () => void
+  onClose: () => void
 }
 
-export function GoalForm({goal, trendKg, onDone}: Props): ReactElement {
+/** Open while mounted. */
+export function GoalSheet({goal, trendKg, onClose}: Props): ReactElement {
   const localization = useLocalization()
   const {t} = localization
   const dispatch = useAppDispatch()
@@ -32,17 +34,32 @@ export function GoalForm({goal, trendKg, onDone}: Props): ReactElement {
   })
   const isUnchanged = goal !== undefined && !fieldState.isDirty
 
-  const submitForm = handleSubmit(({input}) => {
+  function saveGoal(input: MeasurementInput): void {
     const targetKg = parseMeasurementInput('weight', input).value
     // Saving an unchanged goal must not restart its progress.
-    if (targetKg !== undefined && !isUnchanged)
-      dispatch(updateProfile({weightGoal: createGoal(targetKg, trendKg, goal)}))
-    onDone()
+    if (targetKg === undefined || isUnchanged) return
+    dispatch(updateProfile({weightGoal: createGoal(targetKg, trendKg, goal)}))
+  }
+
+  const submitForm = handleSubmit(({input}) => {
+    saveGoal(input)
+    onClose()
   })
+
+  /** A swipe has already closed the sheet when this runs, so the offer to save follows as a notice. */
+  function dismissSheet(): void {
+    onClose()
+    if (!fieldState.isDirty || !formState.isValid) return
+    showNotice({
+      tone: 'info',
+      title: t('body.goal.notSaved'),
+      action: {label: t('common.save'), onPress: () => saveGoal(field.value)}
+    })
+  }
 
   function removeGoal(): void {
     dispatch(updateProfile({weightGoal: undefined}))
-    onDone()
+    onClose()
     showNotice({
       tone: 'info',
       title: t('body.goal.removed'),
@@ -51,7 +68,7 @@ export function GoalForm({goal, trendKg, onDone}: Props): ReactElement {
   }
 
   return (
-    <>
+    <Sheet isOpen title={t('body.goal.title')} onClose={dismissSheet}>
       <MeasurementField
         type="weight"
         label={t('body.goal.title')}
@@ -67,6 +84,6 @@ export function GoalForm({goal, trendKg, onDone}: Props): ReactElement {
         onPress={() => void submitForm()}
       />
       {goal && <Button variant="plain" label={t('body.goal.remove')} onPress={removeGoal} />}
-    </>
+    </Sheet>
   )
 }
