@@ -3,9 +3,11 @@ import type {UseQueryResult} from '@tanstack/react-query'
 import type {ReactElement, ReactNode} from 'react'
 
 import {Card} from '@components/Card'
+import {IconTile} from '@components/IconTile'
 import {InlineHealthError} from '@components/InlineHealthError'
 import {QueryBoundary} from '@components/QueryBoundary'
 import {Text} from '@components/Text'
+import {getHealthErrorCode} from '@service/healthStore/HealthStoreError'
 import {SPACING} from '@styles/layout'
 
 interface Props<Data> {
@@ -38,6 +40,11 @@ export function ScoreTile<Data>({title, query, skeleton, valueTestID, onPress, c
       renderError={(error, onRetry) => (
         <Card style={styles.tile}>
           {heading}
+          {getHealthErrorCode(error) === 'notGranted' ? (
+            <IconTile icon="lock-outline" color="warning" />
+          ) : (
+            <IconTile icon="alert-circle-outline" color="danger" />
+          )}
           <InlineHealthError error={error} onRetry={onRetry} testID={valueTestID} />
         </Card>
       )}>

@@ -40,7 +40,7 @@ export function TrainingLoadTile({day}: {day: DayKey}): ReactElement {
   const today = useToday()
   return (
     <ScoreTile
-      title={t('common.trainingLoad')}
+      title={t('scores.load.tileTitle')}
       query={useTrainingLoad(day)}
       valueTestID={RATIO_TEST_ID}
       onPress={() => navigation.navigate('TrainingLoad', day === today ? undefined : {day})}
