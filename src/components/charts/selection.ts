@@ -7,7 +7,7 @@ export interface ChartSelection {
   subscribe: (listener: () => void) => () => void
 }
 
-export function createChartSelection(initialIndex: number | null = null): ChartSelection {
+function createChartSelection(initialIndex: number | null): ChartSelection {
   const listeners = new Set<() => void>()
   let selectedIndex = initialIndex
   return {

@@ -22,7 +22,7 @@ export interface MetricView {
 }
 
 /** The day that is selected on a Week or Month chart, else `view.day`. A scrub renders the caller. */
-export function useSelectedDay({period, selection, day}: MetricView): DayKey {
+function useSelectedDay({period, selection, day}: MetricView): DayKey {
   const index = useSelectedIndex(selection)
   return index !== null && hasDailyBuckets(period) ? period.buckets[index].firstDay : day
 }

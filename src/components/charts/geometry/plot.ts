@@ -11,6 +11,7 @@ import {getInnerTicks, getNearestTicks, listBucketTickSets, listThinnedTickSets}
 /** Room for a dot on the edge of the data and for half a y label. */
 export const PLOT_INSET = 8
 const BUCKET_AXIS_INSET = 2
+const Y_MARGIN_RATIO = 0.05
 const Y_LABEL_GAP = 8
 const MAX_BAR_WIDTH = 26
 const BAR_WIDTH_RATIO = 0.64
@@ -53,7 +54,10 @@ function resolveYAxis(yAxis: YAxis, layers: ChartLayer[]): {domain: ValueRange; 
   if (yAxis.domain) return {domain: yAxis.domain, ticks: yAxis.ticks ?? getInnerTicks(yAxis.domain, yAxis)}
   const extent = widenExtent(getExtent(layers.flatMap(listYValues)) ?? UNIT_DOMAIN, 2 * (yAxis.minTickStep ?? 1))
   const ticks = yAxis.ticks ?? getNearestTicks(extent, yAxis)
-  return {domain: {low: Math.min(extent.low, ...ticks), high: Math.max(extent.high, ...ticks)}, ticks}
+  // Keeps the extreme values off the edges of the plot. Zero needs no margin, since bars stand on it.
+  const margin = (extent.high - extent.low) * Y_MARGIN_RATIO
+  const low = extent.low === 0 ? 0 : extent.low - margin
+  return {domain: {low: Math.min(low, ...ticks), high: Math.max(extent.high + margin, ...ticks)}, ticks}
 }
 
 function resolveXAxis(xAxis: XAxis): {domain: ValueRange; tickSets: number[][]; inset: number} {

@@ -57,6 +57,11 @@ test('the usual range is the mean ± 1 standard deviation of the previous 30 day
   expect(screen.getByText('Usual range 48–56')).toBeOnTheScreen()
 })
 
+test('the usual range of a flat series is one value', async () => {
+  await renderMetric('spo2', createDailySamples('spo2', Array(10).fill(98)))
+  expect(screen.getByText('Usual range 98')).toBeOnTheScreen()
+})
+
 test('the minimum and maximum of heart rate are single readings', async () => {
   const samples = [
     ...createDailySamples('heartRate', [45, 60], 'watch', 4),

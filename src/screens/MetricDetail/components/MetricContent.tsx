@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react'
 
 import {useChartSelection} from '@components/charts/selection'
+import {HistoryLimitNotice} from '@components/HistoryLimitNotice'
 import {RangeSelector} from '@components/RangeSelector'
 import type {MetricType} from '@data/models/metric'
 import type {DayKey} from '@data/models/time'
@@ -14,7 +15,6 @@ import type {MetricView} from '../metricView'
 import {ComparisonCard} from '../sources/ComparisonCard'
 import {SourceControls} from '../sources/SourceControls'
 import {EmptyMetric} from './EmptyMetric'
-import {HistoryLimitNotice} from './HistoryLimitNotice'
 import {PeriodStepper} from './PeriodStepper'
 
 export function MetricContent({type, routeDay}: {type: MetricType; routeDay: DayKey}): ReactElement {

@@ -2,11 +2,9 @@ import type {ReactElement} from 'react'
 
 import {Card} from '@components/Card'
 import {Chart} from '@components/charts/Chart'
-import {Legend} from '@components/charts/Legend'
 import {getMetricAxis} from '@components/charts/metricAxis'
 import {formatBucketLabel, getPeriodAxis} from '@components/charts/periodAxis'
 import {QueryBoundary} from '@components/QueryBoundary'
-import {METRICS} from '@data/models/metricTable'
 import type {DailyValue} from '@data/models/sample'
 import {joinQuantity} from '@i18n/format/quantity'
 import {useLocalization} from '@i18n/localization'
@@ -21,6 +19,7 @@ import type {MetricView} from '../metricView'
 import {createChartData} from './chartData'
 import {createChartLayers} from './chartLayers'
 import {formatCaption, MetricReadout} from './MetricReadout'
+import {UsualRangeLegend} from './UsualRangeLegend'
 
 function LoadedChartCard({view, values}: {view: MetricView; values: DailyValue[]}): ReactElement {
   const localization = useLocalization()
@@ -62,17 +61,7 @@ function LoadedChartCard({view, values}: {view: MetricView; values: DailyValue[]
         accessibilityLabel={chartLabel}
         describeIndex={describeIndex}
       />
-      {usualRange && (
-        <Legend
-          items={[
-            {
-              label: t('metrics.usualRange', {range: format.metricRange(type, usualRange)}),
-              color: theme.fills[METRICS[type].color],
-              shape: 'band'
-            }
-          ]}
-        />
-      )}
+      {usualRange && <UsualRangeLegend type={type} usualRange={usualRange} />}
       {statistics && (
         <>
           <StatisticsRow type={type} statistics={statistics} />
