@@ -24,8 +24,7 @@ export function BodyChartCard({view}: {view: MetricView}): ReactElement {
   const selection = hasDailyBuckets(period) ? view.selection : dailySelection
 
   function renderSeries(series: BodySeries): ReactElement {
-    if (isEmptyState(series, view))
-      return <BodyEmptyState type={type} isHeightMissing={series.reading.kind === 'noHeight'} />
+    if (isEmptyState(series, view)) return <BodyEmptyState view={view} />
     return (
       <Card>
         <BodyReadout view={view} series={series} selection={selection} />

@@ -1,10 +1,11 @@
 import type {ReactElement} from 'react'
 
 import {StateView} from '@components/StateView'
-import type {MetricType} from '@data/models/metric'
 import {METRICS} from '@data/models/metricTable'
+import type {DayKey} from '@data/models/time'
 import {toWritableType} from '@domain/body/entries'
 import {useLocalization} from '@i18n/localization'
+import {useBmiReading} from '@queries/body/useBmiReading'
 import type {BodySeries} from '@queries/body/useBodySeries'
 
 import type {MetricView} from '../metricView'
@@ -15,7 +16,12 @@ export function isEmptyState({reading}: BodySeries, {day, today}: MetricView): b
   return reading.kind === 'noHeight' || (reading.kind === 'noData' && day === today)
 }
 
-export function BodyEmptyState({type, isHeightMissing}: {type: MetricType; isHeightMissing: boolean}): ReactElement {
+/** Offers the height first, because BMI needs it only once. */
+function BmiLogButton({day}: {day: DayKey}): ReactElement {
+  return <LogButton type={useBmiReading(day).data?.height ? 'weight' : 'height'} />
+}
+
+export function BodyEmptyState({view: {type, day}}: {view: MetricView}): ReactElement {
   const {t} = useLocalization()
 
   return (
@@ -25,7 +31,7 @@ export function BodyEmptyState({type, isHeightMissing}: {type: MetricType; isHei
       color="body"
       title={t('common.state.noData')}
       message={t(`body.empty.${type === 'bmi' || type === 'bodyFat' ? type : 'weight'}`)}>
-      <LogButton type={isHeightMissing ? 'height' : toWritableType(type)} />
+      {type === 'bmi' ? <BmiLogButton day={day} /> : <LogButton type={toWritableType(type)} />}
     </StateView>
   )
 }

@@ -21,8 +21,6 @@ import {useTheme} from '@styles/theme'
 import type {MetricView} from '../metricView'
 import {CompositionReadout} from './CompositionReadout'
 
-const CHANGE_TICK_STEP = 0.5
-
 function CompositionChart({view, days}: {view: MetricView; days: BodyComposition[]}): ReactElement {
   const {period, today, sourceId} = view
   const localization = useLocalization()
@@ -56,7 +54,7 @@ function CompositionChart({view, days}: {view: MetricView; days: BodyComposition
         testID="composition-chart"
         height={140}
         xAxis={getPeriodAxis(period, localization)}
-        yAxis={{minTickStep: CHANGE_TICK_STEP, formatTick: tick => format.signedNumber(tick, 1)}}
+        yAxis={{formatTick: tick => format.signedNumber(tick)}}
         layers={[
           {...line, values: toChanges(leanMasses), color: colors.textSecondary, isDashed: true},
           {...line, values: toChanges(fatMasses), color: fills.body}

@@ -1,25 +1,28 @@
-import {extent} from 'd3-array'
+import {extent, range} from 'd3-array'
 
 import {getBucketTicks} from '@components/charts/geometry/ticks'
 import {getPeriodAxis} from '@components/charts/periodAxis'
-import type {BucketAxis} from '@components/charts/types'
+import type {XAxis} from '@components/charts/types'
 import type {DailyValue} from '@data/models/sample'
 import type {DayKey} from '@data/models/time'
-import type {Period} from '@domain/ranges/periods'
+import {hasDailyBuckets, type Period} from '@domain/ranges/periods'
 import {countDaysBetween, listDays} from '@domain/time/days'
 import type {Localization} from '@i18n/localization'
 
 /** A goal this close to the entries is drawn even when they are nearly flat. */
 const GOAL_MARGIN_KG = 5
 
-/** One slot for each day of `period`, so that every entry has its own dot in 6M and Year too. */
-export function getDailyAxis(period: Period, localization: Localization): BucketAxis {
+/** One index for each day of `period`, so that every entry has its own dot in 6M and Year too. */
+export function getDailyAxis(period: Period, localization: Localization): XAxis {
+  const periodAxis = getPeriodAxis(period, localization)
+  if (hasDailyBuckets(period)) return periodAxis
+
   const {firstDay, lastDay, buckets} = period
-  const {ticks = getBucketTicks(buckets.length), formatTick} = getPeriodAxis(period, localization)
+  const {ticks = getBucketTicks(buckets.length), formatTick} = periodAxis
   const bucketStartIndexes = buckets.map(bucket => countDaysBetween(firstDay, bucket.firstDay))
   return {
-    kind: 'buckets',
-    count: countDaysBetween(firstDay, lastDay) + 1,
+    kind: 'continuous',
+    values: range(countDaysBetween(firstDay, lastDay) + 1),
     ticks: ticks.map(bucketIndex => bucketStartIndexes[bucketIndex]),
     formatTick: dayIndex => formatTick(bucketStartIndexes.indexOf(dayIndex))
   }

@@ -106,9 +106,13 @@ describe('BMI', () => {
     expect(screen.getByTestId('bmi-height')).toHaveTextContent(/190\.5 cm applies from your next weight200 cm/)
   })
 
-  test('offers to log a height when there is none', async () => {
-    await renderDetail('bmi', WEEKLY_WEIGHTS)
-    await pressButton('Log height')
-    expect(screen.getByLabelText('Height (cm)')).toBeOnTheScreen()
+  test.each([
+    ['only weights', WEEKLY_WEIGHTS, 'Log height', 'Height (cm)'],
+    ['no samples', [], 'Log height', 'Height (cm)'],
+    ['only a height', [HEIGHT], 'Log weight', 'Weight (kg)']
+  ])('with %s, offers to log what is missing', async (_description, samples, buttonName, expectedLabel) => {
+    await renderDetail('bmi', samples)
+    await pressButton(buttonName)
+    expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen()
   })
 })
