@@ -7,8 +7,8 @@ import {getTrailingRange, listDays, toDayKey} from '@domain/time/days'
 import type {MergedWorkout} from '@domain/workouts/duplicates'
 
 export const ACUTE_DAY_COUNT = 7
-export const CHRONIC_DAY_COUNT = 28
-export const MIN_WORKOUT_DAY_COUNT = 4
+const CHRONIC_DAY_COUNT = 28
+const MIN_WORKOUT_DAY_COUNT = 4
 
 /** `optimalMin` and `optimalMax` belong to the optimal band, and `elevatedMax` to the elevated one. */
 export const LOAD_BAND_LIMITS = {optimalMin: 0.8, optimalMax: 1.3, elevatedMax: 1.5}

@@ -56,6 +56,15 @@ describe('loadWorkouts', () => {
     expect(spies.map(spy => spy.mock.calls.length)).toEqual([0, 0])
   })
 
+  it('reads each route once for the loaders of one refresh', async () => {
+    const todaysRun = createRun(0)
+    const app = await createLoaderApp({data: {workouts: [todaysRun, createCopy(todaysRun)]}})
+    const getRoute = jest.spyOn(app.healthStore, 'getRoute')
+    const context = app.createContext()
+    await Promise.all([loadWorkouts(context, WEEK), loadWorkouts(context, getTrailingRange(TODAY, 1))])
+    expect(getRoute).toHaveBeenCalledTimes(2)
+  })
+
   it('notices a route that is saved after its workout', async () => {
     const todaysRun = createRun(0)
     const app = await createLoaderApp({data: {workouts: [todaysRun, createCopy(todaysRun)]}})
