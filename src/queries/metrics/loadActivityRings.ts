@@ -1,5 +1,6 @@
 import type {RingGoals} from '@data/models/access'
 import type {DayKey} from '@data/models/time'
+import {listRingTypes} from '@domain/dashboard/ringTypes'
 import {HealthStoreError} from '@service/healthStore/HealthStoreError'
 
 import type {HealthContext} from '../core/healthContext'
@@ -20,10 +21,9 @@ export interface ActivityRing {
 export async function loadActivityRings(context: HealthContext, day: DayKey): Promise<ActivityRing[]> {
   const {reader, settings} = context
   const {unsupportedTypes} = await reader.getAccessStatus()
-  const thirdType = unsupportedTypes.includes('standHours') ? 'steps' : 'standHours'
 
   const rings = await Promise.all(
-    (['activeEnergy', 'exerciseMin', thirdType] as const).map(async type => {
+    listRingTypes(unsupportedTypes).map(async type => {
       const [values, profile] = await Promise.all([
         loadIfGranted(loadDailyValues(context, type, {firstDay: day, lastDay: day})),
         loadIfGranted(reader.getProfile())

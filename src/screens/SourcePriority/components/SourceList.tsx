@@ -29,7 +29,10 @@ export function SourceList({type, sources}: Props): ReactElement {
   const {priorityIds, disabledIds, saveSourceSettings} = useSourceSettings(type)
   // A horizontal movement activates it late, which leaves the swipe back to the navigator.
   const [panGesture] = useState(() =>
-    Gesture.Pan().activeOffsetX([-HORIZONTAL_PAN_OFFSET, HORIZONTAL_PAN_OFFSET]).activeOffsetY([0, 0])
+    Gesture.Pan()
+      .withTestId('source-drag')
+      .activeOffsetX([-HORIZONTAL_PAN_OFFSET, HORIZONTAL_PAN_OFFSET])
+      .activeOffsetY([0, 0])
   )
 
   // The settings are applied here too, so that a dropped row stays in place while the query catches up.

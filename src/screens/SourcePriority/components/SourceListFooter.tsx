@@ -40,7 +40,7 @@ export function SourceListFooter({type, areAllOff}: Props): ReactElement {
     <View style={styles.footer}>
       {areAllOff ? (
         <StateView
-          icon="eye-off-outline"
+          icon="database-off-outline"
           color="warning"
           title={t('sources.allOff')}
           message={t('sources.allOffDetail')}
@@ -50,7 +50,15 @@ export function SourceListFooter({type, areAllOff}: Props): ReactElement {
           {ruleText}
         </Text>
       )}
-      {isCustomized && <Button variant="secondary" icon="restore" label={t('sources.reset')} onPress={resetSources} />}
+      {isCustomized && (
+        <Button
+          testID="reset-sources"
+          variant="secondary"
+          icon="restore"
+          label={t('sources.reset')}
+          onPress={resetSources}
+        />
+      )}
     </View>
   )
 }
