@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native'
+import {StyleSheet, useWindowDimensions, View} from 'react-native'
 import type {ReactElement} from 'react'
 
 import {Text} from '@components/Text'
@@ -11,10 +11,14 @@ import {useLocalization} from '@i18n/localization'
 import type {OvernightVital} from '@queries/sleep/loadOvernightVitals'
 import {SPACING} from '@styles/layout'
 
+/** On a narrower screen the range bar moves below the name. */
+const MIN_ROW_LAYOUT_WIDTH = 360
+
 export function VitalRow({vital}: {vital: OvernightVital}): ReactElement {
   const {type, value, typicalRange, position, baselineNightCount} = vital
   const {t, format} = useLocalization()
-  const isStacked = useIsLargeText()
+  const {width} = useWindowDimensions()
+  const isStacked = useIsLargeText() || width < MIN_ROW_LAYOUT_WIDTH
   const name = t(`common.metric.${type}`)
   const quantity = value === undefined ? null : format.metric(type, value)
   const progressText = t('sleep.vitals.progress', {nights: baselineNightCount, required: MIN_BASELINE_DAY_COUNT})
@@ -25,42 +29,45 @@ export function VitalRow({vital}: {vital: OvernightVital}): ReactElement {
     typicalRange ? t('sleep.vitals.typicalRange', {range: format.metricRange(type, typicalRange)}) : progressText
   ]
 
+  const rangeView = typicalRange ? (
+    <TypicalRangeBar type={type} range={typicalRange} value={value} />
+  ) : (
+    <Text variant="labelSmall" color="textMuted" align={isStacked ? 'left' : 'center'}>
+      {progressText}
+    </Text>
+  )
+
   return (
-    <View accessible aria-label={spokenParts.filter(Boolean).join(', ')} style={isStacked ? styles.column : styles.row}>
-      <View style={!isStacked && styles.name}>
-        <Text variant="bodyMedium" color="textSecondary">
-          {name}
-        </Text>
-        {position && position !== 'within' && (
-          <Text variant="labelMedium" color="warning">
-            {t(`sleep.vitals.position.${position}`)}
+    <View accessible aria-label={spokenParts.filter(Boolean).join(', ')} style={styles.vital}>
+      <View style={styles.row}>
+        <View style={styles.name}>
+          <Text variant="bodyMedium" color="textSecondary">
+            {name}
           </Text>
-        )}
+          {position && position !== 'within' && (
+            <Text variant="labelMedium" color="warning">
+              {t(`sleep.vitals.position.${position}`)}
+            </Text>
+          )}
+        </View>
+        {!isStacked && <View style={styles.range}>{rangeView}</View>}
+        <ValueText
+          testID={`overnight-${type}`}
+          variant="titleSmall"
+          align="right"
+          quantity={quantity ?? [{value: '–'}]}
+          style={styles.value}
+        />
       </View>
-      <View style={!isStacked && styles.range}>
-        {typicalRange ? (
-          <TypicalRangeBar type={type} range={typicalRange} value={value} />
-        ) : (
-          <Text variant="labelSmall" color="textMuted" align={isStacked ? 'left' : 'center'}>
-            {progressText}
-          </Text>
-        )}
-      </View>
-      <ValueText
-        testID={`overnight-${type}`}
-        variant="titleSmall"
-        align={isStacked ? 'left' : 'right'}
-        quantity={quantity ?? [{value: '–'}]}
-        style={!isStacked && styles.value}
-      />
+      {isStacked && rangeView}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: 54, paddingVertical: SPACING.sm},
-  column: {gap: SPACING.xs, paddingVertical: SPACING.md},
+  vital: {justifyContent: 'center', gap: SPACING.xs, minHeight: 54, paddingVertical: SPACING.sm},
+  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
   name: {flex: 6},
   range: {flex: 5},
-  value: {width: 72}
+  value: {minWidth: 72}
 })

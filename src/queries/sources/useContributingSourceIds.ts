@@ -8,6 +8,7 @@ import type {HealthContext} from '../core/healthContext'
 import {useHealthQuery} from '../core/useHealthQuery'
 import {loadTotalBuckets} from '../metrics/loadBuckets'
 import {loadDailyValues} from '../metrics/loadDailyValues'
+import {loadSleepDays} from '../sleep/loadSleepDays'
 import {readSourceBuckets} from './storeReads'
 
 function listSourceIds(items: readonly {sourceId?: string}[]): string[] {
@@ -16,6 +17,10 @@ function listSourceIds(items: readonly {sourceId?: string}[]): string[] {
 
 async function loadContributingSourceIds(context: HealthContext, type: MetricType, day: DayKey): Promise<string[]> {
   const range = {firstDay: day, lastDay: day}
+  if (type === 'sleep') {
+    const sleepDays = await loadSleepDays(context, range)
+    return listSourceIds(sleepDays.map(({main, naps, inBed}) => main ?? inBed ?? naps[0]))
+  }
   if (!isCumulativeType(type)) return listSourceIds(await loadDailyValues(context, type, range))
 
   const hours = await loadTotalBuckets(context, type, range, 'hour')

@@ -20,13 +20,10 @@ import {ChartCardSkeleton} from '../components/ChartCardSkeleton'
 import {StatisticsRow} from '../components/StatisticsRow'
 import {SummaryText} from '../components/SummaryText'
 import type {MetricView} from '../metricView'
-import {createDurationLayers, listDurationLegend} from './durationChart'
+import {createDurationLayers, listDurationLegend, listDurationTicks} from './durationChart'
 import {SleepReadout} from './SleepReadout'
 import {findLatestSleepDay, type SleepCardProps} from './sleepView'
 import {useSleepHistory} from './useSleepHistory'
-
-/** Puts a grid line at the need of 8 hours. */
-const TICK_STEP_HOURS = 4
 
 function DurationCard({view, sleepDays}: SleepCardProps): ReactElement {
   const localization = useLocalization()
@@ -61,7 +58,7 @@ function DurationCard({view, sleepDays}: SleepCardProps): ReactElement {
       <Chart
         testID="metric-chart"
         xAxis={getPeriodAxis(period, localization)}
-        yAxis={{...getMetricAxis('sleep', localization), minTickStep: TICK_STEP_HOURS}}
+        yAxis={{...getMetricAxis('sleep', localization), ticks: listDurationTicks(durations)}}
         layers={createDurationLayers(chartInput)}
         selection={selection}
         accessibilityLabel={t('sleep.duration.chartLabel', {period: format.dayRange(period)})}

@@ -5,22 +5,29 @@ import {ListCard} from '@components/ListCard'
 import {Text} from '@components/Text'
 import type {SleepSession} from '@data/models/sleep'
 import {calculateSleepSchedule, selectNights, type SleepSchedule} from '@domain/sleep/sleepSchedule'
-import {joinQuantity} from '@i18n/format/quantity'
+import {useIsLargeText} from '@hooks/useIsLargeText'
+import {joinQuantity, type Quantity} from '@i18n/format/quantity'
 import {useLocalization} from '@i18n/localization'
 import {SPACING} from '@styles/layout'
 
 const NIGHT_KINDS = ['weekday', 'weekend'] as const
 const ROWS = ['bedtime', 'wakeTime', 'duration', 'nights'] as const
 
+/** A narrow cell then wraps between the hours and the minutes, not before a unit. */
+function joinUnbreakableParts(quantity: Quantity): string {
+  return quantity.map(part => joinQuantity([part]).replace(' ', '\u00a0')).join(' ')
+}
+
 export function WeekComparisonCard({mainSleeps}: {mainSleeps: SleepSession[]}): ReactElement {
   const {t, format} = useLocalization()
+  const isLargeText = useIsLargeText()
 
   function formatCells(schedule: SleepSchedule | null): Record<(typeof ROWS)[number], string> | null {
     if (!schedule) return null
     return {
       bedtime: format.timeOfDay(schedule.bedtime),
       wakeTime: format.timeOfDay(schedule.wakeTime),
-      duration: joinQuantity(format.duration(schedule.asleepMin)),
+      duration: joinUnbreakableParts(format.duration(schedule.asleepMin)),
       nights: format.number(schedule.nightCount)
     }
   }
@@ -34,7 +41,7 @@ export function WeekComparisonCard({mainSleeps}: {mainSleeps: SleepSession[]}): 
   return (
     <ListCard>
       <View aria-hidden style={styles.row}>
-        <View style={styles.label} />
+        {!isLargeText && <View style={styles.label} />}
         {columns.map(({kind, title}) => (
           <Text key={kind} variant="overline" align="right" style={styles.cell}>
             {title}
@@ -43,7 +50,11 @@ export function WeekComparisonCard({mainSleeps}: {mainSleeps: SleepSession[]}): 
       </View>
       {ROWS.map(row => (
         <View key={row} style={styles.row}>
-          <Text aria-hidden variant="bodyMedium" color="textSecondary" style={styles.label}>
+          <Text
+            aria-hidden
+            variant="bodyMedium"
+            color="textSecondary"
+            style={isLargeText ? styles.stackedLabel : styles.label}>
             {t(`sleep.schedule.${row}`)}
           </Text>
           {columns.map(({kind, title, cells}) => (
@@ -71,8 +82,9 @@ export function WeekComparisonCard({mainSleeps}: {mainSleeps: SleepSession[]}): 
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, paddingVertical: SPACING.md},
+  row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs, paddingVertical: SPACING.md},
   label: {flex: 4},
+  stackedLabel: {width: '100%'},
   cell: {flex: 5},
   note: {paddingVertical: SPACING.md}
 })

@@ -6,6 +6,8 @@ import type {SleepDuration} from '@domain/sleep/sleepDurations'
 import type {Localization} from '@i18n/localization'
 import type {Theme} from '@styles/theme'
 
+const LONG_SLEEP_MIN = 11 * 60
+
 interface DurationChartInput {
   /** One entry per bucket. */
   durations: (SleepDuration | null)[]
@@ -17,6 +19,12 @@ interface DurationChartInput {
 
 function getBarColors({fills, colors}: Theme): Record<SleepDuration['kind'], string> {
   return {asleep: fills.sleep, shortSleep: fills.body, inBed: colors.textMuted}
+}
+
+/** In hours, with a grid line at the need of 8 hours. */
+export function listDurationTicks(durations: DurationChartInput['durations']): number[] {
+  const hasLongSleep = durations.some(duration => duration && duration.minutes + duration.napMin > LONG_SLEEP_MIN)
+  return hasLongSleep ? [0, 4, 8, 12] : [0, 4, 8]
 }
 
 export function createDurationLayers(input: DurationChartInput): ChartLayer[] {
