@@ -1,7 +1,7 @@
 require('react-native-reanimated').setUpTests()
 require('@shopify/flash-list/jestSetup')
 // Keeps that setup's layout mock only: its other mock replaces FlashList with an export that version 2.0 lacks.
-jest.unmock('@shopify/flash-list')
+jest.dontMock('@shopify/flash-list')
 require('@testing-library/react-native').configure({asyncUtilTimeout: 10_000})
 
 // The sheet positions itself from native layout, which Jest does not run.

@@ -13,6 +13,9 @@ import type {RootStackParamList} from './types'
 
 const Stack = createNativeStackNavigator<RootStackParamList>()
 
+/** Swipe-back starts at the edge only. Across the whole screen it would compete with a chart's scrub. */
+const SCREEN_OPTIONS = {headerShown: false, fullScreenGestureEnabled: false}
+
 export function RootNavigator(): ReactElement {
   const {colors, isDark} = useTheme()
   const isMotionReduced = useReducedMotion()
@@ -25,7 +28,7 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer
       linking={LINKING}
       theme={{...baseTheme, colors: {...baseTheme.colors, background: colors.background}}}>
-      <Stack.Navigator screenOptions={{headerShown: false}}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {hasCompletedOnboarding && <Stack.Screen name="Tabs" component={Tabs} />}
         {routes.map(({name, component, options}) => (
           <Stack.Screen
