@@ -3,21 +3,20 @@ import {useNavigation} from '@react-navigation/native'
 import type {ReactElement} from 'react'
 
 import {Button} from '@components/Button'
-import {Confirmation} from '@components/Confirmation'
+import {DiscardSheet} from '@components/DiscardSheet'
 import {MeasurementField} from '@components/MeasurementField'
 import {Screen} from '@components/Screen'
 import {ScreenHeader} from '@components/ScreenHeader'
 import {SegmentedControl} from '@components/SegmentedControl'
-import {Sheet} from '@components/Sheet'
 import {WriteError} from '@components/WriteError'
 import {WRITABLE_TYPES} from '@data/models/metric'
+import {useDiscardGuard} from '@hooks/useDiscardGuard'
 import {useLocalization} from '@i18n/localization'
 import type {ScreenProps} from '@navigation/types'
 import {useAccessStatus} from '@queries/core/useAccessStatus'
 import {getHealthErrorCode} from '@service/healthStore/HealthStoreError'
 import {SPACING} from '@styles/layout'
 
-import {useDiscardGuard} from '../hooks/useDiscardGuard'
 import {useExitAfterSave} from '../hooks/useExitAfterSave'
 import {type MeasurementFormOptions, useMeasurementForm} from '../hooks/useMeasurementForm'
 import {DateTimeField} from './DateTimeField'
@@ -76,15 +75,7 @@ export function MeasurementForm(options: MeasurementFormOptions): ReactElement {
         onChange={form.time.field.onChange}
       />
       <FormCaption type={type} latestSample={latestSample} />
-      <Sheet isOpen={guard.isConfirming} title={t('body.log.discardTitle')} onClose={guard.cancelDiscard}>
-        <Confirmation
-          message={t('body.log.discardMessage')}
-          confirmLabel={t('body.log.discard')}
-          cancelLabel={t('body.log.keepEditing')}
-          onConfirm={guard.confirmDiscard}
-          onCancel={guard.cancelDiscard}
-        />
-      </Sheet>
+      <DiscardSheet guard={guard} />
     </Screen>
   )
 }

@@ -2,7 +2,7 @@ import {useState} from 'react'
 import {Keyboard} from 'react-native'
 import {useNavigation, usePreventRemove} from '@react-navigation/native'
 
-interface DiscardGuard {
+export interface DiscardGuard {
   isConfirming: boolean
   /** Runs `action` at once without unsaved input, else after a confirmation. */
   guardAction: (action: () => void) => void
