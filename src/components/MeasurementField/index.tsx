@@ -21,6 +21,9 @@ import {useStyles} from './index.styled'
 import {formatInputError, getUnitLabel} from './index.util'
 import {StepButton} from './StepButton'
 
+/** Longer text does not fit between the steppers of a 320 pt screen at the display size. */
+const MAX_DISPLAY_LENGTH = 5
+
 interface Props {
   type: WritableType
   label: string
@@ -71,7 +74,7 @@ export function MeasurementField({type, label, input, reference, onChange, onSub
             label={t('body.field.label', {name: label, unit: firstUnitLabel})}
             value={displayedInput.text}
             unit={firstUnitLabel}
-            variant={hasInches ? 'headlineLarge' : 'display'}
+            variant={hasInches || displayedInput.text.length > MAX_DISPLAY_LENGTH ? 'headlineLarge' : 'display'}
             inputMode={hasInches ? 'numeric' : 'decimal'}
             autoFocus={isInitiallyEmpty}
             onChangeText={text => onChange({...displayedInput, text})}

@@ -6,7 +6,7 @@ import type {XAxis} from '@components/charts/types'
 import type {DailyValue} from '@data/models/sample'
 import type {DayKey} from '@data/models/time'
 import {hasDailyBuckets, type Period} from '@domain/ranges/periods'
-import {countDaysBetween, listDays} from '@domain/time/days'
+import {listDays} from '@domain/time/days'
 import type {Localization} from '@i18n/localization'
 
 /** A goal this close to the entries is drawn even when they are nearly flat. */
@@ -17,14 +17,13 @@ export function getDailyAxis(period: Period, localization: Localization): XAxis 
   const periodAxis = getPeriodAxis(period, localization)
   if (hasDailyBuckets(period)) return periodAxis
 
-  const {firstDay, lastDay, buckets} = period
-  const {ticks = getBucketTicks(buckets.length), formatTick} = periodAxis
-  const bucketStartIndexes = buckets.map(bucket => countDaysBetween(firstDay, bucket.firstDay))
+  const days = listDays(period)
+  const monthStartIndexes = periodAxis.ticks?.map(bucketIndex => days.indexOf(period.buckets[bucketIndex].firstDay))
   return {
     kind: 'continuous',
-    values: range(countDaysBetween(firstDay, lastDay) + 1),
-    ticks: ticks.map(bucketIndex => bucketStartIndexes[bucketIndex]),
-    formatTick: dayIndex => formatTick(bucketStartIndexes.indexOf(dayIndex))
+    values: range(days.length),
+    ticks: monthStartIndexes ?? getBucketTicks(days.length),
+    formatTick: index => localization.format.date(days[index], period.range === 'year' ? 'month' : 'dayMonth')
   }
 }
 
