@@ -5,7 +5,6 @@ import {HealthRefreshControl} from '@components/HealthRefreshControl'
 import {QueryBoundary} from '@components/QueryBoundary'
 import {Screen} from '@components/Screen'
 import {ScreenHeader} from '@components/ScreenHeader'
-import {StateView} from '@components/StateView'
 import {Text} from '@components/Text'
 import {useRouteDay} from '@hooks/useRouteDay'
 import {useLocalization} from '@i18n/localization'
@@ -15,22 +14,17 @@ import {type TrainingLoadDetails, useTrainingLoad} from '@queries/scores/trainin
 
 import {History} from './components/History'
 import {MaxHeartRateRow, MissingMaxHeartRateCard} from './components/MaxHeartRate'
+import {NoWorkoutsView} from './components/NoWorkoutsView'
 import {RatioCard, RatioSkeleton} from './components/RatioCard'
 import {TrendSkeleton} from './components/TrendCard'
 import {WorkoutList} from './components/WorkoutList'
 import {getLoadExplanation} from './explanation'
 
 function Content({load}: {load: TrainingLoadDetails}): ReactElement {
-  const {t} = useLocalization()
   if (load.workouts.length === 0) {
     return (
       <>
-        <StateView
-          icon="run"
-          color="exercise"
-          title={t('scores.load.noWorkouts.title')}
-          message={t('scores.load.noWorkouts.message')}
-        />
+        <NoWorkoutsView hasEarlierWorkout={load.hasEarlierWorkout} />
         {load.hasEarlierWorkout && <History load={load} />}
       </>
     )

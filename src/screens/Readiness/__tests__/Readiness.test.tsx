@@ -158,3 +158,18 @@ describe('other days', () => {
     expect(screen.getAllByTestId('readiness-term-hrv')[1]).toHaveTextContent(/60 ms · norm 600$/)
   })
 })
+
+describe('the Pro ranges', () => {
+  it('acceptance 9: 6M opens the paywall, and shows its chart after a purchase', async () => {
+    await renderReadiness()
+    fireEvent.press(screen.getByTestId('segment-sixMonths'))
+    await advanceTime()
+    expect(screen.getByTestId('paywall')).toBeVisible()
+
+    fireEvent.press(screen.getByTestId('paywall-purchase'))
+    await advanceTime()
+    await advanceTime()
+
+    expect(screen.getByRole('adjustable', {name: /^Readiness, 13 Jul 2026 – 10 Jan 2027/})).toBeVisible()
+  })
+})

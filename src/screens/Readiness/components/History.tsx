@@ -1,5 +1,6 @@
 import {type ReactElement, useState} from 'react'
 
+import {HistoryLimitNotice} from '@components/HistoryLimitNotice'
 import {QueryBoundary} from '@components/QueryBoundary'
 import {RangeSelector} from '@components/RangeSelector'
 import {SectionHeader} from '@components/SectionHeader'
@@ -27,6 +28,7 @@ export function History({day}: {day: DayKey}): ReactElement {
       <QueryBoundary query={query} skeleton={<HistorySkeleton />}>
         {history => <HistoryCard period={period} history={history} />}
       </QueryBoundary>
+      <HistoryLimitNotice period={period} />
     </>
   )
 }

@@ -1,7 +1,7 @@
 import {fireEvent, screen, within} from '@testing-library/react-native'
 
 import {advanceTime, renderApp} from '@test/renderApp'
-import {createRun, createRunData} from '@test/scoreData'
+import {createRun, createRunData, getTime} from '@test/scoreData'
 
 /** Two of the seven runs in the 28 days fall in the last 7. */
 const RUN_DATA = createRunData([0, 3, 8, 12, 16, 20, 24, 60])
@@ -89,6 +89,24 @@ describe('the workouts', () => {
   })
 })
 
+describe('the Pro ranges', () => {
+  it('stays on Month when the paywall is closed', async () => {
+    await renderTrainingLoad()
+    fireEvent.press(screen.getByTestId('segment-year'))
+    await advanceTime()
+    fireEvent.press(screen.getByTestId('paywall-close'))
+    await advanceTime()
+    expect(screen.getByTestId('trend-readout')).toHaveTextContent(/^Today/)
+  })
+
+  it('averages only the days from the first workout on in a Year bucket', async () => {
+    await renderTrainingLoad({isPro: true, data: createRunData([0, 3])})
+    fireEvent.press(screen.getByTestId('segment-year'))
+    await advanceTime()
+    expect(screen.getByTestId('daily-load-readout')).toHaveTextContent('January 202760a day on average')
+  })
+})
+
 describe('max heart rate', () => {
   it('names where it comes from', async () => {
     await renderTrainingLoad({data: {...RUN_DATA, birthDate: Date.parse('1986-06-01')}, config: {}})
@@ -102,9 +120,19 @@ describe('max heart rate', () => {
 })
 
 describe('without data', () => {
-  it('says how to get a load when there are no workouts', async () => {
+  it('says how to get a load when the 28 days have no workout', async () => {
+    await renderTrainingLoad({data: createRunData([60])})
+    expect(screen.getByText(/No workout was recorded in these 28 days/)).toBeVisible()
+  })
+
+  it('suggests checking access when the store has no workout at all', async () => {
     await renderTrainingLoad({data: {}})
-    expect(screen.getByText(/Record one with your watch/)).toBeVisible()
+    expect(screen.getByText(/check that Tidemark may read them/)).toBeVisible()
+  })
+
+  it('says when earlier workouts cannot be read', async () => {
+    await renderTrainingLoad({behavior: {platform: 'healthConnect', historyStart: getTime(30, 0)}})
+    expect(screen.getByText('Earlier data can’t be read')).toBeVisible()
   })
 
   it('offers the settings when access to workouts is denied', async () => {

@@ -1,11 +1,12 @@
 import {type ReactElement, useState} from 'react'
 
+import {HistoryLimitNotice} from '@components/HistoryLimitNotice'
 import {QueryBoundary} from '@components/QueryBoundary'
 import {RangeSelector} from '@components/RangeSelector'
 import type {ChartRange} from '@data/models/time'
 import {getPeriod} from '@domain/ranges/periods'
 import {isDayInRange, toDayKey} from '@domain/time/days'
-import type {TrainingLoad} from '@domain/trainingLoad/trainingLoad'
+import {getLoadInputRange, type TrainingLoad} from '@domain/trainingLoad/trainingLoad'
 import {useLoadHistory} from '@queries/scores/trainingLoad'
 
 import {DailyLoadSection} from './DailyLoadSection'
@@ -24,6 +25,7 @@ export function History({load}: {load: TrainingLoad}): ReactElement {
         {history => (
           <>
             <TrendCard period={period} history={history} load={load} />
+            <HistoryLimitNotice period={getLoadInputRange(period)} />
             <DailyLoadSection period={period} history={history} />
             <SharesSection
               period={period}
