@@ -1,3 +1,4 @@
+import type {View} from 'react-native'
 import {captureRef} from 'react-native-view-shot'
 
 import type {FileSharing} from '@service/fileSharing/FileSharing'
@@ -15,6 +16,27 @@ function chooseFile(): Promise<File | undefined> {
   })
 }
 
+/** html2canvas draws at the size on screen and enlarges the pixels, so this captures a copy that is enlarged by CSS. */
+async function captureElement(element: HTMLElement, size: {width: number; height: number}): Promise<string> {
+  const copy = element.cloneNode(true) as HTMLElement
+  Object.assign(copy.style, {transform: `scale(${size.width / element.offsetWidth})`, transformOrigin: 'top left'})
+  const frame = document.createElement('div')
+  Object.assign(frame.style, {
+    position: 'fixed',
+    top: 0,
+    left: '100%',
+    width: `${size.width}px`,
+    height: `${size.height}px`
+  })
+  frame.append(copy)
+  document.body.append(frame)
+  try {
+    return await captureRef(frame as unknown as View, {...size, format: 'png', result: 'data-uri'})
+  } finally {
+    frame.remove()
+  }
+}
+
 /** A download stands in for the share sheet. */
 export const browserFileSharing: FileSharing = {
   async shareJson(fileName, json) {
@@ -22,7 +44,7 @@ export const browserFileSharing: FileSharing = {
   },
 
   async shareViewImage(fileName, view, size) {
-    downloadFile(fileName, await captureRef(view, {...size, format: 'png', result: 'data-uri'}))
+    downloadFile(fileName, await captureElement(view as unknown as HTMLElement, size))
   },
 
   async pickFile() {

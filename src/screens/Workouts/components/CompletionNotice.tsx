@@ -1,0 +1,38 @@
+import {ActivityIndicator, StyleSheet, View} from 'react-native'
+import type {ReactElement} from 'react'
+
+import {CardError} from '@components/CardError'
+import {InlineAction} from '@components/InlineAction'
+import {Text} from '@components/Text'
+import {useLocalization} from '@i18n/localization'
+import {SPACING} from '@styles/layout'
+import {useTheme} from '@styles/theme'
+
+import {type Completion, MAX_REQUESTED_COUNT} from '../hooks/useCompletedWorkouts'
+
+/** Says why the totals lack distance and energy. */
+export function CompletionNotice({completion}: {completion: Completion}): ReactElement | null {
+  const {t} = useLocalization()
+  const {colors} = useTheme()
+  if (completion.status === 'complete') return null
+  if (completion.status === 'failed') {
+    return <CardError title={t('workouts.totals.title')} error={completion.error} onRetry={completion.retry} />
+  }
+
+  return (
+    <View testID="totals-notice" style={styles.notice}>
+      {completion.status === 'loading' && <ActivityIndicator size="small" color={colors.textMuted} />}
+      <Text aria-live="polite" variant="bodySmall" color="textMuted" style={styles.text}>
+        {t(`workouts.totals.${completion.status}`, {limit: MAX_REQUESTED_COUNT})}
+      </Text>
+      {completion.status === 'onRequest' && (
+        <InlineAction testID="load-totals" label={t('workouts.totals.load')} onPress={completion.request} />
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  notice: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.xs},
+  text: {flex: 1}
+})

@@ -1,0 +1,66 @@
+import {TextInput, View} from 'react-native'
+import type {ReactElement} from 'react'
+
+import {Icon} from '@components/Icon'
+import {IconButton} from '@components/IconButton'
+import {useLocalization} from '@i18n/localization'
+import {RADIUS, SPACING, TOUCH_TARGET} from '@styles/layout'
+import {createStyles, useTheme} from '@styles/theme'
+import {TEXT_STYLES} from '@styles/typography'
+
+export function SearchField({text, onChange}: {text: string; onChange: (text: string) => void}): ReactElement {
+  const styles = useStyles()
+  const {colors, isDark} = useTheme()
+  const {t} = useLocalization()
+  return (
+    <View style={styles.field}>
+      <Icon name="magnify" color="textMuted" />
+      <TextInput
+        testID="workout-search"
+        role="searchbox"
+        aria-label={t('workouts.search.label')}
+        placeholder={t('workouts.search.label')}
+        placeholderTextColor={colors.textMuted}
+        selectionColor={colors.accent}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
+        maxFontSizeMultiplier={2}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        value={text}
+        onChangeText={onChange}
+        style={styles.input}
+      />
+      {text !== '' && (
+        <IconButton
+          icon="close"
+          color="textMuted"
+          background={null}
+          label={t('workouts.search.clear')}
+          onPress={() => onChange('')}
+        />
+      )}
+    </View>
+  )
+}
+
+const useStyles = createStyles(({colors}) => ({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingLeft: SPACING.md,
+    borderRadius: RADIUS.md,
+    backgroundColor: colors.surface
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET,
+    color: colors.textPrimary,
+    fontFamily: TEXT_STYLES.bodyLarge.fontFamily,
+    fontSize: TEXT_STYLES.bodyLarge.fontSize,
+    outlineWidth: 0,
+    outlineStyle: 'solid'
+  }
+}))
