@@ -13,7 +13,7 @@ export function PeriodStepper({navigation: {period, offset, setOffset}}: {naviga
   const {t, format} = useLocalization()
   return (
     <View style={styles.row}>
-      <Text testID="period-label" variant="labelLarge" color="textSecondary" aria-live="polite" style={styles.label}>
+      <Text testID="period-label" variant="labelMedium" color="textSecondary" aria-live="polite" style={styles.label}>
         {format.dayRange(period)}
       </Text>
       {offset > 0 && <InlineAction label={t('common.today')} onPress={() => setOffset(0)} />}
@@ -37,5 +37,5 @@ export function PeriodStepper({navigation: {period, offset, setOffset}}: {naviga
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', marginVertical: -SPACING.sm},
-  label: {flex: 1, paddingHorizontal: SPACING.xs}
+  label: {flex: 1, paddingLeft: SPACING.xs}
 })
