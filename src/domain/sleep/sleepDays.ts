@@ -4,7 +4,7 @@ import type {DailyValue} from '@data/models/sample'
 import type {InBedPeriod, SleepDay, SleepSession} from '@data/models/sleep'
 import type {DayKey} from '@data/models/time'
 
-export const MIN_MAIN_SLEEP_MIN = 180
+const MIN_MAIN_SLEEP_MIN = 180
 
 /** The items of the first source in `sourceIds` that has an item which matches `predicate`. */
 function selectFirstSource<Item extends {sourceId: string}>(

@@ -2,7 +2,7 @@ import {mean} from 'd3-array'
 
 import {COMPARISON_TOLERANCE} from './ranges'
 
-export const MINUTES_PER_DAY = 24 * 60
+const MINUTES_PER_DAY = 24 * 60
 const RADIANS_PER_MINUTE = (2 * Math.PI) / MINUTES_PER_DAY
 
 /** Maps any number of minutes to a time of day, from 0 up to but not including 1440. */

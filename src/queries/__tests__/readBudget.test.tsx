@@ -12,6 +12,9 @@ import {REFERENCE_TIME} from '../../../dev/fakes/createFakeServices'
 import {FakeClock} from '../../../dev/fakes/FakeClock'
 import {GeneratedHistory, HISTORY_DAY_COUNTS} from '../../../dev/generator/GeneratedHistory'
 
+// One test launches the whole dashboard four times on a generated history.
+jest.setTimeout(180_000)
+
 describe.each([
   ['HealthKit', createHealthKitDouble],
   ['Health Connect', createHealthConnectDouble]

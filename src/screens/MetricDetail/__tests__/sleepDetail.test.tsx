@@ -1,7 +1,7 @@
 import {fireEvent, screen, within} from '@testing-library/react-native'
 
 import {createNight, listTrailingDays, TODAY} from '@test/healthRecords'
-import {advanceTime, renderApp} from '@test/renderApp'
+import {advanceTime, renderApp, returnToForeground} from '@test/renderApp'
 
 const SOURCES = [{id: 'watch', name: 'Watch'}]
 
@@ -104,4 +104,11 @@ it('loads the nights on a retry after a failure', async () => {
   fireEvent.press(screen.getAllByRole('button', {name: 'Try again'})[0])
   await advanceTime()
   expect(screen.getByTestId('stage-total-core')).toHaveTextContent('7 h')
+})
+
+it('shows a night that synced while the app was in the background', async () => {
+  const {services} = await renderSleep([createNight('2027-01-09')])
+  services.healthStore.addData({sleepIntervals: [createNight(TODAY, {wakeTime: '07:10'})]})
+  await returnToForeground()
+  expect(screen.getByTestId('latest-value')).toHaveTextContent('8 h 10 min')
 })

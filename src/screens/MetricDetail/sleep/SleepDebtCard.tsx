@@ -33,10 +33,15 @@ function DebtReadout({view: {period, day, today}, sleepDays, means, selection}: 
   const title = t('common.sleepDebt')
 
   if (index !== null && !hasDailyBuckets(period)) {
+    const meanMin = means[index]
     return (
       <>
         <CardHeader title={title} hint={formatBucketLabel(period, index, today, localization)} />
-        <CardFigure testID="sleep-debt" quantity={format.duration(means[index] ?? 0)} caption={t('common.average')} />
+        <CardFigure
+          testID="sleep-debt"
+          quantity={meanMin === null ? null : format.duration(meanMin)}
+          caption={t('common.average')}
+        />
       </>
     )
   }
