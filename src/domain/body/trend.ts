@@ -43,8 +43,9 @@ export function computeWeeklyRate(values: readonly DailyValue[], lastDay: DayKey
   return dailySlope * DAYS_PER_WEEK
 }
 
-/** The last value of `trend` in `range` minus the first. Null with fewer than two values in `range`. */
-export function computeTrendChange(trend: readonly DailyValue[], range: DayRange): number | null {
+/** The last value of `trend` in `range` minus the first. Null when they are less than `minSpanDays` apart. */
+export function computeTrendChange(trend: readonly DailyValue[], range: DayRange, minSpanDays = 1): number | null {
   const values = trend.filter(({day}) => isDayInRange(day, range))
-  return values.length < 2 ? null : values[values.length - 1].value - values[0].value
+  const [first, last] = [values.at(0), values.at(-1)]
+  return first && last && countDaysBetween(first.day, last.day) >= minSpanDays ? last.value - first.value : null
 }

@@ -14,6 +14,7 @@ export interface TrendOverview {
   /** The trend on the latest day with an entry. */
   trend: DailyValue
   weeklyRate: number | null
+  /** `change` is null when the entries span less than half of `dayCount`, which would mislabel a shorter change. */
   changes: {dayCount: number; change: number | null}[]
 }
 
@@ -34,7 +35,7 @@ export function useTrendOverview(
       weeklyRate: computeWeeklyRate(values, day),
       changes: CHANGE_DAY_COUNTS.map(dayCount => ({
         dayCount,
-        change: computeTrendChange(trend, getTrailingRange(day, dayCount))
+        change: computeTrendChange(trend, getTrailingRange(day, dayCount), dayCount / 2)
       }))
     }
   })

@@ -157,3 +157,14 @@ test('a link with a type that cannot be logged opens the weight form', async () 
   await renderForm({path: '/log/steps'})
   expect(screen.getByLabelText('Weight (kg)')).toBeOnTheScreen()
 })
+
+test('the picker’s callbacks keep their identity, so that Android’s dialog does not reopen', async () => {
+  const DateTimePicker = jest.fn(() => null)
+  await renderApp({path: '/log/weight', DateTimePicker})
+  await pressElement(screen.getByTestId('measurement-date'))
+  const [{onChange, onClose}] = DateTimePicker.mock.lastCall
+  DateTimePicker.mockClear()
+  await enterText('72')
+
+  expect(DateTimePicker.mock.lastCall[0]).toMatchObject({onChange, onClose})
+})

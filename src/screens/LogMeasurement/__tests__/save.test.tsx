@@ -67,6 +67,15 @@ test('a backdated entry is saved at the picked time and shown on the detail', as
   expect(screen.getByTestId('range-average')).toHaveTextContent('74.0 kg')
 })
 
+test('a save returns the detail from an earlier period to the new entry', async () => {
+  await renderPath('/metrics/weight', {samples: [createSample('weight', 80, 40)]})
+  await pressButton(/Previous/)
+  await pressButton('Log weight')
+  await saveText('72.5')
+
+  expect(screen.getByTestId('latest-value')).toHaveTextContent('72.5 kg')
+})
+
 test('a double tap writes once', async () => {
   const {services} = await renderPath('/log/weight')
   const saveSample = jest.spyOn(services.healthStore, 'saveSample')

@@ -30,6 +30,12 @@ describe('weight', () => {
     expect(screen.getByTestId('range-change')).toHaveTextContent('−1.2 kg since 20 Dec')
   })
 
+  test('three weeks of entries give a 30-day change and no 90-day change', async () => {
+    await renderDetail('weight', WEEKLY_WEIGHTS)
+    expect(screen.getByTestId('trend-change-30')).toHaveTextContent('−1.2 kg')
+    expect(screen.getByTestId('trend-change-90')).toHaveTextContent('–')
+  })
+
   test('the day’s value is its latest entry, whatever the source priority', async () => {
     const samples = [
       createSample('weight', 81, 0),
