@@ -1,14 +1,7 @@
-import type {Page} from '@playwright/test'
-
+import {clickAll} from '../support/clickAll'
 import type {Screenshot} from '../support/Screenshot'
 
 const RUN_PATH = '/workouts/run-2027-01-10'
-
-const clickAll =
-  (...testIds: string[]) =>
-  async (page: Page) => {
-    for (const testId of testIds) await page.getByTestId(testId).click()
-  }
 
 export const screenshots: Screenshot[] = [
   {name: 'workout-run', path: RUN_PATH},

@@ -17,3 +17,12 @@ it('has no Pro mark with Pro', async () => {
 
   expect(screen.getAllByRole('button', {name: 'Share card'})).toHaveLength(2)
 })
+
+it('opens the Card Composer with Pro', async () => {
+  await renderWorkout({}, {isPro: true})
+
+  fireEvent.press(screen.getByTestId('share-card'))
+  await advanceTime()
+
+  expect(screen.getByTestId('card-preview')).toBeOnTheScreen()
+})

@@ -44,7 +44,11 @@ export function WorkoutList({workouts, title, header, footer, onVisibleChange}: 
       ) : (
         <View style={[styles.row, item.isFirst && styles.firstRow, item.isLast && styles.lastRow]}>
           <ValueMemoizedRow workout={item.workout} today={today} />
-          {!item.isLast && <Divider />}
+          {!item.isLast && (
+            <View style={styles.divider}>
+              <Divider />
+            </View>
+          )}
         </View>
       ),
     [styles, title, format, today]
@@ -80,7 +84,9 @@ const useStyles = createStyles(({colors}) => ({
   header: {gap: SPACING.sm},
   footer: {gap: SPACING.md, paddingTop: SPACING.md},
   month: {paddingVertical: SPACING.sm},
-  row: {backgroundColor: colors.surface, paddingHorizontal: SPACING.lg},
+  // FlashList ignores a height change of one pixel, so neither the divider nor a late caption may cause one.
+  row: {minHeight: 64, justifyContent: 'center', backgroundColor: colors.surface, paddingHorizontal: SPACING.lg},
+  divider: {position: 'absolute', bottom: 0, left: SPACING.lg, right: SPACING.lg},
   firstRow: {borderTopLeftRadius: RADIUS.lg, borderTopRightRadius: RADIUS.lg},
   lastRow: {borderBottomLeftRadius: RADIUS.lg, borderBottomRightRadius: RADIUS.lg}
 }))

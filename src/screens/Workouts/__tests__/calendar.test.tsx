@@ -1,0 +1,35 @@
+import {fireEvent, screen} from '@testing-library/react-native'
+
+import {advanceTime} from '@test/renderApp'
+
+import {listRowIds, pressAll, renderHistory} from './history'
+
+beforeEach(async () => {
+  await renderHistory()
+  await pressAll('segment-calendar')
+})
+
+test("a day's label names its workouts", () => {
+  expect(screen.getByTestId('calendar-day-2027-01-08')).toHaveAccessibleName(/8 January, Cycling/)
+})
+
+test('lists the whole month while no day is selected', () => {
+  expect(listRowIds()).toEqual(['run', 'ride'])
+})
+
+test('lists the selected day', async () => {
+  await pressAll('calendar-day-2027-01-08')
+  expect(listRowIds()).toEqual(['ride'])
+})
+
+test('a day without workouts says so', async () => {
+  await pressAll('calendar-day-2027-01-05')
+  expect(screen.getByText('No workouts on this day')).toBeOnTheScreen()
+})
+
+test('another month clears the selected day', async () => {
+  await pressAll('calendar-day-2027-01-08')
+  fireEvent.press(screen.getByLabelText('Previous month'))
+  await advanceTime()
+  expect(listRowIds()).toEqual(['december'])
+})
