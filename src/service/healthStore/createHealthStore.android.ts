@@ -1,4 +1,4 @@
-import {Linking} from 'react-native'
+import {AppState, Linking} from 'react-native'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import Constants from 'expo-constants'
 import * as library from 'react-native-health-connect'
@@ -12,6 +12,7 @@ export function createHealthStore(clock: Clock): HealthStore {
   return createHealthConnectStore({
     library,
     linking: Linking,
+    appState: AppState,
     storage: AsyncStorage,
     clock,
     appId: Constants.expoConfig?.android?.package ?? ''

@@ -125,6 +125,7 @@ export function createHealthConnectDouble(options: DoubleOptions) {
   })
 
   const linking = {openURL: jest.fn(async () => true), openSettings: jest.fn(async () => {})}
-  const dependencies = {library, linking, storage: new FakeStorage(), clock: options.clock, appId: APP_ID}
-  return {store: createHealthConnectStore(dependencies), dependencies, library, linking, state, usage}
+  const appState = {currentState: 'active'}
+  const dependencies = {library, linking, appState, storage: new FakeStorage(), clock: options.clock, appId: APP_ID}
+  return {store: createHealthConnectStore(dependencies), dependencies, library, linking, appState, state, usage}
 }

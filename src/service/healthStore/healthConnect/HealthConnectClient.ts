@@ -13,6 +13,8 @@ type LibraryCall<T> = (library: HealthConnectLibrary) => Promise<T> | T
 /** The adapter's only way to the library. It initializes it once, translates errors and backs off when rate limited. */
 export class HealthConnectClient {
   readonly dependencies: HealthConnectDependencies
+  /** As of the latest list of granted permissions. */
+  canReadInBackground = false
   private initialization?: Promise<boolean>
   private backoffEnd = 0
   private readonly enqueueDialog = pLimit(1)
@@ -37,6 +39,18 @@ export class HealthConnectClient {
       if (error.code === 'rateLimited') this.backoffEnd = this.getTime() + RATE_LIMIT_BACKOFF_MS
       throw error
     }
+  }
+
+  /**
+   * Without the background permission, a read that runs after the user left the app is refused or returns only this
+   * app's records. Either would pass for denied or missing data, so it rejects with `locked` instead.
+   */
+  read<T>(operation: string, run: LibraryCall<T>): Promise<T> {
+    return this.call(operation, run).finally(() => {
+      if (this.dependencies.appState.currentState === 'background' && !this.canReadInBackground) {
+        throw new HealthStoreError('locked', `Health Connect ${operation} failed: the app is in the background`)
+      }
+    })
   }
 
   /** Concurrent dialogs would receive each other's results, because the library sends them through one channel. */

@@ -23,6 +23,7 @@ export type HealthConnectLibrary = Pick<
 export interface HealthConnectDependencies {
   library: HealthConnectLibrary
   linking: {openURL(url: string): Promise<unknown>; openSettings(): Promise<void>}
+  appState: {readonly currentState: string}
   /** Holds the time of the first grant, and no health data. */
   storage: Pick<KeyValueStorage, 'getItem' | 'setItem'>
   clock: Clock

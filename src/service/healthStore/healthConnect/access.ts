@@ -34,8 +34,10 @@ async function getAvailability(client: HealthConnectClient): Promise<Availabilit
   }
 }
 
-function listGranted(client: HealthConnectClient): Promise<Permission[]> {
-  return client.call('getGrantedPermissions', library => library.getGrantedPermissions())
+async function listGranted(client: HealthConnectClient): Promise<Permission[]> {
+  const granted = await client.call('getGrantedPermissions', library => library.getGrantedPermissions())
+  client.canReadInBackground = includesPermission(granted, BACKGROUND_PERMISSION)
+  return granted
 }
 
 export async function getAccessStatus(client: HealthConnectClient): Promise<AccessStatus> {

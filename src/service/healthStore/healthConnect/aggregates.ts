@@ -35,7 +35,7 @@ export function readAggregate<T extends AggregateResultRecordType>(
   range: TimeInterval,
   dataOrigins: string[] = []
 ): Promise<AggregateResult<T>> {
-  return client.call(`aggregate of ${recordType}`, library =>
+  return client.read(`aggregate of ${recordType}`, library =>
     library.aggregateRecord({recordType, timeRangeFilter: toTimeRangeFilter(range), dataOriginFilter: dataOrigins})
   )
 }

@@ -27,7 +27,7 @@ export async function getHistoryStart(client: HealthConnectClient): Promise<numb
   const limit = await getHistoryLimit(client)
   const options = {timeRangeFilter: toBeforeFilter(limit - 2 * DAY_MS), pageSize: 1}
   for (const recordType of PROBED_RECORD_TYPES) {
-    const page = client.call(`read of ${recordType}`, library => library.readRecords(recordType, options))
+    const page = client.read(`read of ${recordType}`, library => library.readRecords(recordType, options))
     if ((await readOptional(page, {records: []})).records.length > 0) return null
   }
   return limit

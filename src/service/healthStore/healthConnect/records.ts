@@ -9,16 +9,21 @@ import {toTimeRangeFilter} from './timeRange'
 
 const MAX_PAGE_SIZE = 5000
 
+/** The separate Health Connect app reports an unsupported operation, and Android 14 an unsupported record type. */
+function isUnsupportedTypeError(error: unknown): boolean {
+  return getNativeCode(error) === 'SDK_VERSION_ERROR' || /unsupported record type/i.test(String(error))
+}
+
 /** The library throws on a key whose value is null or undefined, so `options` must omit the unused ones. */
 function readPage<T extends RecordType>(
   client: HealthConnectClient,
   recordType: T,
   options: ReadRecordsOptions
 ): Promise<ReadRecordsResult<T>> {
-  return client.call(`read of ${recordType}`, library =>
+  return client.read(`read of ${recordType}`, library =>
     library.readRecords(recordType, options).catch((error: unknown) => {
       // Older providers lack skin temperature, and the library has no feature check.
-      if (recordType === 'SkinTemperature' && getNativeCode(error) === 'SDK_VERSION_ERROR') return {records: []}
+      if (recordType === 'SkinTemperature' && isUnsupportedTypeError(error)) return {records: []}
       throw error
     })
   )

@@ -17,6 +17,7 @@ const SOURCE_NAMES: Partial<Record<string, string>> = {
   'com.hevy': 'Hevy',
   'com.huami.watch.hmwatchmanager': 'Zepp',
   'com.huawei.health': 'Huawei Health',
+  'com.mapmyrun.android2': 'MapMyRun',
   'com.myfitnesspal.android': 'MyFitnessPal',
   'com.nike.plusgps': 'Nike Run Club',
   'com.onepeloton.callisto': 'Peloton',
@@ -28,6 +29,7 @@ const SOURCE_NAMES: Partial<Record<string, string>> = {
   'com.stt.android.suunto': 'Suunto',
   'com.ultrahuman.android': 'Ultrahuman',
   'com.urbandroid.sleep': 'Sleep as Android',
+  'com.wahoofitness.fitness': 'Wahoo',
   'com.whoop.android': 'WHOOP',
   'com.withings.wiscale2': 'Withings',
   'com.xiaomi.hm.health': 'Zepp Life',
@@ -35,6 +37,7 @@ const SOURCE_NAMES: Partial<Record<string, string>> = {
   'com.yf.smart.coros.dist': 'COROS',
   'de.komoot.android': 'komoot',
   'fi.polar.polarflow': 'Polar Flow',
+  'io.strongapp.strong': 'Strong',
   'nl.appyhapps.healthsync': 'Health Sync',
   'nodomain.freeyourgadget.gadgetbridge': 'Gadgetbridge'
 }

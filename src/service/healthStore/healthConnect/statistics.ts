@@ -45,7 +45,7 @@ async function readGroups<T extends AggregatedType>(
 ): Promise<StatisticsBucket[]> {
   const recordType = RECORD_TYPES[type]
   const request = {recordType, timeRangeFilter: toTimeRangeFilter(range), dataOriginFilter: dataOrigins}
-  const rows = await client.call(`aggregate of ${recordType}`, library =>
+  const rows = await client.read(`aggregate of ${recordType}`, library =>
     interval === 'day'
       ? library.aggregateGroupByPeriod({...request, timeRangeSlicer: {period: 'DAYS', length: 1}})
       : library.aggregateGroupByDuration({...request, timeRangeSlicer: {duration: 'HOURS', length: 1}})

@@ -17,7 +17,7 @@ function isMissingRecordError(error: unknown): boolean {
 }
 
 export function readSession(client: HealthConnectClient, workoutId: string): Promise<ExerciseSession | null> {
-  return client.call('read of ExerciseSession', library =>
+  return client.read('read of ExerciseSession', library =>
     library.readRecord('ExerciseSession', workoutId).catch((error: unknown) => {
       if (isMissingRecordError(error)) return null
       throw error

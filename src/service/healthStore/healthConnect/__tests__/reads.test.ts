@@ -53,10 +53,37 @@ it('derives exercise minutes from the active time of sessions', async () => {
   expect(await store.queryStatistics('exerciseMin', ...getWeek(), 'day')).toMatchObject([{value: 50}])
 })
 
-it('reads skin temperature as empty on a provider that lacks it', async () => {
+it.each([
+  ['SDK_VERSION_ERROR', 'Unsupported operation'],
+  ['ARGUMENT_VALIDATION_ERROR', 'Unsupported record type class SkinTemperatureRecord']
+])('reads skin temperature as empty on a provider that rejects it with %s', async (code, message) => {
   const {store, library} = createHealthConnect()
-  jest.spyOn(library, 'readRecords').mockRejectedValue(createHealthConnectError('SDK_VERSION_ERROR'))
+  jest.spyOn(library, 'readRecords').mockRejectedValue(createHealthConnectError(code, message))
   expect(await store.query('skinTempDelta', ...getWeek())).toEqual([])
+})
+
+describe('after the user left the app', () => {
+  it('rejects a read that was in progress, whose result would lack other apps’ records', async () => {
+    const {store, appState} = createHealthConnect()
+    const read = store.query('hrv', ...getWeek())
+    appState.currentState = 'background'
+    await expect(read).rejects.toMatchObject({code: 'locked'})
+  })
+
+  it('does not report a refused aggregate as a denied permission', async () => {
+    const {store, library, appState} = createHealthConnect()
+    appState.currentState = 'background'
+    jest.spyOn(library, 'aggregateGroupByPeriod').mockRejectedValue(createHealthConnectError('PERMISSION_ERROR'))
+    await expect(store.queryStatistics('steps', ...getWeek(), 'day')).rejects.toMatchObject({code: 'locked'})
+  })
+
+  it('reads with the background permission', async () => {
+    const {store, state, appState} = createHealthConnect({samples: [createStepsAt('08', 'android')]})
+    state.hasBackgroundAccess = true
+    appState.currentState = 'background'
+    await store.getAccessStatus()
+    expect(await store.query('steps', ...getWeek())).toHaveLength(1)
+  })
 })
 
 it.each([
