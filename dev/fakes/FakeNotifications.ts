@@ -4,6 +4,8 @@ export class FakeNotifications implements Notifications {
   readonly posted: LocalNotification[] = []
   /** `undetermined` becomes `granted` on request. */
   permission: 'granted' | 'undetermined' | 'denied' = 'granted'
+  private tapListener?: () => void
+  private hasPendingTap = false
 
   async hasPermission(): Promise<boolean> {
     return this.permission === 'granted'
@@ -19,5 +21,17 @@ export class FakeNotifications implements Notifications {
 
   async post(notification: LocalNotification): Promise<void> {
     this.posted.push(notification)
+  }
+
+  subscribeToTaps(listener: () => void): () => void {
+    this.tapListener = listener
+    if (this.hasPendingTap) this.tapNotification()
+    return () => (this.tapListener = undefined)
+  }
+
+  /** Without a subscriber, this is the tap that launches the app. */
+  tapNotification(): void {
+    this.hasPendingTap = !this.tapListener
+    this.tapListener?.()
   }
 }

@@ -13,4 +13,6 @@ export interface Notifications {
   requestPermission(): Promise<boolean>
   openSettings(): Promise<void>
   post(notification: LocalNotification): Promise<void>
+  /** Calls `listener` once per tap, including the tap that launched the app. Returns the function that unsubscribes. */
+  subscribeToTaps(listener: () => void): () => void
 }

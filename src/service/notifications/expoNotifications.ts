@@ -1,6 +1,9 @@
 import {Linking, Platform} from 'react-native'
 import {
+  addNotificationResponseReceivedListener,
   AndroidImportance,
+  clearLastNotificationResponse,
+  getLastNotificationResponse,
   getPermissionsAsync,
   requestPermissionsAsync,
   scheduleNotificationAsync,
@@ -37,5 +40,16 @@ export const expoNotifications: Notifications = {
       content: {title, body, sound: true},
       trigger: isAndroid ? {channelId: CHANNEL_ID} : null
     })
+  },
+
+  subscribeToTaps(listener) {
+    function handleTap(): void {
+      clearLastNotificationResponse()
+      listener()
+    }
+
+    if (getLastNotificationResponse()) handleTap()
+    const subscription = addNotificationResponseReceivedListener(handleTap)
+    return () => subscription.remove()
   }
 }

@@ -1,10 +1,20 @@
 import {Platform} from 'react-native'
-import {scheduleNotificationAsync, setNotificationChannelAsync, setNotificationHandler} from 'expo-notifications'
+import {
+  addNotificationResponseReceivedListener,
+  clearLastNotificationResponse,
+  getLastNotificationResponse,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+  setNotificationHandler
+} from 'expo-notifications'
 
 import {expoNotifications} from '../expoNotifications'
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: {HIGH: 6},
+  addNotificationResponseReceivedListener: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn()
@@ -32,4 +42,20 @@ it('names the channel on Android only', () => {
 it('shows a banner while the app is in the foreground', async () => {
   const [{handleNotification}] = setNotificationHandler.mock.lastCall
   expect(await handleNotification()).toMatchObject({shouldShowBanner: true})
+})
+
+it('reports the tap that launched the app and clears it', () => {
+  const listener = jest.fn()
+  getLastNotificationResponse.mockReturnValueOnce({actionIdentifier: 'default'})
+  expoNotifications.subscribeToTaps(listener)
+  expect(listener).toHaveBeenCalledTimes(1)
+  expect(clearLastNotificationResponse).toHaveBeenCalledTimes(1)
+})
+
+it('reports a tap while the app runs', () => {
+  const listener = jest.fn()
+  expoNotifications.subscribeToTaps(listener)
+  const [emitResponse] = addNotificationResponseReceivedListener.mock.lastCall
+  emitResponse({actionIdentifier: 'default'})
+  expect(listener).toHaveBeenCalledTimes(1)
 })
