@@ -24,7 +24,7 @@ const LICENSE_IDS: Record<string, string> = {
   'type-fest': 'MIT'
 }
 
-/** These packages have no license file, and carry this notice in their source files. */
+/** These packages have no license file, and come from repositories with this notice. */
 const META_PACKAGES = /^(@react-native\/|metro-runtime$)/
 const META_COPYRIGHT = 'Copyright (c) Meta Platforms, Inc. and affiliates.'
 

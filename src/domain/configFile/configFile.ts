@@ -10,7 +10,7 @@ export const MAX_CONFIG_FILE_KB = 256
 const CONFIG_FILE_VERSION = 1
 
 const {appearance, disabledSources, ringGoals} = dashboardConfigSchema.shape
-const headerSchema = z.object({version: z.number()}).passthrough()
+const headerSchema = z.object({version: z.union([z.number(), z.string()])}).passthrough()
 // Strict, so that a misspelt optional field is reported instead of dropped.
 const settingsSchema = dashboardConfigSchema
   .extend({
@@ -22,8 +22,9 @@ const settingsSchema = dashboardConfigSchema
 
 export type ConfigFileResult = {config: DashboardConfig} | {error: ConfigFileError}
 
+/** Writes the fields of the schema only. The store's state also carries redux-persist's `_persist`. */
 export function serializeConfig(config: DashboardConfig): string {
-  return `${JSON.stringify({version: CONFIG_FILE_VERSION, ...config}, null, 2)}\n`
+  return `${JSON.stringify({version: CONFIG_FILE_VERSION, ...dashboardConfigSchema.parse(config)}, null, 2)}\n`
 }
 
 /** Undefined when `text` is not JSON. `trim` also removes a byte order mark. */
@@ -43,6 +44,7 @@ export function parseConfigFile(text: string): ConfigFileResult {
   if (!header.success) return {error: {cause: 'notConfig'}}
 
   const {version, ...fields} = header.data
+  if (typeof version === 'string') return {error: {cause: 'invalidValue', subject: 'version'}}
   if (version !== CONFIG_FILE_VERSION) return {error: {cause: 'wrongVersion', subject: String(version)}}
 
   const settings = settingsSchema.safeParse(fields)

@@ -77,6 +77,12 @@ export function PaywallScreen({navigation}: ScreenProps<'Paywall'>): ReactElemen
       <Benefits title={t('settings.paywall.title')} />
       <PlanList query={plans} selectedId={plan?.id} isDisabled={isBusy} onSelect={setSelectedId} />
       {isLargeText && terms}
+      <Button
+        variant="plain"
+        label={t('settings.privacy.title')}
+        isDisabled={isBusy}
+        onPress={() => navigation.navigate('Privacy')}
+      />
     </PaywallFrame>
   )
 }

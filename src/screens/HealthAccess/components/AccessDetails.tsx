@@ -72,7 +72,7 @@ export function AccessDetails({status}: {status: AccessStatus}): ReactElement {
           <SectionHeader variant="overline" title={t('settings.access.steps')} />
           <ListCard>
             {HEALTH_APP_STEPS.map(step => (
-              <ListRow key={step} icon={`numeric-${step}`} title={t(`settings.access.step${step}`)} />
+              <ListRow key={step} icon={`numeric-${step}-circle`} title={t(`settings.access.step${step}`)} />
             ))}
           </ListCard>
         </>

@@ -16,7 +16,7 @@ export function PaywallFrame({footer, children}: {footer: ReactNode; children: R
   return (
     <Screen
       testID="paywall"
-      backdrop={<Glow color="accent" center={{x: 0.9, y: 0}} radius={0.7} />}
+      backdrop={<Glow color="accent" center={{x: 0.8, y: 0}} radius={0.5} />}
       header={
         <View style={styles.header}>
           <IconButton testID="paywall-close" icon="close" label={t('common.close')} onPress={goBack} />

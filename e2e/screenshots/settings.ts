@@ -1,0 +1,45 @@
+import type {Page} from '@playwright/test'
+
+import type {Screenshot} from '../support/Screenshot'
+
+const SETTINGS = {path: '/settings'}
+const PAYWALL = {path: '/paywall'}
+const ZONES = {path: '/settings/zones'}
+const ACCESS = {path: '/settings/access', height: 1000}
+
+const clickTestId = (testId: string) => (page: Page) => page.getByTestId(testId).click()
+
+async function importTextFile(page: Page): Promise<void> {
+  const fileChooserPromise = page.waitForEvent('filechooser')
+  await page.getByTestId('settings-import').click()
+  await (await fileChooserPromise).setFiles({name: 'notes.txt', mimeType: 'text/plain', buffer: Buffer.from('Notes')})
+}
+
+export const screenshots: Screenshot[] = [
+  {name: 'settings', ...SETTINGS, height: 1320},
+  {name: 'settings-pro', ...SETTINGS, parameters: {pro: '1'}},
+  {name: 'settings-units', ...SETTINGS, prepare: clickTestId('settings-units')},
+  {name: 'settings-language', ...SETTINGS, prepare: clickTestId('settings-language')},
+  {name: 'settings-appearance', ...SETTINGS, prepare: clickTestId('settings-appearance')},
+  {name: 'settings-import-rejected', ...SETTINGS, prepare: importTextFile},
+  {name: 'paywall', ...PAYWALL},
+  {name: 'paywall-returning', ...PAYWALL, parameters: {billing: 'returning'}},
+  {name: 'paywall-loading', ...PAYWALL, parameters: {billing: 'slow'}},
+  {name: 'paywall-unavailable', ...PAYWALL, parameters: {billing: 'unavailable'}},
+  {name: 'paywall-cancelled', ...PAYWALL, parameters: {billing: 'cancelled'}, prepare: clickTestId('paywall-purchase')},
+  {name: 'paywall-refused', ...PAYWALL, parameters: {billing: 'refused'}, prepare: clickTestId('paywall-purchase')},
+  {name: 'paywall-nothing-to-restore', ...PAYWALL, prepare: clickTestId('paywall-restore')},
+  {name: 'paywall-already-pro', ...PAYWALL, parameters: {pro: '1'}},
+  {name: 'zones', ...ZONES},
+  {name: 'zones-android', ...ZONES, parameters: {scenario: 'android'}},
+  {name: 'zones-empty', ...ZONES, parameters: {scenario: 'empty'}},
+  {name: 'zones-invalid', ...ZONES, prepare: page => page.getByTestId('max-hr-input').fill('300')},
+  {name: 'access', ...ACCESS},
+  {name: 'access-partial', ...ACCESS, parameters: {scenario: 'partial'}},
+  {name: 'access-denied', ...ACCESS, parameters: {scenario: 'denied', onboarding: '0'}},
+  {name: 'access-missing', ...ACCESS, parameters: {scenario: 'healthConnectMissing', onboarding: '0'}},
+  {name: 'about', path: '/about'},
+  {name: 'privacy', path: '/privacy', height: 1500},
+  {name: 'licenses', path: '/licenses'},
+  {name: 'licenses-expanded', path: '/licenses', prepare: clickTestId('license-ISC')}
+]
