@@ -1,5 +1,5 @@
 import {KeyboardAvoidingView, Modal, Pressable, StyleSheet, View} from 'react-native'
-import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet'
+import BottomSheet, {type BottomSheetBackgroundProps, BottomSheetScrollView} from '@gorhom/bottom-sheet'
 import type {ReactElement, ReactNode} from 'react'
 import {GestureHandlerRootView} from 'react-native-gesture-handler'
 import {useReducedMotion} from 'react-native-reanimated'
@@ -17,6 +17,22 @@ interface Props {
   onClose: () => void
   /** Mounted only while the sheet is open. */
   children: ReactNode
+}
+
+// The library's own background and handle are screen reader controls with English labels and no actions.
+
+function SheetBackground({style}: BottomSheetBackgroundProps): ReactElement {
+  const styles = useStyles()
+  return <View style={[style, styles.background]} />
+}
+
+function SheetHandle(): ReactElement {
+  const styles = useStyles()
+  return (
+    <View style={styles.handleArea}>
+      <View style={styles.handle} />
+    </View>
+  )
 }
 
 /**
@@ -42,9 +58,11 @@ export function Sheet({isOpen, title, onClose, children}: Props): ReactElement {
           <BottomSheet
             enablePanDownToClose
             accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
             topInset={insets.top + SPACING.xxl}
-            backgroundStyle={styles.background}
-            handleIndicatorStyle={styles.handle}
+            backgroundComponent={SheetBackground}
+            handleComponent={SheetHandle}
             onClose={onClose}>
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
               <View style={[styles.content, {paddingBottom: insets.bottom + SPACING.xl}]}>
@@ -68,16 +86,16 @@ const useStyles = createStyles(({colors, isDark}) => ({
   backdrop: {flex: 1, backgroundColor: applyOpacity(colors.backdrop, isDark ? 0.7 : 0.4)},
   container: {flex: 1},
   background: {
+    pointerEvents: 'none',
     backgroundColor: colors.background,
     borderTopLeftRadius: 28,
     borderTopRightRadius: 28,
-    borderBottomLeftRadius: 0,
-    borderBottomRightRadius: 0,
     outlineWidth: 1,
     outlineStyle: 'solid',
     outlineColor: colors.border
   },
-  handle: {backgroundColor: colors.textMuted, opacity: 0.5, width: 36},
+  handleArea: {alignItems: 'center', padding: 10},
+  handle: {width: 36, height: 4, borderRadius: 2, backgroundColor: colors.textMuted, opacity: 0.5},
   content: {paddingHorizontal: SCREEN_MARGIN, gap: SPACING.md},
   header: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
   title: {flex: 1}
