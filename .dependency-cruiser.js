@@ -1,5 +1,5 @@
 const TESTS = '/__tests__/'
-const PURE_LIBRARIES = '^node_modules/(date-fns|d3-[a-z]+|simplify-js|@mapbox/polyline)/'
+const PURE_LIBRARIES = '^node_modules/(date-fns|d3-[a-z]+|simplify-js|zod|@mapbox/polyline)/'
 
 /** Each layer may import the layers before it, but none after it. */
 const LAYERS = ['data', 'domain', 'store', 'queries', 'screens']

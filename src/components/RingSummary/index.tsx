@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native'
+import {StyleSheet, useWindowDimensions, View} from 'react-native'
 import type {ReactElement} from 'react'
 
 import {ActivityRings, RING_COLORS} from '@components/ActivityRings'
@@ -11,16 +11,20 @@ import type {ActivityRing} from '@queries/metrics/loadActivityRings'
 import {RADIUS, SPACING} from '@styles/layout'
 
 const RINGS_SIZE = 100
+/** Below this window width, measured at the default text size, each value moves under its label. */
+const MIN_ROW_LAYOUT_WIDTH = 360
 
 /** The three rings beside their values and goals. */
 export function RingSummary({rings}: {rings: ActivityRing[]}): ReactElement {
   const {t, format} = useLocalization()
+  const {width, fontScale} = useWindowDimensions()
+  const isStacked = width / fontScale < MIN_ROW_LAYOUT_WIDTH
   return (
     <View style={styles.summary}>
       <ActivityRings size={RINGS_SIZE} fractions={rings.map(({value, goal}) => (value ?? 0) / goal)} />
       <View style={styles.rows}>
         {rings.map(({type, value, goal, isGranted}, index) => (
-          <View key={type} style={styles.row}>
+          <View key={type} style={!isStacked && styles.row}>
             <Text variant="labelLarge" color={RING_COLORS[index]}>
               {t(`common.ring.${type}`)}
             </Text>
