@@ -22,9 +22,8 @@ export const entitlementSlice = createSlice({
       state.cached = action.payload
       state.isServiceReachable = true
     },
-    markBillingUnreachable: state => {
-      state.isServiceReachable = false
-    }
+    // Always a new object, so that selectors compare the expiry with the current time again.
+    markBillingUnreachable: state => ({...state, isServiceReachable: false})
   }
 })
 

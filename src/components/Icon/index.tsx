@@ -1,7 +1,7 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons'
 import type {ReactElement} from 'react'
 
 import type {IconName} from '@data/models/appearance'
+import {IconSet} from '@styles/iconSet'
 import type {ColorName} from '@styles/palette'
 import {useTheme} from '@styles/theme'
 
@@ -14,5 +14,5 @@ interface Props {
 /** Decorative: the control or text beside it carries the label. */
 export function Icon({name, size = 20, color = 'textPrimary'}: Props): ReactElement {
   const {colors} = useTheme()
-  return <MaterialCommunityIcons name={name} size={size} color={colors[color]} aria-hidden />
+  return <IconSet name={name} size={size} color={colors[color]} aria-hidden />
 }

@@ -1,10 +1,10 @@
 import {memo, type ReactElement} from 'react'
 import {View} from 'react-native'
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons'
 
+import {Icon} from '@components/Icon'
 import {Text} from '@components/Text'
 import {RADIUS, SPACING} from '@styles/layout'
-import {applyOpacity, createStyles, useTheme} from '@styles/theme'
+import {applyOpacity, createStyles} from '@styles/theme'
 
 import type {RouteMarkerItem} from '../index.util'
 
@@ -18,7 +18,6 @@ export const RouteMarker = memo(function RouteMarker({
   label
 }: Pick<RouteMarkerItem, 'kind' | 'label'>): ReactElement {
   const styles = useStyles()
-  const {colors} = useTheme()
   return (
     <View style={styles.frame}>
       <View style={[styles.circle, styles[kind]]}>
@@ -27,9 +26,7 @@ export const RouteMarker = memo(function RouteMarker({
             {label}
           </Text>
         )}
-        {kind === 'finish' && (
-          <MaterialCommunityIcons name="flag-checkered" size={FINISH_ICON_SIZE} color={colors.background} />
-        )}
+        {kind === 'finish' && <Icon name="flag-checkered" size={FINISH_ICON_SIZE} color="background" />}
         {kind === 'cursor' && <View style={styles.cursorDot} />}
       </View>
     </View>
