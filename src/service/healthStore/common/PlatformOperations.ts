@@ -2,7 +2,7 @@ import type {SampleType} from '@data/models/metric'
 import type {HealthSample, NewSample, StatisticsBucket} from '@data/models/sample'
 import type {SleepInterval} from '@data/models/sleep'
 import type {TimeInterval} from '@data/models/time'
-import type {SeriesPoint, SeriesType, Workout} from '@data/models/workout'
+import type {SeriesPoint, SeriesType, Workout, WorkoutTotals} from '@data/models/workout'
 
 import type {HealthStore} from '../HealthStore'
 import type {StatisticsRequest} from './statistics'
@@ -14,6 +14,7 @@ interface WrappedOperations<Client> {
   listSleepIntervals(client: Client, range: TimeInterval): Promise<SleepInterval[]>
   listWorkouts(client: Client, range: TimeInterval): Promise<Workout[]>
   getWorkoutSeries(client: Client, id: string, seriesType: SeriesType, listedWorkout?: Workout): Promise<SeriesPoint[]>
+  getWorkoutTotals(client: Client, id: string, listedWorkout?: Workout): Promise<WorkoutTotals>
   saveSample(client: Client, sample: NewSample, version: number): Promise<void>
 }
 

@@ -16,7 +16,7 @@ export function createAdapter<Client extends {getTime(): number}>(
   client: Client,
   platform: PlatformOperations<Client>
 ): HealthStore {
-  // Saves a lookup per series. Every list replaces its entries.
+  // Saves the lookup of a workout before its series or totals. Every list replaces its entries.
   const listedWorkouts = new Map<string, Workout>()
   let writeVersion = 0
 
@@ -56,7 +56,7 @@ export function createAdapter<Client extends {getTime(): number}>(
     deleteSample: (type, id) => platform.deleteSample(client, type, id),
     hasWorkoutBefore: time => platform.hasWorkoutBefore(client, time),
     getWorkout: id => platform.getWorkout(client, id),
-    getWorkoutTotals: id => platform.getWorkoutTotals(client, id),
+    getWorkoutTotals: id => platform.getWorkoutTotals(client, id, listedWorkouts.get(id)),
     getRoute: id => platform.getRoute(client, id),
     requestRoute: id => platform.requestRoute(client, id),
     saveEffort: (id, effort) => platform.saveEffort(client, id, effort)

@@ -64,8 +64,12 @@ async function readMeanCadence(client: HealthConnectClient, workout: Workout): P
   return (await readMetric(client, 'StepsCadence', workout))?.RATE_AVG
 }
 
-export async function getWorkoutTotals(client: HealthConnectClient, workoutId: string): Promise<WorkoutTotals> {
-  const workout = await readWorkout(client, workoutId)
+export async function getWorkoutTotals(
+  client: HealthConnectClient,
+  workoutId: string,
+  listedWorkout?: Workout
+): Promise<WorkoutTotals> {
+  const workout = listedWorkout ?? (await readWorkout(client, workoutId))
   return workout ? readTotals(client, workout) : {}
 }
 
