@@ -1,11 +1,18 @@
+import {waitForDelay} from '../../dev/fakes/waitForDelay'
+
 /** What an adapter has asked of its library: the name of each call, and the rows that the calls returned. */
 export class LibraryUsage {
   calls: string[] = []
   rowCount = 0
+  pendingCallCount = 0
+  maxPendingCallCount = 0
+  /** Delays each response, so that concurrent calls overlap as they do on a phone. */
+  delayMs = 0
 
   reset() {
     this.calls = []
     this.rowCount = 0
+    this.maxPendingCallCount = 0
   }
 
   /** Wraps each function of `library`, so that its calls and rows are counted. */
@@ -15,15 +22,21 @@ export class LibraryUsage {
       (...args: unknown[]) => {
         this.calls.push(name)
         const result = libraryFunction(...args)
-        return result instanceof Promise ? result.then(value => this.addRows(value)) : result
+        return result instanceof Promise ? this.trackResponse(result) : result
       }
     ])
     return Object.fromEntries(trackedFunctions)
   }
 
-  private addRows<Result>(result: Result): Result {
-    this.rowCount += countRows(result)
-    return result
+  private async trackResponse<Result>(response: Promise<Result>): Promise<Result> {
+    this.maxPendingCallCount = Math.max(this.maxPendingCallCount, ++this.pendingCallCount)
+    try {
+      const [result] = await Promise.all([response, waitForDelay(this.delayMs)])
+      this.rowCount += countRows(result)
+      return result
+    } finally {
+      this.pendingCallCount--
+    }
   }
 }
 

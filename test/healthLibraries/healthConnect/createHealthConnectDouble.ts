@@ -5,7 +5,7 @@ import {FakeStorage} from '../../../dev/fakes/FakeStorage'
 import {APP_ID, DoubleHistory, type DoubleOptions} from '../DoubleHistory'
 import {LibraryUsage} from '../LibraryUsage'
 import {aggregateGroups, aggregateRange} from './nativeAggregates'
-import {KNOWN_RECORD_TYPES, listRecords, toExerciseSession, toLocations} from './nativeRecords'
+import {KNOWN_RECORD_TYPES, listNewestRecords, listRecords, toExerciseSession, toLocations} from './nativeRecords'
 
 const WRITTEN_TYPES = {Weight: 'weight', BodyFat: 'bodyFat', Height: 'height'}
 const SPECIAL_PERMISSIONS = ['ReadHealthDataHistory', 'BackgroundAccessPermission']
@@ -90,9 +90,11 @@ export function createHealthConnectDouble(options: DoubleOptions) {
     },
     async readRecords(recordType, request) {
       const {ascendingOrder = true, pageSize = 1000, pageToken = '0', dataOriginFilter} = request
-      const records = listRecords(history, recordType, ...beginRead(recordType, request), dataOriginFilter)
-      if (!ascendingOrder) records.reverse()
+      const [from, to] = beginRead(recordType, request)
       const pageEnd = Number(pageToken) + pageSize
+      const records = ascendingOrder
+        ? listRecords(history, recordType, from, to, dataOriginFilter)
+        : listNewestRecords(history, recordType, from, to, dataOriginFilter, pageEnd)
       return {
         records: records.slice(Number(pageToken), pageEnd),
         pageToken: pageEnd < records.length ? String(pageEnd) : state.lastPageToken

@@ -3,7 +3,7 @@ import {toDayKey} from '@domain/time/days'
 
 import {toWorkout} from '../../../dev/health/records'
 import {DoubleHistory} from '../DoubleHistory'
-import {listRecords, toEnergy, toInstant, toLength} from './nativeRecords'
+import {listNewestRecords, toEnergy, toInstant, toLength} from './nativeRecords'
 
 const SAMPLE_TYPES = {
   Steps: 'steps',
@@ -39,13 +39,22 @@ function toExerciseHistory(history, from, to) {
   return new DoubleHistory({data: {sources: history.sources, samples}})
 }
 
+/** Spares a sample type the conversion of every record for a source that never wrote it. */
+function hasRecords(history, recordType, from, to, sourceId) {
+  const type = recordType === 'ExerciseSession' ? undefined : SAMPLE_TYPES[recordType]
+  if (type && !history.listSourceIds(type).includes(sourceId)) return false
+  return listNewestRecords(history, recordType, from, to, [sourceId], 0).length > 0
+}
+
 /** The values are those of the workout that fills the range, if there is one. */
 export function aggregateRange(history, recordType, from, to, origins = []) {
   const workout = history
     .listWorkouts(Math.max(from, history.start), to)
     .find(({start, end, sourceId}) => start === from && end === to && origins.includes(sourceId))
-  const records = listRecords(history, recordType, from, to, origins)
-  const dataOrigins = [...new Set(records.map(record => record.metadata.dataOrigin))]
+  const dataOrigins = history.sources
+    .map(({id}) => id)
+    .filter(id => origins.length === 0 || origins.includes(id))
+    .filter(id => hasRecords(history, recordType, from, to, id))
   return {...RESULTS[recordType](workout ?? {}), dataOrigins}
 }
 

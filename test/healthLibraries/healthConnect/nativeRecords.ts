@@ -1,6 +1,6 @@
-import {groups} from 'd3-array'
+import {groups, sort} from 'd3-array'
 
-import {HOUR_MS} from '@data/models/time'
+import {DAY_MS, HOUR_MS} from '@data/models/time'
 
 import {getSampleId} from '../../../dev/health/records'
 
@@ -132,8 +132,17 @@ export const KNOWN_RECORD_TYPES = Object.keys(RECORD_LISTS)
 /** The records that start in the range, in ascending order. An empty `origins` matches every origin. */
 export function listRecords(history, recordType, from, to, origins = []) {
   const getStart = record => Date.parse(record.time ?? record.startTime)
-  return RECORD_LISTS[recordType](history, from, to)
+  const records = RECORD_LISTS[recordType](history, from, to)
     .filter(record => getStart(record) >= from && getStart(record) < to)
     .filter(record => origins.length === 0 || origins.includes(record.metadata.dataOrigin))
-    .sort((first, second) => getStart(first) - getStart(second))
+  return sort(records, getStart)
+}
+
+/** In descending order. It looks back only until it has more than `count`, so that a long history is not generated. */
+export function listNewestRecords(history, recordType, from, to, origins, count) {
+  for (let lookbackMs = 2 * DAY_MS; ; lookbackMs *= 4) {
+    const start = Math.max(from, to - lookbackMs)
+    const records = listRecords(history, recordType, start, to, origins)
+    if (records.length > count || start === from) return records.reverse()
+  }
 }
