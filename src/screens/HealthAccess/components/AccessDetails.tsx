@@ -14,7 +14,11 @@ import {useLocalization} from '@i18n/localization'
 
 import {TypeList} from './TypeList'
 
-const HEALTH_APP_STEPS = [1, 2, 3] as const
+const HEALTH_APP_STEPS = [
+  {name: 'step1', icon: 'account-circle-outline'},
+  {name: 'step2', icon: 'apps'},
+  {name: 'step3', icon: 'toggle-switch-outline'}
+] as const
 
 export function AccessDetails({status}: {status: AccessStatus}): ReactElement {
   const {t} = useLocalization()
@@ -71,8 +75,8 @@ export function AccessDetails({status}: {status: AccessStatus}): ReactElement {
         <>
           <SectionHeader variant="overline" title={t('settings.access.steps')} />
           <ListCard>
-            {HEALTH_APP_STEPS.map(step => (
-              <ListRow key={step} icon={`numeric-${step}-circle`} title={t(`settings.access.step${step}`)} />
+            {HEALTH_APP_STEPS.map(({name, icon}) => (
+              <ListRow key={name} icon={icon} title={t(`settings.access.${name}`)} />
             ))}
           </ListCard>
         </>

@@ -1,12 +1,11 @@
 import {fireEvent, screen} from '@testing-library/react-native'
 
 import {DEFAULT_CONFIG} from '@data/models/config'
-import {serializeConfig} from '@domain/configFile/configFile'
 import {pressTestId, pressText} from '@test/pressControl'
 import {relaunchApp, renderApp} from '@test/renderApp'
 
 const renderSettings = options => renderApp({path: '/settings', ...options})
-const createFile = changes => serializeConfig({...DEFAULT_CONFIG, ...changes})
+const createFile = changes => JSON.stringify({version: 1, ...DEFAULT_CONFIG, ...changes})
 const getFirstCardId = () => screen.getAllByTestId(/^metric-card-/)[0].props.testID
 
 async function importText(services, text) {
