@@ -34,6 +34,7 @@ export function StepButton({direction, onStep}: Props): ReactElement {
 
   return (
     <Touchable
+      testID={direction > 0 ? 'measurement-increase' : 'measurement-decrease'}
       aria-label={t(direction > 0 ? 'body.field.increase' : 'body.field.decrease')}
       onPress={stepValue}
       onLongPress={() => setIsRepeating(true)}

@@ -64,8 +64,7 @@ export function CalendarDay({day, today, mark, isSelected, onPress}: Props): Rea
 }
 
 const useStyles = createStyles(() => ({
-  // Seven columns share the width, which leaves less than 44 pt on the narrowest phones.
-  target: {flex: 1, minWidth: 0, padding: SPACING.xxs},
+  target: {flex: 1, padding: SPACING.xxs},
   day: {
     alignItems: 'center',
     paddingVertical: SPACING.xs,

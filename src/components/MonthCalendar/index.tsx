@@ -7,7 +7,7 @@ import {Text} from '@components/Text'
 import type {DayKey, DayRange} from '@data/models/time'
 import {getMonthRange, listCalendarWeeks} from '@domain/time/months'
 import {useLocalization} from '@i18n/localization'
-import {SPACING} from '@styles/layout'
+import {SPACING, TOUCH_TARGET} from '@styles/layout'
 
 import {CalendarDay, type DayMark} from './CalendarDay'
 
@@ -83,7 +83,8 @@ export function MonthCalendar({
 }
 
 const styles = StyleSheet.create({
-  card: {padding: SPACING.sm, gap: 0},
+  // On the narrowest phones, the card extends into the screen's margins to fit seven targets.
+  card: {alignSelf: 'center', width: '100%', minWidth: 7 * TOUCH_TARGET + 2 * SPACING.xs, padding: SPACING.xs, gap: 0},
   row: {flexDirection: 'row', alignItems: 'center'},
   weekdays: {paddingVertical: SPACING.xs},
   cell: {flex: 1},

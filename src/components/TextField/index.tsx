@@ -2,7 +2,7 @@ import {type ReactElement, useState} from 'react'
 import {TextInput, type TextInputProps, View} from 'react-native'
 
 import {Text} from '@components/Text'
-import {RADIUS, SPACING} from '@styles/layout'
+import {RADIUS, SPACING, TOUCH_TARGET} from '@styles/layout'
 import {createStyles, useTheme} from '@styles/theme'
 import {TEXT_STYLES} from '@styles/typography'
 
@@ -69,7 +69,7 @@ const useStyles = createStyles(({colors}) => ({
   invalid: {borderColor: colors.danger},
   input: {
     flex: 1,
-    minWidth: 0,
+    minWidth: TOUCH_TARGET,
     minHeight: 48,
     color: colors.textPrimary,
     fontFamily: TEXT_STYLES.titleSmall.fontFamily,

@@ -1,6 +1,8 @@
 import {type AccessibilityActionEvent, StyleSheet, View} from 'react-native'
 import type {ReactElement} from 'react'
 
+import {TOUCH_TARGET} from '@styles/layout'
+
 import {type ChartSelection, useSelectedIndex} from './selection'
 
 const STEP_ACTIONS = [{name: 'increment'}, {name: 'decrement'}]
@@ -25,7 +27,7 @@ export function AdjustableArea({selection, selectableIndexes, accessibilityLabel
 
   return (
     <View
-      style={StyleSheet.absoluteFill}
+      style={styles.area}
       accessible
       accessibilityRole="adjustable"
       aria-label={accessibilityLabel}
@@ -35,3 +37,5 @@ export function AdjustableArea({selection, selectableIndexes, accessibilityLabel
     />
   )
 }
+
+const styles = StyleSheet.create({area: {...StyleSheet.absoluteFill, minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET}})

@@ -78,6 +78,7 @@ const useStyles = createStyles(({colors}) => ({
     alignSelf: 'flex-start',
     width: 'auto',
     maxWidth: '100%',
+    minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
     paddingHorizontal: 14,
     borderWidth: SPACING.xs,

@@ -55,7 +55,7 @@ const useStyles = createStyles(({colors}) => ({
   },
   input: {
     flex: 1,
-    minWidth: 0,
+    minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
     color: colors.textPrimary,
     fontFamily: TEXT_STYLES.bodyLarge.fontFamily,
