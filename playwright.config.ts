@@ -34,7 +34,8 @@ export default defineConfig({
   },
   projects: [
     {name: 'flows', testMatch: '*.spec.ts'},
-    {name: 'screenshots', testMatch: 'captureScreenshots.ts', use: {deviceScaleFactor: 2}}
+    {name: 'screenshots', testMatch: 'captureScreenshots.ts', use: {deviceScaleFactor: 2}},
+    {name: 'benchmark', testDir: 'benchmarks/screens', testMatch: 'index.ts', timeout: 0, use: {trace: 'off'}}
   ],
   webServer: previewUrl
     ? undefined

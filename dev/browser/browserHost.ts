@@ -1,6 +1,7 @@
 import type {KeyValueStorage} from '@service/storage/KeyValueStorage'
 
 import {FakeSnapshotPublisher} from '../fakes/FakeSnapshotPublisher'
+import {readTimer} from '../health/readTimer'
 import type {DevHost} from '../launch/DevHost'
 import {isLaunchParameter} from '../launch/launchOptions'
 import {BrowserDateTimePicker} from './BrowserDateTimePicker'
@@ -26,6 +27,7 @@ export const browserHost: DevHost = {
     DateTimePicker: BrowserDateTimePicker
   },
   DevMenu: BrowserDevMenu,
+  prepareApp: () => Object.assign(globalThis, {readTimer}),
 
   /** Removes the parameters from the address, where the navigator would read them as route parameters. */
   async takeLaunchRequest() {

@@ -13,6 +13,7 @@ import {EditableHistory} from './EditableHistory'
 import type {HealthData, SampleRecord, SleepRecord} from './HealthData'
 import type {HealthHistory} from './HealthHistory'
 import {HistoryReader} from './HistoryReader'
+import {timeCalls} from './readTimer'
 import {getSampleId, toListedWorkout} from './records'
 
 export interface FakeHealthStoreOptions {
@@ -180,7 +181,7 @@ export class FakeHealthStore implements HealthStore {
   private async beginRead(type: ReadType): Promise<HistoryReader> {
     await this.waitForResponse()
     const history = checkReadAccess(this.behavior, type) ? this.history : new EditableHistory(this.clock)
-    return new HistoryReader(history, this.behavior.historyStart, this.clock.now())
+    return timeCalls(new HistoryReader(history, this.behavior.historyStart, this.clock.now()))
   }
 
   private async beginWrite(type: WritableType | 'effort'): Promise<void> {
