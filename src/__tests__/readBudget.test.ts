@@ -8,8 +8,8 @@ import {advanceTime, relaunchApp, renderApp} from '@test/renderApp'
 
 import {REFERENCE_TIME} from '../../dev/fakes/createFakeServices'
 import {FakeClock} from '../../dev/fakes/FakeClock'
-import {EditableHistory} from '../../dev/health/EditableHistory'
 import {GeneratedHistory, HISTORY_DAY_COUNTS} from '../../dev/generator/GeneratedHistory'
+import {EditableHistory} from '../../dev/health/EditableHistory'
 
 /** One read of an adapter can be several library calls, such as one for each source. */
 const MAX_PENDING_CALL_COUNT = 2 * MAX_CONCURRENT_READS

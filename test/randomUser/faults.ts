@@ -1,0 +1,71 @@
+import {READ_TYPES} from '@data/models/access'
+import {NO_ENTITLEMENT} from '@data/models/entitlement'
+import {DAY_MS, MINUTE_MS} from '@data/models/time'
+import {getDayEnd, toDayKey} from '@domain/time/days'
+
+import {LIFETIME_ENTITLEMENT} from '../../dev/fakes/FakeBilling'
+import {advanceTime, returnToForeground} from '../renderApp'
+
+/** Longer than the app's read timeout. */
+const STALL_MS = 90_000
+const MAX_RESPONSE_DELAY_MS = 1500
+const READ_ERRORS = ['failed', 'locked', 'rateLimited']
+
+const NO_FAULTS = {
+  availability: 'available',
+  deniedReadTypes: [],
+  deniedWriteTypes: [],
+  readError: null,
+  writeError: null,
+  delayMs: 0,
+  historyStart: null
+}
+
+function pickReadTypes(random) {
+  return random.getBoolean(0.3) ? 'all' : READ_TYPES.filter(() => random.getBoolean(0.3))
+}
+
+/** Each changes the fakes until the next recovery, so that faults overlap. */
+export const FAULTS = {
+  'reads fail': ({services, random}) =>
+    services.healthStore.configure({readError: random.pickItem(READ_ERRORS), failingTypes: pickReadTypes(random)}),
+  'reads stall': ({services, random}) =>
+    services.healthStore.configure({delayMs: () => (random.getBoolean(0.1) ? STALL_MS : 0)}),
+  'reads answer out of order': ({services, random}) =>
+    services.healthStore.configure({delayMs: () => Math.round(random.getUniform(0, MAX_RESPONSE_DELAY_MS))}),
+  'access is revoked': ({services, random}) =>
+    services.healthStore.configure({
+      deniedReadTypes: pickReadTypes(random),
+      deniedWriteTypes: random.getBoolean(0.5) ? 'all' : []
+    }),
+  'the store is unavailable': ({services}) => services.healthStore.configure({availability: 'unavailable'}),
+  'the history is limited': ({services}) =>
+    services.healthStore.configure({historyStart: services.clock.now() - 5 * DAY_MS}),
+  'Pro ends': ({services}) => services.billing.configure({entitlement: NO_ENTITLEMENT}),
+  'writes fail': ({services}) => services.healthStore.configure({writeError: 'failed'}),
+  'write responses are lost': session => (session.losesWriteResponses = true),
+  'storage writes fail': ({services}) => (services.storage.writeError = new Error('The disk is full.')),
+  'billing and sharing fail': ({services}) => {
+    services.billing.configure({isReachable: false})
+    services.fileSharing.error = new Error('The share sheet failed.')
+  }
+}
+
+/** Ends every fault, lets stalled calls and retries finish, and returns to the app. */
+export async function recoverFromFaults(session) {
+  const {healthStore, storage, billing, fileSharing} = session.services
+  healthStore.configure(NO_FAULTS)
+  billing.configure({isReachable: true, ...(session.isPro && {entitlement: LIFETIME_ENTITLEMENT})})
+  storage.writeError = null
+  fileSharing.error = null
+  session.losesWriteResponses = false
+  await returnToForeground()
+  await advanceTime(STALL_MS)
+  session.hasFault = false
+}
+
+/** With the app either open or in the background. */
+export async function crossMidnight({services: {clock}, random}) {
+  clock.setTime(getDayEnd(toDayKey(clock.now())) + MINUTE_MS)
+  await (random.getBoolean(0.5) ? advanceTime(MINUTE_MS) : returnToForeground())
+}

@@ -1,0 +1,40 @@
+import {advanceTime} from '../renderApp'
+import {pickAction} from './actions'
+import {expectInvariants, expectValidScoreCache} from './invariants'
+import {selectUserState, Session} from './Session'
+
+/** React renders between these pauses, so that a query that depends on an earlier one can start. */
+const PAUSES_MS = [100, 100, 200]
+
+async function runAction(session, trail) {
+  const action = pickAction(session)
+  const step = [`${trail.length + 1}. ${session.screen.route.name}: ${action.name}`]
+  trail.push(step)
+  const previousUserState =
+    action.name === 'relaunch' ? session.savedUserState : selectUserState(session.store.getState())
+
+  await action.run(session, detail => step.push(detail))
+  for (const pauseMs of PAUSES_MS) await advanceTime(pauseMs)
+  session.services.clock.advance(1000)
+  session.readScreen()
+  session.coverage.add(action.name)
+
+  await expectInvariants(session)
+  if (action.name === 'recover') await expectValidScoreCache(session)
+  if (!action.isInput) expect(selectUserState(session.store.getState())).toEqual(previousUserState)
+}
+
+/** Launches the app and checks every invariant after each action. A failure lists the actions that led to it. */
+export async function runRandomUser({seed, actionCount, isPro}) {
+  jest.spyOn(console, 'error').mockClear().mockImplementation()
+  const session = new Session(seed, isPro)
+  const trail = []
+  try {
+    await session.launchApp()
+    while (trail.length < actionCount) await runAction(session, trail)
+  } catch (error) {
+    const steps = trail.map(step => step.join(' | ')).join('\n')
+    throw new Error(`After these actions of seed ${seed}:\n${steps}\n\n${error.stack}`)
+  }
+  return session.coverage
+}
