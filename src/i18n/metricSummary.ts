@@ -105,6 +105,6 @@ export function describeChange(localization: Localization, type: MetricType, sum
     }),
     tone,
     color: colorsByTone[tone],
-    icon: `trending-${direction}`
+    icon: direction === 'up' ? 'trending-up' : 'trending-down'
   }
 }
