@@ -72,7 +72,10 @@ export function NativeRouteMap({
           {polylines}
           {listMarkers(markers).map(({key, kind, label, coordinate}, index) => (
             <Marker key={key} coordinate={toLatLng(coordinate)} anchor={CENTER_ANCHOR} zIndex={index}>
-              <RouteMarker kind={kind} label={label} />
+              {/* A marker takes the size of its first native child, so that child must not be flattened. */}
+              <View collapsable={false}>
+                <RouteMarker kind={kind} label={label} />
+              </View>
             </Marker>
           ))}
         </MapView>

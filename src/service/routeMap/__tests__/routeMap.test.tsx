@@ -48,6 +48,13 @@ describe('NativeRouteMap', () => {
     expect(screen.UNSAFE_getAllByType('Polyline')).toHaveLength(2)
   })
 
+  it('gives a marker one child that stays a native view', () => {
+    renderMap([8, 8.01], {start: {lat: 10, lon: 8}})
+
+    const childProps = screen.UNSAFE_getByType('Marker').children.map(child => child.props)
+    expect(childProps).toMatchObject([{collapsable: false}])
+  })
+
   it('cannot be moved unless it is interactive', () => {
     renderMap([8, 8.01])
 
