@@ -52,6 +52,16 @@ export function AccessDetails({status}: {status: AccessStatus}): ReactElement {
           onPress={openAccessSettings}
         />
       </StateView>
+      {isHealthKit && (
+        <>
+          <SectionHeader variant="overline" title={t('settings.access.steps')} />
+          <ListCard>
+            {HEALTH_APP_STEPS.map(({name, icon}) => (
+              <ListRow key={name} icon={icon} title={t(`settings.access.${name}`)} />
+            ))}
+          </ListCard>
+        </>
+      )}
       <TypeList
         testID="denied-reads"
         isDenied
@@ -71,16 +81,6 @@ export function AccessDetails({status}: {status: AccessStatus}): ReactElement {
         types={listSupportedTypes(status).filter(type => !status.deniedReadTypes.includes(type))}
       />
       <TypeList testID="unsupported-types" title={t('settings.access.unsupported')} types={status.unsupportedTypes} />
-      {isHealthKit && (
-        <>
-          <SectionHeader variant="overline" title={t('settings.access.steps')} />
-          <ListCard>
-            {HEALTH_APP_STEPS.map(({name, icon}) => (
-              <ListRow key={name} icon={icon} title={t(`settings.access.${name}`)} />
-            ))}
-          </ListCard>
-        </>
-      )}
     </>
   )
 }
