@@ -2,7 +2,7 @@ import type {WorkoutAnalysis} from './analyzeWorkout'
 import {getTotalDistanceM} from './distanceCurve'
 import {calculateSplits, type Split} from './splits'
 
-export const MAX_CARD_SPLIT_COUNT = 11
+const MAX_CARD_SPLIT_COUNT = 11
 
 const LENGTH_MULTIPLES = [1, 2, 5, 10, 20, 50, 100]
 

@@ -31,6 +31,7 @@ export function createSplitsBreakdown(
   }
 
   return {
+    kind: 'splits',
     labelHeading: format.distance(0, activityType)[0].unit ?? '',
     valueHeading: format.speed(1, activityType)[0].unit ?? '',
     bars: splits.map((split, index) => ({
@@ -54,6 +55,7 @@ export function createZonesBreakdown(zoneDurations: ZoneDurations, {t, format}: 
     fill: getZoneFill(LIGHT_THEME, zone)
   }))
   return {
+    kind: 'zones',
     labelHeading: t('workoutDetail.zones.title'),
     valueHeading: '',
     bars: zoneDurations[0] >= 1 ? bars : bars.slice(1)

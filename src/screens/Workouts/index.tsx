@@ -1,19 +1,17 @@
 import {type ReactElement, useState} from 'react'
 
 import {Screen} from '@components/Screen'
-import {SegmentedControl} from '@components/SegmentedControl'
 import {TabHeader} from '@components/TabHeader'
 import {useLocalization} from '@i18n/localization'
 
 import {CalendarView} from './components/CalendarView'
 import {ListView} from './components/ListView'
+import {type HistoryView, ViewSwitch} from './components/ViewSwitch'
 import {useHistoryFilter} from './hooks/useHistoryFilter'
-
-const VIEWS = ['list', 'calendar'] as const
 
 export function WorkoutsScreen(): ReactElement {
   const {t} = useLocalization()
-  const [view, setView] = useState<(typeof VIEWS)[number]>('list')
+  const [view, setView] = useState<HistoryView>('list')
   // Held here, so that a look at the calendar keeps the search and the filters.
   const historyFilter = useHistoryFilter()
 
@@ -22,11 +20,7 @@ export function WorkoutsScreen(): ReactElement {
       isScrollable={false}
       header={
         <TabHeader title={t('common.tab.Workouts')}>
-          <SegmentedControl
-            options={VIEWS.map(value => ({value, label: t(`workouts.view.${value}`)}))}
-            value={view}
-            onChange={setView}
-          />
+          <ViewSwitch view={view} onChange={setView} />
         </TabHeader>
       }>
       {view === 'list' ? <ListView historyFilter={historyFilter} /> : <CalendarView />}

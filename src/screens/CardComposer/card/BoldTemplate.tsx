@@ -42,19 +42,21 @@ export function BoldTemplate({content}: {content: CardContent}): ReactElement {
           maxFontSize={FIGURE_SIZES.poster}
           maxWidth={CARD_CONTENT_WIDTH}
         />
-        {stats.map(({key, label, quantity}) => (
-          <View key={key} style={styles.row}>
-            <CardText variant="label" color={MUTED_INK_COLOR}>
-              {label}
-            </CardText>
-            <CardFigure
-              {...FIGURE_COLORS}
-              quantity={quantity}
-              maxFontSize={FIGURE_SIZES.row}
-              maxWidth={CARD_CONTENT_WIDTH / 2}
-            />
-          </View>
-        ))}
+        <View style={styles.rows}>
+          {stats.map(({key, label, quantity}) => (
+            <View key={key} style={styles.row}>
+              <CardText variant="label" color={MUTED_INK_COLOR}>
+                {label}
+              </CardText>
+              <CardFigure
+                {...FIGURE_COLORS}
+                quantity={quantity}
+                maxFontSize={FIGURE_SIZES.row}
+                maxWidth={CARD_CONTENT_WIDTH / 2}
+              />
+            </View>
+          ))}
+        </View>
       </View>
     </ThemeContext>
   )
@@ -64,6 +66,7 @@ const styles = StyleSheet.create({
   card: {flex: 1, padding: CARD_PADDING, paddingBottom: SPACING.lg},
   artwork: {flex: 1, width: '50%', alignSelf: 'flex-end', alignItems: 'flex-end', justifyContent: 'center'},
   headlineLabel: {marginBottom: -SPACING.sm},
+  rows: {marginTop: SPACING.xs},
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -11,6 +11,7 @@ export interface CardBar {
 }
 
 export interface CardBreakdown {
+  kind: 'splits' | 'zones'
   labelHeading: string
   valueHeading: string
   bars: CardBar[]

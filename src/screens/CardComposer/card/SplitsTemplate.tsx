@@ -14,8 +14,9 @@ import {CARD_CONTENT_WIDTH, CARD_PADDING, FIGURE_SIZES} from './layout'
 
 const {colors, fills} = LIGHT_THEME
 const THUMBNAIL_WIDTH = 88
+const LABEL_WIDTHS = {splits: 44, zones: 72}
 
-function BarTable({breakdown: {labelHeading, valueHeading, bars}}: {breakdown: CardBreakdown}): ReactElement {
+function BarTable({breakdown: {kind, labelHeading, valueHeading, bars}}: {breakdown: CardBreakdown}): ReactElement {
   return (
     <>
       <View style={styles.spacedRow}>
@@ -28,7 +29,7 @@ function BarTable({breakdown: {labelHeading, valueHeading, bars}}: {breakdown: C
       </View>
       {bars.map(({label, value, lengthRatio, fill}, index) => (
         <View key={index} testID="card-bar" style={styles.barRow}>
-          <CardText variant="body" color={colors.textSecondary} style={styles.barLabel}>
+          <CardText variant="body" color={colors.textSecondary} style={{width: LABEL_WIDTHS[kind]}}>
             {label}
           </CardText>
           <View style={styles.track}>
@@ -88,8 +89,7 @@ const styles = StyleSheet.create({
   thumbnail: {width: THUMBNAIL_WIDTH, alignItems: 'flex-end', justifyContent: 'center'},
   table: {flex: 1, justifyContent: 'center'},
   barRow: {flex: 1, flexDirection: 'row', alignItems: 'center', maxHeight: 44},
-  barLabel: {width: 52},
   track: {flex: 1, height: '62%'},
-  bar: {height: '100%', minWidth: 3, borderRadius: RADIUS.xs / 2},
+  bar: {height: '100%', borderRadius: RADIUS.xs / 2},
   barValue: {width: 52, textAlign: 'right'}
 })

@@ -15,7 +15,7 @@ interface Props {
   onChange: (selectedKeys: WorkoutMetricKey[]) => void
 }
 
-/** Keeps between one and four metrics selected. */
+/** Keeps between one and four metrics selected. A fifth replaces the fourth. */
 export function MetricPicker({metrics, selectedKeys, onChange}: Props): ReactElement {
   const {t} = useLocalization()
   const limit = Math.min(MAX_METRIC_COUNT, metrics.length)
@@ -36,9 +36,11 @@ export function MetricPicker({metrics, selectedKeys, onChange}: Props): ReactEle
               role="checkbox"
               label={label}
               isSelected={isSelected}
-              isDisabled={selectedKeys.length === (isSelected ? 1 : limit)}
+              isDisabled={isSelected && selectedKeys.length === 1}
               onPress={() =>
-                onChange(isSelected ? selectedKeys.filter(other => other !== key) : [...selectedKeys, key])
+                onChange(
+                  isSelected ? selectedKeys.filter(other => other !== key) : [...selectedKeys.slice(0, limit - 1), key]
+                )
               }
             />
           )

@@ -5,13 +5,15 @@ import {advanceTime, returnToForeground} from '@test/renderApp'
 
 import {createFakeServices} from '../../../../dev/fakes/createFakeServices'
 import {MAX_AUTOMATIC_COUNT, MAX_REQUESTED_COUNT} from '../hooks/useCompletedWorkouts'
-import {createWorkout, listRowIds, pressAll, renderHistory} from './history'
+import {createWorkout, listRowIds, pressAll, renderHistory, typeSearch} from './history'
 
 const getTotals = () => screen.getByTestId('workout-totals-running')
 
 /** One run of 5 km on each of `dayCount` days. */
 async function renderDailyRuns(dayCount, platform = 'healthConnect') {
-  const workouts = listTrailingDays(dayCount).map(day => createWorkout(day, day))
+  const workouts = listTrailingDays(dayCount).map(day =>
+    createWorkout(day, day, {notes: day < '2026-09' ? 'Summer' : undefined})
+  )
   const services = createFakeServices({data: {sources: [{id: 'watch', name: 'Watch'}], workouts}, behavior: {platform}})
   const totalsSpy = jest.spyOn(services.healthStore, 'getWorkoutTotals')
   await renderHistory(workouts, {services})
@@ -43,6 +45,15 @@ describe('on Health Connect', () => {
     await renderDailyRuns(MAX_AUTOMATIC_COUNT + 10)
     await showAllTime()
     expect(getTotals()).not.toHaveTextContent(/km|kcal/)
+  })
+
+  test('a long list completes the rows that a filter brings into view', async () => {
+    await renderDailyRuns(200)
+    await showAllTime()
+    await typeSearch('summer')
+    await advanceTime()
+    await advanceTime()
+    expect(screen.getByTestId('workout-row-2026-08-31')).toHaveTextContent(/5.00 km/)
   })
 
   test('a long list loads its totals on request', async () => {

@@ -45,7 +45,7 @@ export function CalendarView(): ReactElement {
   const query = useWorkouts(month)
   const monthWorkouts = useMemo(() => [...(query.data ?? [])].reverse(), [query.data])
   const {workouts, completion, onVisibleChange} = useCompletedWorkouts(monthWorkouts)
-  const workoutsByDay = group(workouts, ({start}) => toDayKey(start))
+  const workoutsByDay = useMemo(() => group(workouts, ({start}) => toDayKey(start)), [workouts])
   const listedWorkouts = selectedDay ? (workoutsByDay.get(selectedDay) ?? []) : workouts
 
   function selectMonth(nextMonth: DayRange): void {

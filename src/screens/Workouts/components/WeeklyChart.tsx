@@ -36,7 +36,7 @@ function WeekReadout({weeks, series, selection}: ReadoutProps): ReactElement {
   return (
     <View testID="week-readout">
       <Text variant="overline">{format.dayRange(weeks[index])}</Text>
-      <ValueText quantity={series.formatWeek(index)} isTabular />
+      <ValueText quantity={series.formatWeek(index)} variant="titleLarge" isTabular />
     </View>
   )
 }

@@ -1,6 +1,6 @@
 import {memo, type ReactElement, type ReactNode, useCallback, useMemo} from 'react'
 import {View} from 'react-native'
-import {FlashList, type ViewToken} from '@shopify/flash-list'
+import {FlashList} from '@shopify/flash-list'
 import {replaceEqualDeep} from '@tanstack/react-query'
 
 import {Divider} from '@components/Divider'
@@ -15,8 +15,10 @@ import {useToday} from '@queries/core/useToday'
 import {RADIUS, SPACING} from '@styles/layout'
 import {createStyles} from '@styles/theme'
 
+import {useVisibleWorkouts} from '../hooks/useVisibleWorkouts'
+
 interface Props {
-  /** Newest first. */
+  /** Newest first. Must be memoized. */
   workouts: Workout[]
   /** Replaces the month header, when all workouts are of one day. */
   title?: string
@@ -34,6 +36,7 @@ export function WorkoutList({workouts, title, header, footer, onVisibleChange}: 
   const {format} = useLocalization()
   const today = useToday()
   const items = useMemo(() => createHistoryItems(workouts), [workouts])
+  const reportVisibleWorkouts = useVisibleWorkouts(items, onVisibleChange)
 
   const renderItem = useCallback(
     ({item}: {item: HistoryItem}) =>
@@ -52,12 +55,6 @@ export function WorkoutList({workouts, title, header, footer, onVisibleChange}: 
         </View>
       ),
     [styles, title, format, today]
-  )
-
-  const reportVisibleWorkouts = useCallback(
-    ({viewableItems}: {viewableItems: ViewToken<HistoryItem>[]}) =>
-      onVisibleChange(viewableItems.flatMap(({item}) => (item?.kind === 'workout' ? item.workout : []))),
-    [onVisibleChange]
   )
 
   return (
