@@ -9,6 +9,7 @@ import {BrowserDevMenu} from './BrowserDevMenu'
 import {browserFileSharing} from './browserFileSharing'
 import {BrowserNotifications} from './BrowserNotifications'
 import {BrowserRouteMap} from './BrowserRouteMap'
+import {keepCoveredScreenLayout} from './keepCoveredScreenLayout'
 
 /** Each tab has its own state, which survives a reload. */
 const tabStorage: KeyValueStorage = {
@@ -27,7 +28,11 @@ export const browserHost: DevHost = {
     DateTimePicker: BrowserDateTimePicker
   },
   DevMenu: BrowserDevMenu,
-  prepareApp: () => Object.assign(globalThis, {readTimer}),
+
+  prepareApp() {
+    keepCoveredScreenLayout()
+    Object.assign(globalThis, {readTimer})
+  },
 
   /** Removes the parameters from the address, where the navigator would read them as route parameters. */
   async takeLaunchRequest() {

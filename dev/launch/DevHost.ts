@@ -18,6 +18,6 @@ export interface DevHost {
   /** Reloads the app with a launch request. */
   requestLaunch(parameters: LaunchParameters): Promise<void>
   clearStorage(): Promise<void>
-  /** The production entry's start-up work, where the host can run it. */
+  /** The host's start-up work, including that of the production entry where the host can run it. */
   prepareApp?(services: Services): void
 }
