@@ -27,11 +27,11 @@ export const scoresSchema = z.object({
   workoutLoads: createTableSchema(
     z.object({load: z.number(), basis: z.enum(LOAD_BASES), zoneDurations: z.array(z.number()).nullable()})
   ),
-  workoutPeakHeartRates: createTableSchema(z.number().nullable()),
+  workoutHeartRates: createTableSchema(z.object({isRecorded: z.boolean(), peakBpm: z.number().nullable()})),
   workoutRouteFlags: createTableSchema(z.boolean())
 })
 
-const initialState: ScoresState = {dailyScores: {}, workoutLoads: {}, workoutPeakHeartRates: {}, workoutRouteFlags: {}}
+const initialState: ScoresState = {dailyScores: {}, workoutLoads: {}, workoutHeartRates: {}, workoutRouteFlags: {}}
 
 type AnyEntries = Record<string, ScoreEntry<unknown>>
 

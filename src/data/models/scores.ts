@@ -15,6 +15,12 @@ export interface WorkoutLoad {
   zoneDurations: ZoneDurations | null
 }
 
+export interface WorkoutHeartRate {
+  /** True when the workout has heart rate samples or a stored heart rate statistic. */
+  isRecorded: boolean
+  peakBpm: number | null
+}
+
 export interface DailyScores {
   date: DayKey
   readiness: number | null
@@ -28,7 +34,7 @@ export interface DailyScores {
 export interface ScoreValues {
   dailyScores: DailyScores
   workoutLoads: WorkoutLoad
-  workoutPeakHeartRates: number | null
+  workoutHeartRates: WorkoutHeartRate
   workoutRouteFlags: boolean
 }
 

@@ -24,7 +24,8 @@ function selectZoneWeight(
   if (zoneDurations && hasHeartRateCoverage(workout.durationS, zoneDurations)) {
     return {weight: sum(zoneDurations, (durationS, zone) => durationS * zone) / sum(zoneDurations), basis: 'zones'}
   }
-  if (workout.avgHR !== undefined && maxHR !== null) {
+  // An average of 0 means that none was measured.
+  if (workout.avgHR && maxHR !== null) {
     return {weight: getZone(workout.avgHR, getZoneLowerBounds(maxHR)), basis: 'averageHeartRate'}
   }
   if (workout.effortSaved !== undefined) return {weight: workout.effortSaved / 2, basis: 'effort'}

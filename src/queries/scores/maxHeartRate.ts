@@ -1,6 +1,7 @@
 import type {UseQueryResult} from '@tanstack/react-query'
 import {max, sort} from 'd3-array'
 
+import type {Workout} from '@data/models/workout'
 import {getTrailingRange} from '@domain/time/days'
 import {getAge, type MaxHeartRate, resolveMaxHeartRate} from '@domain/trainingLoad/maxHeartRate'
 import type {HealthContext} from '@queries/core/healthContext'
@@ -9,7 +10,7 @@ import {useHealthQuery} from '@queries/core/useHealthQuery'
 import {loadUnmergedWorkouts} from '@queries/workoutList/loadWorkouts'
 
 import {loadHeartRateBuckets} from './heartRateBuckets'
-import {loadPeakHeartRates} from './workoutContents'
+import {loadHasStoredStatistics, loadWorkoutHeartRates} from './workoutContents'
 
 const RECORDED_DAY_COUNT = 365
 
@@ -18,16 +19,19 @@ async function loadHighestWorkoutHeartRate(context: HealthContext): Promise<numb
   const workouts =
     (await loadIfGranted(loadUnmergedWorkouts(context, getTrailingRange(context.today, RECORDED_DAY_COUNT)))) ?? []
   const getBuckets = await loadHeartRateBuckets(context, workouts)
+  const loadPeakBpm = async (ownWorkouts: Workout[]): Promise<number> =>
+    max(await loadWorkoutHeartRates(context, ownWorkouts, getBuckets), ({peakBpm}) => peakBpm) ?? 0
   const candidates = workouts.map(workout => ({
     workout,
     upperBound: max(getBuckets(workout), bucket => bucket.max) ?? 0
   }))
 
-  let highestBpm = max(workouts, workout => workout.maxHR) ?? 0
+  // A day without samples gives no bound for a stored maximum.
+  const unboundedWorkouts = workouts.filter(workout => getBuckets(workout).length === 0)
+  let highestBpm = (await loadHasStoredStatistics(context)) ? await loadPeakBpm(unboundedWorkouts) : 0
   for (const {workout, upperBound} of sort(candidates, candidate => -candidate.upperBound)) {
     if (upperBound <= highestBpm) break
-    const [peakBpm] = await loadPeakHeartRates(context, [workout], getBuckets)
-    highestBpm = Math.max(highestBpm, peakBpm ?? 0)
+    highestBpm = Math.max(highestBpm, await loadPeakBpm([workout]))
   }
   return highestBpm > 0 ? highestBpm : undefined
 }

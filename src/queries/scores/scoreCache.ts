@@ -6,12 +6,12 @@ import {isDayInRange} from '@domain/time/days'
 import type {HealthContext} from '@queries/core/healthContext'
 
 /** Increment this when a formula changes, so that no stored result of the old formula is used. */
-const FORMULA_VERSION = 1
+const FORMULA_VERSION = 2
 
 /** Below the reader's own limit, so that a year of workouts does not block other reads. */
 const MAX_CONCURRENT_COMPUTATIONS = 4
 
-const WORKOUT_TABLES = ['workoutLoads', 'workoutPeakHeartRates', 'workoutRouteFlags'] as const
+const WORKOUT_TABLES = ['workoutLoads', 'workoutHeartRates', 'workoutRouteFlags'] as const
 
 interface CacheRequest<Value> {
   key: string

@@ -11,7 +11,7 @@ import {loadWorkouts} from '@queries/workoutList/loadWorkouts'
 import {loadHeartRateBuckets} from './heartRateBuckets'
 import {loadMaxHeartRate} from './maxHeartRate'
 import {loadThroughCache} from './scoreCache'
-import {loadWorkoutHeartRate} from './workoutContents'
+import {loadHeartRatePoints} from './workoutContents'
 
 async function computeWorkoutLoad(
   context: HealthContext,
@@ -20,7 +20,7 @@ async function computeWorkoutLoad(
 ): Promise<WorkoutLoad> {
   if (maxHR === null) return calculateWorkoutLoad(workout, null, null)
 
-  const zoneDurations = calculateZoneDurations(workout, await loadWorkoutHeartRate(context, workout.id), maxHR)
+  const zoneDurations = calculateZoneDurations(workout, await loadHeartRatePoints(context, workout.id), maxHR)
   if (workout.avgHR !== undefined || hasHeartRateCoverage(workout.durationS, zoneDurations)) {
     return calculateWorkoutLoad(workout, zoneDurations, maxHR)
   }

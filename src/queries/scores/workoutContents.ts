@@ -1,5 +1,6 @@
 import {max} from 'd3-array'
 
+import type {WorkoutHeartRate} from '@data/models/scores'
 import {DAY_MS} from '@data/models/time'
 import type {SeriesPoint, Workout} from '@data/models/workout'
 import {toDayKey} from '@domain/time/days'
@@ -17,24 +18,38 @@ const ROUTE_SYNC_WINDOW_MS = 2 * DAY_MS
 const routeFlagReadsByReader = new WeakMap<HealthReader, ReadCache>()
 
 /** Without access to heart rate, a workout has none. */
-export async function loadWorkoutHeartRate({reader}: HealthContext, workoutId: string): Promise<SeriesPoint[]> {
+export async function loadHeartRatePoints({reader}: HealthContext, workoutId: string): Promise<SeriesPoint[]> {
   return (await loadIfGranted(reader.getWorkoutSeries(workoutId, 'heartRate'))) ?? []
 }
 
-/** Each workout's highest heart rate sample, or null without one. */
-export function loadPeakHeartRates(
+/**
+ * HealthKit stores heart rate statistics with a workout, and they outlast its samples, which get condensed or deleted.
+ * Health Connect computes them from the samples, so reading them would only cost quota.
+ */
+export async function loadHasStoredStatistics({reader}: HealthContext): Promise<boolean> {
+  return (await reader.getAccessStatus()).platform === 'healthKit'
+}
+
+async function computeWorkoutHeartRate(context: HealthContext, workoutId: string): Promise<WorkoutHeartRate> {
+  const points = await loadHeartRatePoints(context, workoutId)
+  const workout = (await loadHasStoredStatistics(context)) ? await context.reader.getWorkout(workoutId) : null
+  const peakBpm = workout?.maxHR || max(points, point => point.value) || null
+  return {isRecorded: peakBpm !== null || Boolean(workout?.avgHR), peakBpm}
+}
+
+export function loadWorkoutHeartRates(
   context: HealthContext,
   workouts: readonly Workout[],
   getBuckets: HeartRateBucketLookup
-): Promise<(number | null)[]> {
+): Promise<WorkoutHeartRate[]> {
   return loadThroughCache(
     context,
-    'workoutPeakHeartRates',
+    'workoutHeartRates',
     workouts.map(workout => ({
       key: workout.id,
       day: toDayKey(workout.start),
       inputs: [workout.start, workout.end, getBuckets(workout)],
-      compute: async () => max(await loadWorkoutHeartRate(context, workout.id), point => point.value) ?? null
+      compute: () => computeWorkoutHeartRate(context, workout.id)
     }))
   )
 }

@@ -12,7 +12,7 @@ import {
 import type {HealthContext} from '@queries/core/healthContext'
 import {loadHeartRateBuckets} from '@queries/scores/heartRateBuckets'
 import {deleteUnlistedWorkouts} from '@queries/scores/scoreCache'
-import {loadPeakHeartRates, loadRouteFlags} from '@queries/scores/workoutContents'
+import {loadRouteFlags, loadWorkoutHeartRates} from '@queries/scores/workoutContents'
 
 /** Every range inside these days makes the same call, so that the dashboard's loaders share one read. */
 const RECENT_DAY_COUNT = 32
@@ -64,7 +64,7 @@ async function loadDuplicateContents(context: HealthContext, workouts: Workout[]
     workout => (workout.avgHR === undefined ? undefined : true),
     async unknownWorkouts => {
       const getBuckets = await loadHeartRateBuckets(context, unknownWorkouts)
-      return (await loadPeakHeartRates(context, unknownWorkouts, getBuckets)).map(peak => peak !== null)
+      return (await loadWorkoutHeartRates(context, unknownWorkouts, getBuckets)).map(({isRecorded}) => isRecorded)
     }
   )
   return {routeIds, heartRateIds}

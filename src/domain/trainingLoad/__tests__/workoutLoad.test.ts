@@ -2,7 +2,10 @@ import {calculateWorkoutLoad} from '../workoutLoad'
 
 describe('calculateWorkoutLoad', () => {
   it('multiplies active minutes by the time-weighted mean zone', () => {
-    expect(calculateWorkoutLoad({durationS: 2400}, [0, 0, 1800, 0, 600, 0], 200)).toMatchObject({load: 100, basis: 'zones'})
+    expect(calculateWorkoutLoad({durationS: 2400}, [0, 0, 1800, 0, 600, 0], 200)).toMatchObject({
+      load: 100,
+      basis: 'zones'
+    })
   })
 
   it('gives time below zone 1 a weight of 0', () => {
@@ -15,12 +18,20 @@ describe('calculateWorkoutLoad', () => {
 
   it('uses the zone of avgHR when samples cover less than half', () => {
     const workout = {durationS: 1200, avgHR: 165, effortSaved: 2}
-    expect(calculateWorkoutLoad(workout, [0, 599, 0, 0, 0, 0], 200)).toMatchObject({load: 80, basis: 'averageHeartRate'})
+    expect(calculateWorkoutLoad(workout, [0, 599, 0, 0, 0, 0], 200)).toMatchObject({
+      load: 80,
+      basis: 'averageHeartRate'
+    })
   })
 
   it('uses half the saved effort without a max heart rate', () => {
     const workout = {durationS: 1200, avgHR: 165, effortSaved: 7}
     expect(calculateWorkoutLoad(workout, null, null)).toMatchObject({load: 70, basis: 'effort'})
+  })
+
+  it('treats an avgHR of 0 as not recorded', () => {
+    const workout = {durationS: 1800, avgHR: 0, effortSaved: 6}
+    expect(calculateWorkoutLoad(workout, [0, 0, 0, 0, 0, 0], 200)).toMatchObject({load: 90, basis: 'effort'})
   })
 
   it('uses a weight of 2 without heart rate or effort', () => {

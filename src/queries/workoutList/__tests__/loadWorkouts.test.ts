@@ -48,6 +48,11 @@ describe('loadWorkouts', () => {
     expect(await loadIds(app)).toEqual(['copy'])
   })
 
+  it('counts a stored average as heart rate', async () => {
+    const app = await createLoaderApp({data: {workouts: [run, createCopy(run, {avgHR: 150})]}})
+    expect(await loadIds(app)).toEqual(['copy'])
+  })
+
   it('does not read a route or heart rate again for a tie that it has broken', async () => {
     const app = await createLoaderApp({data: {workouts: [run, createCopy(run)]}})
     await loadIds(app)
