@@ -46,7 +46,7 @@ export function describeUnscoredReadiness(
   {t, format}: Localization
 ): UnscoredText {
   const state = getUnscoredState(readiness, readiness.day === today)
-  const titleState = state === 'calibrated' || state === 'pastCalibrating' ? 'calibrating' : state
+  const titleState = state === 'noHrvToday' || state === 'noHrvOnDay' ? state : 'calibrating'
   const values = {
     dayCount: readiness.status === 'calibrating' ? readiness.dayCount : 0,
     requiredCount: MIN_BASELINE_DAY_COUNT,
