@@ -1,6 +1,7 @@
 import type {SleepDay} from '@data/models/sleep'
 import type {DayRange} from '@data/models/time'
 import {buildSleepDays} from '@domain/sleep/sleepDays'
+import {getSourcePreferences} from '@domain/sources/sourcePreferences'
 import {isDayInRange} from '@domain/time/days'
 
 import type {HealthContext} from '../core/healthContext'
@@ -12,5 +13,6 @@ export async function loadSleepDays(context: HealthContext, range: DayRange, sou
   const read = await readSleep(context, range)
   const sourceIds = await loadSourceOrder(context, read, sourceId)
   const {sessions, inBedPeriods} = read.rows
-  return buildSleepDays(sessions, inBedPeriods, sourceIds).filter(({day}) => isDayInRange(day, range))
+  const {priorityIds} = getSourcePreferences(context.settings, 'sleep')
+  return buildSleepDays(sessions, inBedPeriods, sourceIds, priorityIds).filter(({day}) => isDayInRange(day, range))
 }

@@ -9,7 +9,7 @@ import {calculateSleepSchedule, selectNights, toScheduleRange} from '../sleepSch
 import {buildInBedPeriods, buildSleepSessions} from '../sleepSessions'
 
 function buildDays(intervals, sourceIds = ['watch', 'ring']) {
-  return buildSleepDays(buildSleepSessions(intervals), buildInBedPeriods(intervals), sourceIds)
+  return buildSleepDays(buildSleepSessions(intervals), buildInBedPeriods(intervals), sourceIds, sourceIds)
 }
 
 const createNap = (day, wakeTime = '14:30') => createNight(day, {bedtime: '14:00', wakeTime})
