@@ -25,7 +25,8 @@ export async function readSamples(
 ): Promise<StoreRead<HealthSample[]>> {
   const range = getReadRange(type, requestedRange, today)
   const {start, end} = toTimeInterval(range)
-  const rows = await reader.query(type, start, end)
+  // A sample that ends exactly at `start` belongs to the first day without overlapping it.
+  const rows = await reader.query(type, start - 1, end)
   const records = rows.map(row => ({sourceId: row.sourceId, sourceName: row.sourceName, day: toDayKey(row.end)}))
   return {type, range, rows, records}
 }

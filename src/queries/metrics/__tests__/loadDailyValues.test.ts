@@ -83,6 +83,11 @@ it('counts a vital on the day on which its sample ends', async () => {
   expect(await loadValues('restingHR', [sample], {lastDay: '2027-01-09'})).toEqual([])
 })
 
+it('counts a vital that ends at midnight on the first day of a range', async () => {
+  const sample = {...createSample('restingHR', 52, '2026-06-10 00:00'), start: parseTime('2026-06-09 00:00')}
+  expect(await loadValues('restingHR', [sample], {lastDay: '2026-06-10'})).toEqual([52])
+})
+
 it('takes the latest measurement of a day from any source', async () => {
   const samples = [
     createSample('weight', 81, `${TODAY} 06:00`, 'scale'),
@@ -102,6 +107,23 @@ it('prefers the sleep of a source with stages', async () => {
     createNight(TODAY, {stage: 'asleep', wakeTime: '08:00', sourceId: 'phone'})
   ]
   expect(await loadValues('sleep', [], {sleepIntervals})).toEqual([420])
+})
+
+describe('a night more than 30 days ago', () => {
+  const lastDay = '2026-06-10'
+  const createNights = () => [
+    createNight(lastDay),
+    createNight(lastDay, {stage: 'asleep', wakeTime: '08:00', sourceId: 'phone'})
+  ]
+
+  it('comes from the source with stages', async () => {
+    expect(await loadValues('sleep', [], {sleepIntervals: createNights(), lastDay})).toEqual([420])
+  })
+
+  it('comes from a prioritized source without stages', async () => {
+    const config = {sourcePriority: {sleep: ['phone']}}
+    expect(await loadValues('sleep', [], {sleepIntervals: createNights(), lastDay, config})).toEqual([540])
+  })
 })
 
 it('does not end a night at the end of the range', async () => {
