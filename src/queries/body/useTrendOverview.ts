@@ -6,7 +6,7 @@ import type {DayKey} from '@data/models/time'
 import {computeTrend, computeTrendChange, computeWeeklyRate, TREND_LOOKBACK_DAYS} from '@domain/body/trend'
 import {getTrailingRange} from '@domain/time/days'
 import {useHealthQuery} from '@queries/core/useHealthQuery'
-import {loadDailyValues} from '@queries/metrics/loadDailyValues'
+import {loadTrendValues} from '@queries/metrics/loadTrendValues'
 
 const CHANGE_DAY_COUNTS = [7, 30, 90]
 
@@ -26,7 +26,7 @@ export function useTrendOverview(
 ): UseQueryResult<TrendOverview | null> {
   return useHealthQuery(['trendOverview', type, day, sourceId], async context => {
     const range = getTrailingRange(day, Math.max(...CHANGE_DAY_COUNTS) + TREND_LOOKBACK_DAYS)
-    const values = await loadDailyValues(context, type, range, sourceId)
+    const values = await loadTrendValues(context, type, range, sourceId)
     if (values.length === 0) return null
 
     const trend = computeTrend(values)

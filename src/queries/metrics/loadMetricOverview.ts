@@ -15,6 +15,7 @@ import {loadSleepDays} from '../sleep/loadSleepDays'
 import {loadAreAllSourcesOff} from '../sources/loadMetricSources'
 import {loadDailyValues} from './loadDailyValues'
 import {loadHeights, loadLatestMeasurement} from './loadMeasurements'
+import {loadTrendValues} from './loadTrendValues'
 
 /** What a card shows for a day. The `value` of a measurement is the latest one, so its `day` may be earlier. */
 export type DayReading =
@@ -36,9 +37,9 @@ export function loadMetricHistory(
   day: DayKey,
   sourceId?: string
 ): Promise<DailyValue[]> {
-  const hasTrend = type === 'weight' || type === 'bodyFat'
-  const dayCount = hasTrend ? BASELINE_DAY_COUNT + TREND_LOOKBACK_DAYS : SUMMARY_DAY_COUNT
-  return loadDailyValues(context, type, getTrailingRange(day, dayCount), sourceId)
+  return type === 'weight' || type === 'bodyFat'
+    ? loadTrendValues(context, type, getTrailingRange(day, BASELINE_DAY_COUNT + TREND_LOOKBACK_DAYS), sourceId)
+    : loadDailyValues(context, type, getTrailingRange(day, SUMMARY_DAY_COUNT), sourceId)
 }
 
 async function loadReadingWithoutValue(

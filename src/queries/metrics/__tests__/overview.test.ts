@@ -92,3 +92,12 @@ describe('loadActivityRings', () => {
     await expect(loadRings({behavior: {deniedReadTypes: 'all'}})).rejects.toMatchObject({code: 'notGranted'})
   })
 })
+
+it('bases the trend of an old weight on the entries before it', async () => {
+  const samples = [
+    ...listTrailingDays(20, '2026-10-12').map(day => createSample('weight', 80, `${day} 07:00`)),
+    createSample('weight', 70, '2026-10-13 07:00')
+  ]
+  const {summary} = await loadMetricOverview(await createTestContext({data: {samples}}), 'weight', TODAY)
+  expect(summary.trend).toBeCloseTo(78.67)
+})
