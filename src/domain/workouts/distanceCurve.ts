@@ -1,11 +1,9 @@
-import {sum} from 'd3-array'
-
 import type {SeriesPoint, Workout} from '@data/models/workout'
 
 import {interpolate} from './curve'
 import {sortSamples} from './ordering'
 import {type ActiveInterval, getActiveIntervals, getActiveMs, getTotalActiveMs, type PausableWorkout} from './pauses'
-import type {Track} from './track'
+import type {IndexRange, Track} from './track'
 
 const MIN_SAMPLE_COUNT = 10
 const MIN_COVERAGE_RATIO = 0.8
@@ -51,19 +49,28 @@ export function getTotalDistanceM({distancesM}: DistanceCurve): number {
   return distancesM.at(-1) ?? 0
 }
 
+/** The distance of the active time between two sections, at the mean speed of an equal time on each side. */
+function estimateGapDistanceM(track: Track, before: IndexRange, after: IndexRange): number {
+  const {timesMs} = track
+  const gapMs = timesMs[after.firstIndex] - timesMs[before.lastIndex]
+  if (gapMs === 0) return 0
+  const startMs = Math.max(timesMs[before.lastIndex] - gapMs, timesMs[before.firstIndex])
+  const endMs = Math.min(timesMs[after.firstIndex] + gapMs, timesMs[after.lastIndex])
+  const measuredM = getDistanceAtTime(track, endMs) - getDistanceAtTime(track, startMs)
+  return (measuredM * gapMs) / (endMs - startMs - gapMs)
+}
+
 /**
- * A step that overlaps a pause has no measured distance, but part of it is active time. That time is covered at
- * the track's mean speed, so that it does not count as a standstill in the split that holds the pause.
+ * A step that overlaps a pause has no measured distance, but part of it is active time. That time gets an estimated
+ * distance, so that it does not count as a standstill in the split that holds the pause.
  */
 function bridgeGaps(track: Track): DistanceCurve {
   const {timesMs, sections} = track
-  const measuredMs = sum(sections, ({firstIndex, lastIndex}) => timesMs[lastIndex] - timesMs[firstIndex])
-  const metresPerMs = getTotalDistanceM(track) / measuredMs
   let sectionIndex = 1
   let bridgedM = 0
   const distancesM = track.distancesM.map((distanceM, index) => {
     if (index === sections[sectionIndex]?.firstIndex) {
-      bridgedM += (timesMs[index] - timesMs[sections[sectionIndex - 1].lastIndex]) * metresPerMs
+      bridgedM += estimateGapDistanceM(track, sections[sectionIndex - 1], sections[sectionIndex])
       sectionIndex++
     }
     return distanceM + bridgedM

@@ -59,7 +59,20 @@ describe('calculateSplits', () => {
     const workout = createWorkout({elapsedS: 1020, distanceM: 3000, pauses: [createPause(390, 510)]})
     const getNorthM = seconds => (seconds - Math.min(Math.max(seconds - 390, 0), 120)) / 0.3
 
-    expect(getDurationsS({workout, route: createRoute({elapsedS: 1020, stepS: 60, getNorthM})})).toEqual([300, 300, 300])
+    expect(getDurationsS({workout, route: createRoute({elapsedS: 1020, stepS: 60, getNorthM})})).toEqual([
+      300, 300, 300
+    ])
+  })
+
+  it('covers a pause between two points at the pace around it', () => {
+    const workout = createWorkout({elapsedS: 1020, distanceM: 4000, pauses: [createPause(390, 510)]})
+    const getNorthM = seconds => {
+      const activeS = seconds - Math.min(Math.max(seconds - 390, 0), 120)
+      return activeS / 0.3 + Math.max(activeS - 600, 0) / 0.3
+    }
+    const route = createRoute({elapsedS: 1020, stepS: 60, getNorthM})
+
+    expect(getDurationsS({workout, route})).toEqual([300, 300, 150, 150])
   })
 
   it('counts a repeated distance sample once', () => {
