@@ -4,6 +4,7 @@ import type {ReactElement} from 'react'
 
 import {Text} from '@components/Text'
 import type {ZoneDurations} from '@data/models/scores'
+import {roundPreservingSum} from '@domain/statistics/roundPreservingSum'
 import {getZoneRanges} from '@domain/trainingLoad/zones'
 import {useIsLargeText} from '@hooks/useIsLargeText'
 import {useLocalization} from '@i18n/localization'
@@ -24,6 +25,7 @@ export function ZoneBar({zoneDurations, maxHR}: Props): ReactElement {
   const {t, format} = useLocalization()
   const isLargeText = useIsLargeText()
   const totalS = Math.max(sum(zoneDurations), 1)
+  const sharesPct = roundPreservingSum(zoneDurations.map(durationS => (100 * durationS) / totalS))
   const longestS = Math.max(...zoneDurations)
   const rows = getZoneRanges(maxHR)
     .map((range, zone) => ({...range, zone, durationS: zoneDurations[zone], fill: getZoneFill(theme, zone)}))
@@ -68,8 +70,14 @@ export function ZoneBar({zoneDurations, maxHR}: Props): ReactElement {
             style={styles.duration}>
             {format.stopwatch(row.durationS)}
           </Text>
-          <Text variant="bodySmall" color="textMuted" align="right" isTabular style={styles.share}>
-            {format.percent(row.durationS / totalS)}
+          <Text
+            testID={`zone-share-${row.zone}`}
+            variant="bodySmall"
+            color="textMuted"
+            align="right"
+            isTabular
+            style={styles.share}>
+            {format.percent(sharesPct[row.zone] / 100)}
           </Text>
         </View>
       ))}

@@ -37,6 +37,12 @@ describe('zones', () => {
     expect(listTexts(/^zone-duration-/)).toEqual(['0:00', '10:00', '0:00', '6:00', '0:00'])
   })
 
+  it('rounds the shares so that they add up to 100%', async () => {
+    await renderWorkout({series: {heartRate: createSamples([110, 130, 150, 0])}})
+
+    expect(listTexts(/^zone-share-/)).toEqual(['34%', '33%', '33%', '0%', '0%'])
+  })
+
   it('lists the time below zone 1 separately', async () => {
     await renderWorkout({series: {heartRate: createSamples([80, 80, 130])}})
 
