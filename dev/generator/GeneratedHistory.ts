@@ -89,7 +89,8 @@ export class GeneratedHistory implements HealthHistory {
     if (type === 'height') {
       return this.generateDay(this.firstDay, generateHeight).filter(sample => overlapsRange(sample, from, to))
     }
-    return this.listRecords(from, to, day =>
+    // A sample from the evening before the first night would add a day to the history.
+    return this.listRecords(Math.max(from, getDayStart(this.firstDay)), to, day =>
       getOrCreate(this.samples, `${type} ${day}`, () => this.generateDay(day, SAMPLE_GENERATORS[type]))
     )
   }

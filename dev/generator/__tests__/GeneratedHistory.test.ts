@@ -3,6 +3,7 @@ import {mean, pairs, sum} from 'd3-array'
 import {READ_TYPES} from '@data/models/access'
 import {DAY_MS} from '@data/models/time'
 import {buildSleepSessions} from '@domain/sleep/sleepSessions'
+import {toDayKey} from '@domain/time/days'
 
 import {REFERENCE_TIME} from '../../fakes/createFakeServices'
 import {GeneratedHistory, HISTORY_DAY_COUNTS} from '../GeneratedHistory'
@@ -22,6 +23,12 @@ it('gives a day the same samples whatever was read before it', () => {
   expect(history.listSamples('heartRate', WEEK_START, WEEK_START + DAY_MS)).toEqual(
     createHistory(HISTORY_DAY_COUNTS.tenYears).listSamples('heartRate', WEEK_START, WEEK_START + DAY_MS)
   )
+})
+
+it('has HRV on exactly 4 days while calibrating', () => {
+  const samples = createHistory(HISTORY_DAY_COUNTS.calibrating).listSamples('hrv', 0, REFERENCE_TIME)
+
+  expect(new Set(samples.map(sample => toDayKey(sample.end))).size).toBe(4)
 })
 
 it.each(SAMPLE_TYPES)('has %s samples from exactly the sources that it lists', type => {
