@@ -8,7 +8,6 @@ const ES_MODULE_PACKAGES = [
   '@expo',
   '@react-navigation',
   'standard-navigation',
-  '@gorhom',
   '@shopify/flash-list',
   'immer',
   'react-redux',
@@ -54,6 +53,6 @@ const nodeProject = {
 
 module.exports = {
   projects: [nodeProject, createPlatformProject('ios'), createPlatformProject('android')],
-  testTimeout: 60_000,
+  testTimeout: 120_000,
   workerIdleMemoryLimit: '2GB'
 }

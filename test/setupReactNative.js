@@ -4,9 +4,6 @@ require('@shopify/flash-list/jestSetup')
 jest.dontMock('@shopify/flash-list')
 require('@testing-library/react-native').configure({asyncUtilTimeout: 10_000})
 
-// The sheet positions itself from native layout, which Jest does not run.
-jest.mock('@gorhom/bottom-sheet', () => ({__esModule: true, ...require('@gorhom/bottom-sheet/mock')}))
-
 // These modules read the phone's own settings, which Jest has none of.
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
 jest.mock('expo-localization', () => {

@@ -56,7 +56,7 @@ function FormLoader({type, editedEntry, onLogNewEntry}: FormLoaderProps): ReactE
   )
 }
 
-export function LogMeasurement({route: {params}, navigation}: ScreenProps<'LogMeasurement'>): ReactElement {
+export function LogMeasurementScreen({route: {params}, navigation}: ScreenProps<'LogMeasurement'>): ReactElement {
   const type = toWritableType(params.type)
   const editedEntry = parseEntryReference(params)
   return (

@@ -87,7 +87,7 @@ function EntryList({type, onLog}: {type: WritableType; onLog: () => void}): Reac
   )
 }
 
-export function MeasurementEntries({route, navigation}: ScreenProps<'MeasurementEntries'>): ReactElement {
+export function MeasurementEntriesScreen({route, navigation}: ScreenProps<'MeasurementEntries'>): ReactElement {
   const {t} = useLocalization()
   const type = toWritableType(route.params.type)
   const openForm = (): void => navigation.navigate('LogMeasurement', {type})

@@ -1,0 +1,22 @@
+import {act, fireEvent, screen} from '@testing-library/react-native'
+import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils'
+
+import {advanceTime, renderApp} from '@test/renderApp'
+
+async function openSheetAndDrag(event) {
+  await renderApp({path: '/customize'})
+  fireEvent.press(screen.getByTestId('star-metric-row'))
+  await advanceTime()
+  act(() => fireGestureHandler(getByGestureTestId('sheet-drag'), [event, event, event]))
+  await advanceTime()
+}
+
+test('a long drag down closes the sheet', async () => {
+  await openSheetAndDrag({translationY: 120, velocityY: 0})
+  expect(screen.queryByTestId('option-hrv')).toBeNull()
+})
+
+test('a short, slow drag leaves the sheet open', async () => {
+  await openSheetAndDrag({translationY: 30, velocityY: 0})
+  expect(screen.getByTestId('option-hrv')).toBeOnTheScreen()
+})
