@@ -4,7 +4,7 @@ import type {DailyValue} from '@data/models/sample'
 import type {SleepDay} from '@data/models/sleep'
 import type {DayKey, DayRange} from '@data/models/time'
 
-import {countDaysBetween, getTrailingRange, isDayInRange, listDays} from '../time/days'
+import {countDaysBetween, getTrailingRange, listDays, sliceByDay} from '../time/days'
 
 export const SLEEP_NEED_MIN = 480
 export const SLEEP_DEBT_DAY_COUNT = 14
@@ -20,11 +20,14 @@ export function sumNapMinutes({naps}: SleepDay): number {
   return sum(naps, nap => nap.asleepMin)
 }
 
-/** The weighted shortfall over the 14 days that end on `day`. Naps count, and days without a main sleep add nothing. */
+/**
+ * The weighted shortfall over the 14 days that end on `day`. Naps count, and days without a main sleep add nothing.
+ * `sleepDays` must be in ascending day order.
+ */
 export function calculateSleepDebt(sleepDays: readonly SleepDay[], day: DayKey): SleepDebt {
   const range = getTrailingRange(day, SLEEP_DEBT_DAY_COUNT)
-  const shortfalls = sleepDays.flatMap(sleepDay => {
-    if (!sleepDay.main || !isDayInRange(sleepDay.day, range)) return []
+  const shortfalls = sliceByDay(sleepDays, range).flatMap(sleepDay => {
+    if (!sleepDay.main) return []
     const weight = 1 - ((1 - OLDEST_NIGHT_WEIGHT) * countDaysBetween(sleepDay.day, day)) / (SLEEP_DEBT_DAY_COUNT - 1)
     return weight * (SLEEP_NEED_MIN - sleepDay.main.asleepMin - sumNapMinutes(sleepDay))
   })

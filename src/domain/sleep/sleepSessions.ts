@@ -1,4 +1,4 @@
-import {groups, sum} from 'd3-array'
+import {bisector, groups, sum} from 'd3-array'
 
 import type {InBedPeriod, SleepInterval, SleepSegment, SleepSession} from '@data/models/sleep'
 import {HOUR_MS, MINUTE_MS, type TimeInterval} from '@data/models/time'
@@ -7,6 +7,8 @@ import {toDayKey} from '../time/days'
 import {buildSleepSegments} from './sleepSegments'
 
 const MAX_SESSION_GAP_MS = 2 * HOUR_MS
+
+const bisectStart = bisector((segment: SleepSegment) => segment.start).left
 
 export function sumMinutes(intervals: readonly TimeInterval[]): number {
   return sum(intervals, ({start, end}) => end - start) / MINUTE_MS
@@ -30,7 +32,7 @@ function buildSourceSessions(intervals: readonly SleepInterval[]): SleepSession[
   return splitAtLongGaps(segments.filter(({stage}) => stage !== 'awake')).map(asleepSegments => {
     const {start} = asleepSegments[0]
     const {end} = asleepSegments[asleepSegments.length - 1]
-    const interruptions = awakeSegments.filter(segment => segment.start >= start && segment.end <= end)
+    const interruptions = awakeSegments.slice(bisectStart(awakeSegments, start), bisectStart(awakeSegments, end))
     return {
       start,
       end,

@@ -1,3 +1,5 @@
+import {bisector} from 'd3-array'
+
 import {DAY_MS, type DayKey, type DayRange, type TimeInterval} from '@data/models/time'
 
 // These run once per sample, where date-fns formatting and parsing would dominate the cost on Hermes.
@@ -45,6 +47,13 @@ export function listDays({firstDay, lastDay}: DayRange): DayKey[] {
 
 export function isDayInRange(day: DayKey, {firstDay, lastDay}: DayRange): boolean {
   return day >= firstDay && day <= lastDay
+}
+
+const dayBisector = bisector((entry: {day: DayKey}) => entry.day)
+
+/** The entries inside a range, found by bisection. `entries` must be in ascending day order. */
+export function sliceByDay<Entry extends {day: DayKey}>(entries: readonly Entry[], range: DayRange): Entry[] {
+  return entries.slice(dayBisector.left(entries, range.firstDay), dayBisector.right(entries, range.lastDay))
 }
 
 export function toTimeInterval({firstDay, lastDay}: DayRange): TimeInterval {

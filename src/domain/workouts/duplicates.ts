@@ -65,8 +65,12 @@ export function mergeDuplicates(workouts: readonly Workout[], contents: WorkoutC
     partnersById.set(second.id, [...(partnersById.get(second.id) ?? []), first])
   }
 
+  const pairedWorkouts = workouts.filter(({id}) => partnersById.has(id))
+  const singleWorkouts = workouts.filter(({id}) => !partnersById.has(id))
+  pairedWorkouts.sort((left, right) => compareByPreference(left, right, contents))
+
   const keptById = new Map<string, MergedWorkout>()
-  for (const workout of sort(workouts, (left, right) => compareByPreference(left, right, contents))) {
+  for (const workout of [...singleWorkouts, ...pairedWorkouts]) {
     const original = partnersById
       .get(workout.id)
       ?.map(partner => keptById.get(partner.id))

@@ -2,7 +2,16 @@ import fc from 'fast-check'
 
 import {HOUR_MS} from '@data/models/time'
 
-import {countDaysBetween, getDayEnd, getDayStart, getTrailingRange, listDays, shiftDay, toDayKey} from '../days'
+import {
+  countDaysBetween,
+  getDayEnd,
+  getDayStart,
+  getTrailingRange,
+  listDays,
+  shiftDay,
+  sliceByDay,
+  toDayKey
+} from '../days'
 
 test('a time belongs to its local day, whatever the UTC date', () => {
   setTimeZone('America/Los_Angeles')
@@ -28,4 +37,9 @@ test('countDaysBetween inverts shiftDay', () => {
       expect(countDaysBetween('2027-01-10', shiftDay('2027-01-10', dayCount))).toBe(dayCount)
     })
   )
+})
+
+test('a slice by day includes both ends of the range and skips missing days', () => {
+  const entries = ['2027-01-01', '2027-01-03', '2027-01-06', '2027-01-07'].map(day => ({day}))
+  expect(sliceByDay(entries, {firstDay: '2027-01-03', lastDay: '2027-01-06'})).toEqual(entries.slice(1, 3))
 })
