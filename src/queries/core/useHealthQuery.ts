@@ -1,3 +1,4 @@
+import {nanoid, weakMapMemoize} from '@reduxjs/toolkit'
 import {hashKey, type QueryKey, useQuery, type UseQueryResult} from '@tanstack/react-query'
 import {shallowEqual} from 'react-redux'
 
@@ -13,6 +14,9 @@ import {useLocalDate} from './useToday'
 
 /** HealthKit reports a locked store for a moment at launch. */
 const MAX_LOCKED_RETRY_COUNT = 2
+
+/** A query key is serialized on every render, and the ratings grow with the history. This stands for them in the key. */
+const getRatingsRevision = weakMapMemoize((_effortRatings: object) => nanoid())
 
 interface HealthQueryOptions {
   enabled?: boolean
@@ -34,7 +38,7 @@ export function useHealthQuery<Data>(
   const subjectKey = [...HEALTH_KEY_PREFIX, localDate, key]
 
   return useQuery<Data>({
-    queryKey: [...subjectKey, settings],
+    queryKey: [...subjectKey, {...settings, effortRatings: getRatingsRevision(settings.effortRatings)}],
     queryFn: ({client}) =>
       loader({
         reader: getSharedReader(client, healthStore),

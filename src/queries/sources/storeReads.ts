@@ -1,6 +1,8 @@
+import {weakMapMemoize} from '@reduxjs/toolkit'
+
 import type {SampleType} from '@data/models/metric'
 import type {HealthSample, StatisticsBucket, StatisticsInterval} from '@data/models/sample'
-import type {InBedPeriod, SleepSession} from '@data/models/sleep'
+import type {InBedPeriod, SleepInterval, SleepSession} from '@data/models/sleep'
 import type {DayRange} from '@data/models/time'
 import {isCumulativeType} from '@domain/metrics/metricTypes'
 import {buildInBedPeriods, buildSleepSessions} from '@domain/sleep/sleepSessions'
@@ -44,6 +46,12 @@ export async function readSourceBuckets(
   return {type, range, rows, records}
 }
 
+/** Loaders that share a read also share its sessions. */
+const buildSleepRows = weakMapMemoize((intervals: SleepInterval[]) => ({
+  sessions: buildSleepSessions(intervals),
+  inBedPeriods: buildInBedPeriods(intervals)
+}))
+
 export async function readSleep(
   {reader, today}: HealthContext,
   requestedRange: DayRange
@@ -51,10 +59,8 @@ export async function readSleep(
   const range = getReadRange('sleep', requestedRange, today)
   // A session can start on the day before the range, or continue into the day after it.
   const {start, end} = toTimeInterval({firstDay: shiftDay(range.firstDay, -1), lastDay: shiftDay(range.lastDay, 1)})
-  const intervals = await reader.listSleepIntervals(start, end)
-  const sessions = buildSleepSessions(intervals)
-  const inBedPeriods = buildInBedPeriods(intervals)
-  return {type: 'sleep', range, rows: {sessions, inBedPeriods}, records: [...sessions, ...inBedPeriods]}
+  const rows = buildSleepRows(await reader.listSleepIntervals(start, end))
+  return {type: 'sleep', range, rows, records: [...rows.sessions, ...rows.inBedPeriods]}
 }
 
 /** Which sources have data on which recent days, from the read that the dashboard shares. */
