@@ -34,6 +34,7 @@ export default defineConfig({
   },
   projects: [
     {name: 'flows', testMatch: '*.spec.ts'},
+    {name: 'readme', testMatch: 'captureReadmeScreenshots.ts', use: {deviceScaleFactor: 1.5}},
     {name: 'screenshots', testMatch: 'captureScreenshots.ts', use: {deviceScaleFactor: 2}},
     {name: 'benchmark', testDir: 'benchmarks/screens', testMatch: 'index.ts', timeout: 0, use: {trace: 'off'}}
   ],

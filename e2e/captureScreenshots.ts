@@ -1,40 +1,20 @@
 import {readdirSync} from 'node:fs'
 import {createRequire} from 'node:module'
 import path from 'node:path'
-import type {Page} from '@playwright/test'
 
 import type {Screenshot} from './support/Screenshot'
 import {test} from './support/test'
+import {waitUntilIdle} from './support/waitUntilIdle'
 
 const LIST_DIRECTORY = path.join(__dirname, 'screenshots')
 const OUTPUT_DIRECTORY = path.join(__dirname, '..', 'screenshots')
 const THEMES = ['dark', 'light'] as const
 const PHONE_HEIGHT = 844
-const IDLE_MS = 600
-const IDLE_TIMEOUT_MS = 15_000
 
 const language = process.env.SCREENSHOT_LANGUAGE
 const widthText = process.env.SCREENSHOT_WIDTH
 const width = Number(widthText ?? 390)
 const loadModule = createRequire(__filename)
-
-/** Resolves once no element or text has changed for IDLE_MS. Attributes are ignored, since a spinner changes them. */
-async function waitUntilIdle(page: Page): Promise<void> {
-  await page.evaluate(
-    async ({idleMs, timeoutMs}) => {
-      await document.fonts.ready
-      await new Promise((resolve, reject) => {
-        let idleTimer = setTimeout(resolve, idleMs)
-        new MutationObserver(() => {
-          clearTimeout(idleTimer)
-          idleTimer = setTimeout(resolve, idleMs)
-        }).observe(document.body, {subtree: true, childList: true, characterData: true})
-        setTimeout(() => reject(new Error(`The page was still changing after ${timeoutMs} ms.`)), timeoutMs)
-      })
-    },
-    {idleMs: IDLE_MS, timeoutMs: IDLE_TIMEOUT_MS}
-  )
-}
 
 for (const fileName of readdirSync(LIST_DIRECTORY)) {
   const area = path.parse(fileName).name

@@ -8,6 +8,7 @@ import {InlineHealthError} from '@components/InlineHealthError'
 import {QueryBoundary} from '@components/QueryBoundary'
 import {Text} from '@components/Text'
 import {getHealthErrorCode} from '@service/healthStore/HealthStoreError'
+import {useIsLargeText} from '@hooks/useIsLargeText'
 import {SPACING} from '@styles/layout'
 
 interface Props<Data> {
@@ -22,11 +23,12 @@ interface Props<Data> {
 
 /** A dashboard card that shares its row with another one, and loads and fails on its own. */
 export function ScoreTile<Data>({title, query, skeleton, valueTestID, onPress, children}: Props<Data>): ReactElement {
+  const tileStyle = [styles.tile, !useIsLargeText() && styles.tileInRow]
   const heading = <Text variant="overline">{title}</Text>
 
   function renderPressableCard(content: ReactNode): ReactElement {
     return (
-      <Card onPress={onPress} style={styles.tile}>
+      <Card onPress={onPress} style={tileStyle}>
         {heading}
         {content}
       </Card>
@@ -38,7 +40,7 @@ export function ScoreTile<Data>({title, query, skeleton, valueTestID, onPress, c
       query={query}
       skeleton={renderPressableCard(skeleton)}
       renderError={(error, onRetry) => (
-        <Card style={styles.tile}>
+        <Card style={tileStyle}>
           {heading}
           {getHealthErrorCode(error) === 'notGranted' ? (
             <IconTile icon="lock-outline" color="warning" />
@@ -54,5 +56,6 @@ export function ScoreTile<Data>({title, query, skeleton, valueTestID, onPress, c
 }
 
 const styles = StyleSheet.create({
-  tile: {flex: 1, gap: SPACING.sm, justifyContent: 'space-between', paddingHorizontal: SPACING.md + SPACING.xxs}
+  tile: {gap: SPACING.sm, justifyContent: 'space-between', paddingHorizontal: SPACING.md + SPACING.xxs},
+  tileInRow: {flex: 1}
 })
