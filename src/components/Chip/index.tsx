@@ -53,7 +53,7 @@ export function Chip(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  target: {justifyContent: 'center', maxWidth: '100%'},
+  target: {justifyContent: 'center', maxWidth: '100%', paddingVertical: SPACING.xs},
   disabled: {opacity: 0.45},
   pill: {
     flexDirection: 'row',

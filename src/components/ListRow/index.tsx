@@ -13,6 +13,7 @@ import {SPACING} from '@styles/layout'
 export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checked' | 'disabled' | 'testID'> {
   title: string
   subtitle?: string
+  /** Left out at large text sizes, where long words need the width. */
   icon?: IconName
   color?: AccentColor
   /** A setting's current value. */
@@ -39,7 +40,7 @@ export function ListRow(props: ListRowProps): ReactElement {
   )
   const content = (
     <>
-      {icon && <IconTile icon={icon} color={color} size={subtitle ? 36 : 32} />}
+      {icon && !isLargeText && <IconTile icon={icon} color={color} size={subtitle ? 36 : 32} />}
       <View style={styles.text}>
         <Text variant={isEmphasized ? 'titleSmall' : 'bodyLarge'}>{title}</Text>
         {subtitle && (

@@ -18,7 +18,8 @@ export function VitalRow({vital}: {vital: OvernightVital}): ReactElement {
   const {type, value, typicalRange, position, baselineNightCount} = vital
   const {t, format} = useLocalization()
   const {width} = useWindowDimensions()
-  const isStacked = useIsLargeText() || width < MIN_ROW_LAYOUT_WIDTH
+  const isLargeText = useIsLargeText()
+  const isStacked = isLargeText || width < MIN_ROW_LAYOUT_WIDTH
   const name = t(`common.metric.${type}`)
   const quantity = value === undefined ? null : format.metric(type, value)
   const progressText = t('sleep.vitals.progress', {nights: baselineNightCount, required: MIN_BASELINE_DAY_COUNT})
@@ -39,8 +40,8 @@ export function VitalRow({vital}: {vital: OvernightVital}): ReactElement {
 
   return (
     <View accessible aria-label={spokenParts.filter(Boolean).join(', ')} style={styles.vital}>
-      <View style={styles.row}>
-        <View style={styles.name}>
+      <View style={!isLargeText && styles.row}>
+        <View style={!isLargeText && styles.name}>
           <Text variant="bodyMedium" color="textSecondary">
             {name}
           </Text>
@@ -54,7 +55,7 @@ export function VitalRow({vital}: {vital: OvernightVital}): ReactElement {
         <ValueText
           testID={`overnight-${type}`}
           variant="titleSmall"
-          align="right"
+          align={isLargeText ? 'left' : 'right'}
           quantity={quantity ?? [{value: '–'}]}
           style={styles.value}
         />

@@ -5,6 +5,7 @@ import {ActivityRings, RING_COLORS} from '@components/ActivityRings'
 import {Skeleton} from '@components/Skeleton'
 import {Text} from '@components/Text'
 import {ValueText} from '@components/ValueText'
+import {useIsLargeText} from '@hooks/useIsLargeText'
 import {joinQuantity} from '@i18n/format/quantity'
 import {useLocalization} from '@i18n/localization'
 import type {ActivityRing} from '@queries/metrics/loadActivityRings'
@@ -19,10 +20,11 @@ export function RingSummary({rings}: {rings: ActivityRing[]}): ReactElement {
   const {t, format} = useLocalization()
   const {width, fontScale} = useWindowDimensions()
   const isStacked = width / fontScale < MIN_ROW_LAYOUT_WIDTH
+  const isLargeText = useIsLargeText()
   return (
-    <View style={styles.summary}>
+    <View style={isLargeText ? styles.column : styles.summary}>
       <ActivityRings size={RINGS_SIZE} fractions={rings.map(({value, goal}) => (value ?? 0) / goal)} />
-      <View style={styles.rows}>
+      <View style={isLargeText ? styles.column : styles.rows}>
         {rings.map(({type, value, goal, isGranted}, index) => (
           <View key={type} style={!isStacked && styles.row}>
             <Text variant="labelLarge" color={RING_COLORS[index]}>
@@ -66,6 +68,7 @@ export function RingSummarySkeleton(): ReactElement {
 
 const styles = StyleSheet.create({
   summary: {flexDirection: 'row', alignItems: 'center', gap: SPACING.lg},
+  column: {gap: SPACING.md},
   rows: {flex: 1, gap: 10},
   row: {
     flexDirection: 'row',

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native'
 import type {ReactElement} from 'react'
 
 import {Text} from '@components/Text'
+import {useIsLargeText} from '@hooks/useIsLargeText'
 import {SPACING} from '@styles/layout'
 import type {ColorName} from '@styles/palette'
 
@@ -15,12 +16,13 @@ interface Props {
 
 /** The compact head of a score chart. Its rows never wrap, so that the chart stays in place during a scrub. */
 export function ScoreReadout({label, value, caption, captionColor = 'textMuted', testID}: Props): ReactElement {
+  const isLargeText = useIsLargeText()
   return (
     <View accessible testID={testID}>
       <Text variant="overline" numberOfLines={1} adjustsFontSizeToFit>
         {label}
       </Text>
-      <View style={styles.row}>
+      <View style={!isLargeText && styles.row}>
         <Text variant="headlineSmall" isTabular>
           {value}
         </Text>

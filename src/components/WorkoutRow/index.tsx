@@ -9,6 +9,7 @@ import {ACTIVITIES} from '@data/models/activityTable'
 import type {DayKey} from '@data/models/time'
 import type {Workout} from '@data/models/workout'
 import {toDayKey} from '@domain/time/days'
+import {useIsLargeText} from '@hooks/useIsLargeText'
 import {joinQuantity, type Quantity} from '@i18n/format/quantity'
 import {type Localization, useLocalization} from '@i18n/localization'
 
@@ -35,6 +36,10 @@ function getDefaultFigure({distanceM, durationS, energyKcal, activityType}: Work
   return {quantity: format.distance(distanceM, activityType), caption: `${format.stopwatch(durationS)} · ${speed}`}
 }
 
+function joinFigure({quantity, caption}: Figure): string {
+  return [joinQuantity(quantity), caption].filter(Boolean).join('\n')
+}
+
 function renderFigure({quantity, caption}: Figure): ReactNode {
   return (
     <View style={styles.figure}>
@@ -55,6 +60,8 @@ export const WorkoutRow = memo(function WorkoutRow({workout, today, subtitle, fi
   const navigation = useNavigation()
   const {icon, color} = ACTIVITIES[workout.activityType]
   const day = format.relativeDay(toDayKey(workout.start), today)
+  const shownFigure = figure ?? getDefaultFigure(workout, localization)
+  const figureProps = useIsLargeText() ? {value: joinFigure(shownFigure)} : {trailing: renderFigure(shownFigure)}
   return (
     <ListRow
       isEmphasized
@@ -63,10 +70,10 @@ export const WorkoutRow = memo(function WorkoutRow({workout, today, subtitle, fi
       color={color}
       title={format.workoutTitle(workout)}
       subtitle={subtitle ?? t('common.dayAndTime', {day, time: format.time(workout.start)})}
-      trailing={renderFigure(figure ?? getDefaultFigure(workout, localization))}
+      {...figureProps}
       onPress={() => navigation.navigate('WorkoutDetail', {workoutId: workout.id})}
     />
   )
 })
 
-const styles = StyleSheet.create({figure: {maxWidth: '45%', alignItems: 'flex-end'}})
+const styles = StyleSheet.create({figure: {maxWidth: '38%', alignItems: 'flex-end'}})

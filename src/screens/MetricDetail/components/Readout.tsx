@@ -3,6 +3,7 @@ import type {ReactElement, ReactNode} from 'react'
 
 import {Text} from '@components/Text'
 import {ValueText} from '@components/ValueText'
+import {useIsLargeText} from '@hooks/useIsLargeText'
 import type {Quantity} from '@i18n/format/quantity'
 import {useLocalization} from '@i18n/localization'
 import {SPACING} from '@styles/layout'
@@ -22,9 +23,10 @@ interface Props {
 /** The head of a chart card. Its rows keep their height, so that the chart stays in place during a scrub. */
 export function Readout({label, quantity, caption, chip}: Props): ReactElement {
   const {t} = useLocalization()
+  const isLargeText = useIsLargeText()
   return (
     <View>
-      <View style={styles.labelRow}>
+      <View style={isLargeText ? styles.labelColumn : styles.labelRow}>
         <Text variant="overline" style={styles.label}>
           {label}
         </Text>
@@ -56,6 +58,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     minHeight: BADGE_HEIGHT
   },
+  labelColumn: {alignItems: 'flex-start', gap: SPACING.xs},
   label: {flexShrink: 1},
   value: {minHeight: TEXT_STYLES.display.lineHeight, justifyContent: 'center'}
 })

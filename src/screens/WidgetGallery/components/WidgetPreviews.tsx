@@ -18,6 +18,9 @@ import {PreviewRow, toQuantity, WidgetFrame, WidgetMessage} from './PreviewParts
 
 const ROUTE_PADDING = {top: SPACING.xxs, right: SPACING.xxs, bottom: SPACING.xxs, left: SPACING.xxs}
 
+/** A trend keeps its name and its change on one line, as in the widget. */
+const MAX_TREND_FONT_SCALE = 1.3
+
 interface Props {
   snapshot: WidgetSnapshot
 }
@@ -89,8 +92,8 @@ function Trends({snapshot: {isPro, trends, texts}}: Props): ReactElement {
       {trends.map(({type, label, changeText, sentence}) => (
         <View key={type} accessible accessibilityLabel={sentence} style={styles.iconRow}>
           <IconTile icon={METRICS[type].icon} color={METRICS[type].color} size={30} />
-          <Text style={styles.grow}>{label}</Text>
-          <Text weight="bold">{changeText}</Text>
+          <Text maxFontSizeMultiplier={MAX_TREND_FONT_SCALE} style={styles.grow}>{label}</Text>
+          <Text maxFontSizeMultiplier={MAX_TREND_FONT_SCALE} weight="bold">{changeText}</Text>
         </View>
       ))}
     </View>
