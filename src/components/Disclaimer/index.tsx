@@ -15,4 +15,4 @@ export function Disclaimer(): ReactElement {
   )
 }
 
-const styles = StyleSheet.create({text: {paddingTop: SPACING.xs}})
+const styles = StyleSheet.create({text: {paddingTop: SPACING.xs, paddingHorizontal: SPACING.lg}})

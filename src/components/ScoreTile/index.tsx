@@ -7,8 +7,8 @@ import {IconTile} from '@components/IconTile'
 import {InlineHealthError} from '@components/InlineHealthError'
 import {QueryBoundary} from '@components/QueryBoundary'
 import {Text} from '@components/Text'
-import {getHealthErrorCode} from '@service/healthStore/HealthStoreError'
 import {useIsLargeText} from '@hooks/useIsLargeText'
+import {getHealthErrorCode} from '@service/healthStore/HealthStoreError'
 import {SPACING} from '@styles/layout'
 
 interface Props<Data> {

@@ -43,7 +43,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
-    gap: SPACING.sm,
+    gap: SPACING.xs,
     paddingHorizontal: SCREEN_MARGIN,
     paddingVertical: SPACING.sm
   },

@@ -19,9 +19,7 @@ export function DataSourcesScreen(): ReactElement {
 
   return (
     <Screen testID="data-sources-screen" header={<ScreenHeader title={t('sources.title')} />}>
-      <Text variant="bodyMedium" color="textSecondary">
-        {t('sources.introduction')}
-      </Text>
+      <Text color="textSecondary">{t('sources.introduction')}</Text>
       {GROUPS.map(group => (
         <Fragment key={group}>
           <SectionHeader variant="overline" title={t(`sources.group.${group}`)} />

@@ -92,8 +92,12 @@ function Trends({snapshot: {isPro, trends, texts}}: Props): ReactElement {
       {trends.map(({type, label, changeText, sentence}) => (
         <View key={type} accessible accessibilityLabel={sentence} style={styles.iconRow}>
           <IconTile icon={METRICS[type].icon} color={METRICS[type].color} size={30} />
-          <Text maxFontSizeMultiplier={MAX_TREND_FONT_SCALE} style={styles.grow}>{label}</Text>
-          <Text maxFontSizeMultiplier={MAX_TREND_FONT_SCALE} weight="bold">{changeText}</Text>
+          <Text maxFontSizeMultiplier={MAX_TREND_FONT_SCALE} style={styles.grow}>
+            {label}
+          </Text>
+          <Text maxFontSizeMultiplier={MAX_TREND_FONT_SCALE} weight="bold">
+            {changeText}
+          </Text>
         </View>
       ))}
     </View>
