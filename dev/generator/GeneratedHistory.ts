@@ -1,8 +1,7 @@
 import type {SampleType} from '@data/models/metric'
 import type {DayKey, TimeInterval} from '@data/models/time'
-import {sortByStart} from '@domain/samples/bucketSamples'
-import {overlapsRange} from '@domain/samples/plausibility'
 import {getDayStart, listDays, shiftDay, toDayKey} from '@domain/time/days'
+import {overlapsRange, sortByStart} from '@domain/time/intervals'
 
 import type {SampleRecord, SleepRecord, WorkoutRecord} from '../health/HealthData'
 import type {HealthHistory} from '../health/HealthHistory'

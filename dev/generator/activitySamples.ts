@@ -2,10 +2,11 @@ import {range, sum} from 'd3-array'
 
 import type {SampleType} from '@data/models/metric'
 import {MINUTE_MS, type TimeInterval} from '@data/models/time'
+import {getOverlapMs} from '@domain/time/intervals'
 
 import type {SampleRecord} from '../health/HealthData'
 import {type DayProfile, getTimeOfDay} from './dayProfile'
-import {Random} from './random'
+import {Random} from './Random'
 import type {WorkoutPlan} from './workoutPlans'
 
 interface ActivityHour extends TimeInterval {
@@ -32,7 +33,7 @@ const STAND_HOUR_STEPS = 130
 
 function generateHours(profile: DayProfile, plans: WorkoutPlan[]): ActivityHour[] {
   const random = new Random(`activity ${profile.day}`)
-  const hourlySteps = profile.weekday === 0 || profile.weekday === 6 ? WEEKEND_STEPS : WEEKDAY_STEPS
+  const hourlySteps = profile.isWeekend ? WEEKEND_STEPS : WEEKDAY_STEPS
   const dayFactor = random.getNormal(0.9 + 0.2 * profile.season, 0.17)
   const daylightHalfHours = 4.2 + 3.6 * profile.season
 
@@ -42,7 +43,7 @@ function generateHours(profile: DayProfile, plans: WorkoutPlan[]): ActivityHour[
     const sumWorkouts = (getRatePerMinute: (plan: WorkoutPlan) => number): number =>
       sum(plans, plan => {
         const {workout} = plan
-        const overlapMs = Math.max(0, Math.min(end, workout.end) - Math.max(start, workout.start))
+        const overlapMs = Math.max(0, getOverlapMs({start, end}, workout))
         return (overlapMs / (workout.end - workout.start)) * (workout.durationS / 60) * getRatePerMinute(plan)
       })
     const everydaySteps = end > profile.night.end ? hourlySteps[index] * dayFactor * random.getUniform(0.45, 1.55) : 0

@@ -2,7 +2,8 @@ import {MINUTE_MS} from '@data/models/time'
 
 import type {SampleRecord} from '../health/HealthData'
 import type {DayProfile} from './dayProfile'
-import {Random, roundTo} from './random'
+import {Random} from './Random'
+import {roundTo} from './rounding'
 import {createReading} from './vitalSamples'
 import type {WorkoutPlan} from './workoutPlans'
 

@@ -1,5 +1,8 @@
 import {bisectRight, cumsum, pairs, sum} from 'd3-array'
 
+import {clamp} from '@domain/statistics/clamp'
+import {METRES_PER_DEGREE} from '@domain/workouts/geometry'
+
 type Point = [east: number, north: number]
 
 /** A loop along streets, in arbitrary units, which is scaled to a workout's distance. */
@@ -35,7 +38,6 @@ export const COURSES: Course[] = [
 ]
 
 const START = {lat: 47.3862, lon: 8.5214, altM: 412}
-const METERS_PER_DEGREE = 111_195
 const CORNER_CUT = 0.3
 /** The angle of the street grid, in radians. */
 const GRID_ROTATION = -0.07
@@ -65,7 +67,7 @@ export function createCourseLocator(
   const points = cutCorners(cutCorners(course.corners, CORNER_CUT), CORNER_CUT / 2)
   const offsets = cumsum([0, ...pairs(points, measureSegment)])
   const length = offsets[offsets.length - 1]
-  const degreesPerUnit = distanceM / length / METERS_PER_DEGREE
+  const degreesPerUnit = distanceM / length / METRES_PER_DEGREE
   const [sine, cosine] = [Math.sin(GRID_ROTATION), Math.cos(GRID_ROTATION)]
 
   return progress => {
@@ -81,7 +83,7 @@ export function createCourseLocator(
 }
 
 export function getCourseAltitude({heights}: Course, distanceM: number, progress: number): number {
-  const position = Math.min(Math.max(progress, 0), 1) * (heights.length - 1)
+  const position = clamp(progress, 0, 1) * (heights.length - 1)
   const index = Math.min(Math.floor(position), heights.length - 2)
   const easedFraction = (1 - Math.cos(Math.PI * (position - index))) / 2
   return START.altM + ((heights[index] + (heights[index + 1] - heights[index]) * easedFraction) * distanceM) / 1000

@@ -1,7 +1,7 @@
 import {DAY_MS, type DayKey, HOUR_MS, MINUTE_MS, type TimeInterval} from '@data/models/time'
 import {countDaysBetween, getDayEnd, getDayStart} from '@domain/time/days'
 
-import {Random} from './random'
+import {Random} from './Random'
 
 /** The state of the generated user on one day, from which all of that day's records follow. */
 export interface DayProfile extends TimeInterval {
@@ -12,6 +12,7 @@ export interface DayProfile extends TimeInterval {
   dayIndex: number
   /** 0 is Sunday. */
   weekday: number
+  isWeekend: boolean
   /** Scales workout durations over a block of three rising weeks and one easy week. */
   trainingVolume: number
   /** From 0 to 1. It rises over the last year. */
@@ -53,8 +54,7 @@ export function getTimeOfDay({end}: TimeInterval, hour: number): number {
   return end - DAY_MS + Math.round((hour * HOUR_MS) / MINUTE_MS) * MINUTE_MS
 }
 
-function createNight(dayInterval: TimeInterval, weekday: number, recovery: number, random: Random): TimeInterval {
-  const isWeekend = weekday === 0 || weekday === 6
+function createNight(dayInterval: TimeInterval, isWeekend: boolean, recovery: number, random: Random): TimeInterval {
   const bedtimeHour = random.getNormal(isWeekend ? 0.1 : -0.85, 0.42) - 0.15 * recovery
   const wakeHour = isWeekend ? random.getNormal(7.95, 0.28) : random.getNormal(6.6, 0.14)
   return {start: getTimeOfDay(dayInterval, bedtimeHour), end: getTimeOfDay(dayInterval, wakeHour)}
@@ -71,6 +71,7 @@ export function createDayProfile(day: DayKey, today: DayKey): DayProfile {
   const daysAgo = countDaysBetween(day, today)
   const dayIndex = countDaysBetween(BLOCK_START_DAY, day)
   const weekday = new Date(interval.start).getDay()
+  const isWeekend = weekday === 0 || weekday === 6
   const fitness = 1 / (1 + Math.exp((daysAgo - 170) / 80))
   const fatigue = getCyclePhase(dayIndex, PEAK_FATIGUE_BLOCK_DAY, BLOCK_DAY_COUNT)
   const recovery = daysAgo === 0 ? TODAY_RECOVERY : random.getUniform(-0.9, 0.9) - 0.8 * fatigue
@@ -83,11 +84,12 @@ export function createDayProfile(day: DayKey, today: DayKey): DayProfile {
     daysAgo,
     dayIndex,
     weekday,
+    isWeekend,
     trainingVolume: WEEKLY_VOLUMES[Math.floor((dayIndex % BLOCK_DAY_COUNT) / 7)],
     fitness,
     recovery,
     restingHR: Math.round(58.5 - 4.5 * fitness - 0.8 * recovery + restingHRNoise),
-    night: createNight(interval, weekday, recovery, random),
+    night: createNight(interval, isWeekend, recovery, random),
     nightRecording,
     hasData: !MISSING_DAYS_AGO.includes(daysAgo),
     hasRing: daysAgo < RING_DAY_COUNT && nightRecording === 'staged' && random.getBoolean(RING_PROBABILITY),

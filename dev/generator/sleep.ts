@@ -3,7 +3,7 @@ import {MINUTE_MS, type TimeInterval} from '@data/models/time'
 
 import type {SleepRecord} from '../health/HealthData'
 import {type DayProfile, getTimeOfDay} from './dayProfile'
-import {Random} from './random'
+import {Random} from './Random'
 
 const MIN_STAGE_MINUTES = 2
 const NAP_PERIOD_DAY_COUNT = 17

@@ -5,7 +5,8 @@ import {MINUTE_MS} from '@data/models/time'
 
 import type {SampleRecord} from '../health/HealthData'
 import {type DayProfile, getTimeOfDay} from './dayProfile'
-import {Random, roundTo} from './random'
+import {Random} from './Random'
+import {roundTo} from './rounding'
 import type {WorkoutPlan} from './workoutPlans'
 import {generateWorkoutHeartRate} from './workoutRecording'
 

@@ -3,7 +3,8 @@ import {MINUTE_MS, SECOND_MS, type TimeInterval} from '@data/models/time'
 import type {WorkoutRecord} from '../health/HealthData'
 import {type Course, COURSES, getCourseElevationGain} from './courses'
 import {type DayProfile, getTimeOfDay} from './dayProfile'
-import {Random} from './random'
+import {Random} from './Random'
+import {roundToMultiple} from './rounding'
 import {type Session, WALK, WEEKLY_SESSIONS} from './sessions'
 
 /** A workout's totals, which are cheap to generate, and what its recording is derived from. */
@@ -24,10 +25,6 @@ const LAST_WEEK_DAY_COUNT = 7
 
 function isInLastWeek({daysAgo}: DayProfile): boolean {
   return daysAgo >= 0 && daysAgo < LAST_WEEK_DAY_COUNT
-}
-
-function roundToMultiple(value: number, step: number): number {
-  return Math.round(value / step) * step
 }
 
 function planWorkout(profile: DayProfile, session: Session, random: Random): WorkoutPlan {

@@ -5,7 +5,8 @@ import type {RoutePoint, SeriesPoint} from '@data/models/workout'
 
 import type {WorkoutRecord} from '../health/HealthData'
 import {createCourseLocator, getCourseAltitude} from './courses'
-import {Random, roundTo} from './random'
+import {Random} from './Random'
+import {roundTo} from './rounding'
 import {RECORDING_STEP_S, type WorkoutPlan} from './workoutPlans'
 
 interface RecordingStep extends TimeInterval {
@@ -101,8 +102,8 @@ export function generateRecordedWorkout(plan: WorkoutPlan): WorkoutRecord {
 
   const {cadence: baseCadence, powerPerSpeed} = session
   const steps = simulateSteps(plan)
-  const metersPerFactor = distanceM / sum(steps, step => step.speedFactor)
-  const distance = steps.map(({start, end, speedFactor}) => ({start, end, value: speedFactor * metersPerFactor}))
+  const metresPerFactor = distanceM / sum(steps, step => step.speedFactor)
+  const distance = steps.map(({start, end, speedFactor}) => ({start, end, value: speedFactor * metresPerFactor}))
   const speed = toReadings(steps, (_, index) => distance[index].value / RECORDING_STEP_S)
   const cadence = baseCadence ? toReadings(steps, step => Math.round(baseCadence * step.speedFactor ** 0.25)) : []
   const basePower = powerPerSpeed && (powerPerSpeed * distanceM) / durationS

@@ -4,7 +4,7 @@ import type {RingGoals} from '@data/models/access'
 import type {SampleType} from '@data/models/metric'
 import type {HealthSource} from '@data/models/sample'
 import type {TimeInterval} from '@data/models/time'
-import {sortByStart} from '@domain/samples/bucketSamples'
+import {sortByStart} from '@domain/time/intervals'
 import type {Clock} from '@service/clock/Clock'
 
 import type {HealthData, SampleRecord, SleepRecord, WorkoutRecord} from './HealthData'

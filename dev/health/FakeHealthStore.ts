@@ -1,4 +1,4 @@
-import type {AccessStatus, HealthProfile, ReadType} from '@data/models/access'
+import type {AccessStatus, HealthProfile, ReadType, WriteType} from '@data/models/access'
 import type {SampleType, WritableType} from '@data/models/metric'
 import type {HealthSample, HealthSource, NewSample, StatisticsBucket, StatisticsInterval} from '@data/models/sample'
 import type {SleepInterval} from '@data/models/sleep'
@@ -184,7 +184,7 @@ export class FakeHealthStore implements HealthStore {
     return timeCalls(new HistoryReader(history, this.behavior.historyStart, this.clock.now()))
   }
 
-  private async beginWrite(type: WritableType | 'effort'): Promise<void> {
+  private async beginWrite(type: WriteType): Promise<void> {
     await this.waitForResponse()
     checkWriteAccess(this.behavior, type)
   }

@@ -1,8 +1,7 @@
 import {bisector, max} from 'd3-array'
 
 import type {TimeInterval} from '@data/models/time'
-import {sortByStart} from '@domain/samples/bucketSamples'
-import {overlapsRange} from '@domain/samples/plausibility'
+import {overlapsRange, sortByStart} from '@domain/time/intervals'
 
 const startBisector = bisector((record: TimeInterval) => record.start)
 

@@ -1,8 +1,5 @@
-import {type AccessStatus, READ_TYPES, type ReadType} from '@data/models/access'
-import {WRITABLE_TYPES} from '@data/models/metric'
+import {type AccessStatus, READ_TYPES, type ReadType, WRITE_TYPES, type WriteType} from '@data/models/access'
 import {HealthStoreError, type HealthStoreErrorCode} from '@service/healthStore/HealthStoreError'
-
-type WriteType = AccessStatus['deniedWriteTypes'][number]
 
 export interface HealthStoreBehavior {
   /** `healthConnect` lacks some types, the profile and effort, lists workouts without totals and asks route consent. */
@@ -42,7 +39,6 @@ export const DEFAULT_BEHAVIOR: HealthStoreBehavior = {
   hasBackgroundAccess: false
 }
 
-const WRITE_TYPES: WriteType[] = [...WRITABLE_TYPES, 'effort']
 const HEALTH_CONNECT_UNSUPPORTED_TYPES: ReadType[] = ['standHours', 'daylightMin']
 
 export function toAccessStatus(behavior: HealthStoreBehavior): AccessStatus {

@@ -3,7 +3,7 @@ import {z} from 'zod/v3'
 import {ACTIVITIES, type ActivityType} from '@data/models/activityTable'
 import {type DashboardConfig, dashboardConfigSchema} from '@data/models/config'
 import {METRIC_TYPES} from '@data/models/metric'
-import {overlapsRange} from '@domain/samples/plausibility'
+import {overlapsRange, sortByStart} from '@domain/time/intervals'
 
 import type {HealthStoreBehavior} from '../health/behavior'
 import type {HealthData} from '../health/HealthData'
@@ -64,7 +64,7 @@ function toBehavior(deniedTypes: z.output<typeof datasetSchema>['deniedTypes']):
 export function parseDataset(json: unknown): Dataset {
   const {currentTime, deniedTypes, config, ...records} = parseInput(datasetSchema, json, 'dataset field')
   const samples = records.samples.flatMap(({type, ...sample}) => (type === 'distance' ? [] : [{type, ...sample}]))
-  const distances = records.samples.filter(({type}) => type === 'distance').sort((a, b) => a.start - b.start)
+  const distances = sortByStart(records.samples.filter(({type}) => type === 'distance'))
   const workouts = records.workouts.map(workout => {
     const distance = distances
       .filter(sample => sample.sourceId === workout.sourceId && overlapsRange(sample, workout.start, workout.end))

@@ -5,7 +5,7 @@ import {test} from 'node:test'
 import {AndroidConfig, XML} from 'expo/config-plugins'
 
 import {SHARED_ANDROID_DIRECTORY} from './generatedFile'
-import {listFiles} from './syntax'
+import {listFiles} from './listFiles'
 
 const MODULE_DIRECTORY = 'modules/widget-bridge/android/src/main'
 const WEAR_DIRECTORY = 'wear/src/main'

@@ -3,7 +3,8 @@ import {readFileSync} from 'node:fs'
 import {test} from 'node:test'
 
 import {generateFiles} from './generateFiles'
-import {findSyntaxErrorLines, listFiles} from './syntax'
+import {listFiles} from './listFiles'
+import {findSyntaxErrorLines} from './syntax'
 
 test('the generated models, colors and strings match their sources', async () => {
   for (const [path, contents] of Object.entries(await generateFiles())) {

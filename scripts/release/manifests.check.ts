@@ -14,7 +14,7 @@ const REMOVED_ANDROID_PERMISSIONS = [
   'c2dm.permission.RECEIVE'
 ]
 
-function listFiles(directories: string[], namePattern: RegExp): string[] {
+function findFiles(directories: string[], namePattern: RegExp): string[] {
   const files = directories.flatMap(directory =>
     readdirSync(directory, {recursive: true, encoding: 'utf8'}).map(file => path.join(directory, file))
   )
@@ -32,7 +32,7 @@ function isRemoval(element: string): boolean {
 }
 
 test('no Android manifest requests location, the advertising id or push messages', () => {
-  const requests = listFiles(['android', 'wear', 'modules'], /AndroidManifest\.xml$/)
+  const requests = findFiles(['android', 'wear', 'modules'], /AndroidManifest\.xml$/)
     .flatMap(listPermissionElements)
     .filter(element => ANDROID_PERMISSION_PATTERN.test(element) && !isRemoval(element))
 
@@ -49,7 +49,7 @@ test('the Android manifest removes those permissions from libraries', () => {
 })
 
 test('no Apple target requests location, tracking or push messages', () => {
-  const requests = listFiles(['ios', 'targets'], /(Info\.plist|\.entitlements)$/).flatMap(file =>
+  const requests = findFiles(['ios', 'targets'], /(Info\.plist|\.entitlements)$/).flatMap(file =>
     (readFileSync(file, 'utf8').match(APPLE_CAPABILITY_PATTERN) ?? []).map(capability => `${file}: ${capability}`)
   )
 

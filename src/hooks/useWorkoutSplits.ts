@@ -1,6 +1,7 @@
 import {useMemo} from 'react'
 
-import {calculateSplits, getSplitLengthM, type Split} from '@domain/workouts/splits'
+import {getSplitLengthM} from '@domain/workouts/distanceUnit'
+import {calculateSplits, type Split} from '@domain/workouts/splits'
 import {useLocalization} from '@i18n/localization'
 import type {WorkoutDetails} from '@queries/workoutDetail/loadWorkoutDetails'
 

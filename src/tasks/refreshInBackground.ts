@@ -28,7 +28,8 @@ export async function refreshInBackground(services: Services): Promise<boolean> 
   const localization = createLocalization(resolveLocaleSettings(config, getLocales(), getCalendars()[0]))
 
   async function checkStress(): Promise<void> {
-    const inputs = config.stressAlerts && (await loadCurrentStressInputs(context))
+    if (!config.stressAlerts) return
+    const inputs = await loadCurrentStressInputs(context)
     if (inputs) await deliverStressAlert(services, store, inputs, localization)
   }
 

@@ -56,7 +56,7 @@ export function buildSnapshot(
     recentWorkouts,
     readiness: buildReadiness(content.readiness, today, localization),
     vitals: content.vitals.map(vital => buildMetric(vital, today, localization)),
-    stressThresholds: (stressAlerts && content.stressThresholds) || undefined,
+    stressThresholds: stressAlerts ? (content.stressThresholds ?? undefined) : undefined,
     texts: buildTexts(content, localization),
     links: {dashboard: createLink(''), workouts: createLink('workouts'), paywall: createLink('paywall')}
   }

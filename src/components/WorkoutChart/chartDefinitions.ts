@@ -6,7 +6,7 @@ import type {AccentColor} from '@data/models/appearance'
 import {HOUR_MS, SECOND_MS} from '@data/models/time'
 import {METRES_PER_FOOT} from '@domain/units/conversions'
 import type {ChartType} from '@domain/workouts/analyzeWorkout'
-import {getSplitLengthM} from '@domain/workouts/splits'
+import {getSplitLengthM} from '@domain/workouts/distanceUnit'
 import type {WorkoutMetricKey} from '@i18n/format/workoutMetrics'
 import type {Localization} from '@i18n/localization'
 

@@ -1,8 +1,12 @@
-import {METRIC_TYPES, type SampleType, type WritableType} from './metric'
+import {METRIC_TYPES, type SampleType, WRITABLE_TYPES, type WritableType} from './metric'
 
 export type ReadType = SampleType | 'sleep' | 'workouts'
 
 export const READ_TYPES: readonly ReadType[] = [...METRIC_TYPES.filter(type => type !== 'bmi'), 'height', 'workouts']
+
+export type WriteType = WritableType | 'effort'
+
+export const WRITE_TYPES: readonly WriteType[] = [...WRITABLE_TYPES, 'effort']
 
 export interface AccessStatus {
   platform: 'healthKit' | 'healthConnect'
@@ -11,7 +15,7 @@ export interface AccessStatus {
   unsupportedTypes: ReadType[]
   /** HealthKit hides read denials: there this lists every type or none. */
   deniedReadTypes: ReadType[]
-  deniedWriteTypes: (WritableType | 'effort')[]
+  deniedWriteTypes: WriteType[]
   canSaveEffort: boolean
   /** False when Health Connect would answer a background read with an error, or with only this app's records. */
   canReadInBackground: boolean

@@ -1,7 +1,5 @@
-import type {DayKey} from '@data/models/time'
+import {type DayKey, DAYS_PER_WEEK} from '@data/models/time'
 import {shiftDay} from '@domain/time/days'
-
-import {DAYS_PER_WEEK} from './trend'
 
 /** `startKg` is the trend when the goal was set. It decides whether the goal is to lose or to gain. */
 export interface WeightGoal {

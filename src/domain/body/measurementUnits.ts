@@ -1,5 +1,6 @@
 import type {UnitSystem} from '@data/models/config'
 import type {WritableType} from '@data/models/metric'
+import {clamp} from '@domain/statistics/clamp'
 import {KG_PER_POUND, METRES_PER_INCH} from '@domain/units/conversions'
 
 /** An amount in `feetAndInches` is the total number of inches. */
@@ -60,7 +61,7 @@ export function getLimitsInUnit(type: WritableType, unit: MeasurementUnit): Limi
 export function stepAmount(type: WritableType, amount: number, unit: MeasurementUnit, direction: 1 | -1): number {
   const {min, max} = getLimitsInUnit(type, unit)
   const {stepsPerUnit} = UNITS[unit]
-  return Math.min(max, Math.max(min, (Math.round(amount * stepsPerUnit) + direction) / stepsPerUnit))
+  return clamp((Math.round(amount * stepsPerUnit) + direction) / stepsPerUnit, min, max)
 }
 
 /** `value` minus `previousValue` in `unit`, each rounded to one decimal first, so that it matches the displayed values. */

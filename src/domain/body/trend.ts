@@ -1,12 +1,11 @@
 import {mean, sum} from 'd3-array'
 
 import type {DailyValue} from '@data/models/sample'
-import type {DayKey, DayRange} from '@data/models/time'
+import {type DayKey, type DayRange, DAYS_PER_WEEK} from '@data/models/time'
 import {countDaysBetween, getTrailingRange, isDayInRange} from '@domain/time/days'
 
 /** Days to read before a visible range. An older value weighs less than 0.02% in the trend. */
 export const TREND_LOOKBACK_DAYS = 60
-export const DAYS_PER_WEEK = 7
 
 const TREND_TIME_CONSTANT_DAYS = 7
 const RATE_WINDOW_DAYS = 28

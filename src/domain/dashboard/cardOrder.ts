@@ -7,6 +7,6 @@ export function completeCardOrder(cardOrder: readonly MetricType[]): MetricType[
 
 /** Puts the visible cards in the order of `visibleOrder`. Every other card keeps its index. */
 export function applyVisibleOrder(cardOrder: readonly MetricType[], visibleOrder: readonly MetricType[]): MetricType[] {
-  const remainingTypes = [...visibleOrder]
-  return completeCardOrder(cardOrder).map(type => (visibleOrder.includes(type) && remainingTypes.shift()) || type)
+  let visibleIndex = 0
+  return completeCardOrder(cardOrder).map(type => (visibleOrder.includes(type) ? visibleOrder[visibleIndex++] : type))
 }

@@ -38,15 +38,15 @@ export interface MetricChange extends Means {
   deltaPct: number
 }
 
-function calculateMean(values: readonly DailyValue[], range: DayRange, minDayCount: number): number | undefined {
+function calculateRangeMean(values: readonly DailyValue[], range: DayRange, minDayCount: number): number | undefined {
   const valuesInRange = values.filter(({day}) => isDayInRange(day, range))
   return valuesInRange.length < minDayCount ? undefined : mean(valuesInRange, ({value}) => value)
 }
 
 function compareWithNorm(type: MetricType, values: readonly DailyValue[], lastDay: DayKey): MetricSummary {
   const normRange = getTrailingRange(shiftDay(lastDay, -RECENT_DAY_COUNT), NORM_DAY_COUNT)
-  const recentMean = calculateMean(values, getTrailingRange(lastDay, RECENT_DAY_COUNT), MIN_RECENT_DAY_COUNT)
-  const normMean = calculateMean(values, normRange, MIN_NORM_DAY_COUNT)
+  const recentMean = calculateRangeMean(values, getTrailingRange(lastDay, RECENT_DAY_COUNT), MIN_RECENT_DAY_COUNT)
+  const normMean = calculateRangeMean(values, normRange, MIN_NORM_DAY_COUNT)
   if (recentMean === undefined || normMean === undefined) return {kind: 'insufficientData'}
 
   const means = {recentMean, normMean}

@@ -1,4 +1,5 @@
 import {SLEEP_NEED_MIN} from '@domain/sleep/sleepDebt'
+import {clamp} from '@domain/statistics/clamp'
 import {roundPreservingSum} from '@domain/statistics/roundPreservingSum'
 
 export const BASE_SCORE = 50
@@ -28,10 +29,6 @@ interface ScoreInputs {
   hrvZScore: number
   restingHRZScore?: number
   asleepMin?: number
-}
-
-function clamp(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max)
 }
 
 /** A missing term contributes 0 points. */

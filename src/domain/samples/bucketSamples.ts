@@ -1,4 +1,4 @@
-import {groups, sum} from 'd3-array'
+import {extent, groups, sum} from 'd3-array'
 
 import type {SampleType} from '@data/models/metric'
 import type {StatisticsBucket, StatisticsInterval} from '@data/models/sample'
@@ -6,6 +6,7 @@ import {HOUR_MS, MINUTE_MS, type TimeInterval} from '@data/models/time'
 import {isCumulativeType} from '@domain/metrics/metricTypes'
 import {mergeBucketsBySource} from '@domain/sources/mergeBuckets'
 import {getDayEnd, getDayStart, toDayKey} from '@domain/time/days'
+import {getOverlapMs, sortByStart} from '@domain/time/intervals'
 
 interface TimedValue extends TimeInterval {
   value: number
@@ -33,7 +34,7 @@ function prorateTotal({start, end, value}: TimedValue, interval: StatisticsInter
 
   const parts: TimedValue[] = []
   while (bucket.start < end) {
-    const overlapMs = Math.min(end, bucket.end) - Math.max(start, bucket.start)
+    const overlapMs = getOverlapMs({start, end}, bucket)
     parts.push({...bucket, value: (value * overlapMs) / (end - start)})
     bucket = getBucketInterval(bucket.end, interval)
   }
@@ -53,17 +54,9 @@ function bucketTotals(totals: readonly TimedValue[], interval: StatisticsInterva
 function bucketReadings(readings: readonly TimedValue[], interval: StatisticsInterval): StatisticsBucket[] {
   return groups(readings, reading => getBucketInterval(reading.end, interval).start).map(([start, bucketReadings]) => {
     const values = bucketReadings.map(reading => reading.value)
-    return {
-      ...getBucketInterval(start, interval),
-      value: sum(values) / values.length,
-      min: values.reduce((lowest, value) => Math.min(lowest, value)),
-      max: values.reduce((highest, value) => Math.max(highest, value))
-    }
+    const [min, max] = extent(values)
+    return {...getBucketInterval(start, interval), value: sum(values) / values.length, min, max}
   })
-}
-
-export function sortByStart<T extends TimeInterval>(intervals: T[]): T[] {
-  return intervals.sort((first, second) => first.start - second.start)
 }
 
 /** One bucket per hour or day and source: the sum of a cumulative type, or the mean and extremes of another. */

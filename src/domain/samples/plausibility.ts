@@ -17,8 +17,3 @@ export function isPlausibleValue(type: SampleType, value: number): boolean {
 export function isPlausibleSample(type: SampleType, sample: TimeInterval & {value: number}, now: number): boolean {
   return isPlausibleValue(type, sample.value) && isPlausibleInterval(sample, now)
 }
-
-/** `from` is included and `to` is excluded, also for an interval without duration. */
-export function overlapsRange({start, end}: TimeInterval, from: number, to: number): boolean {
-  return start < to && (end > from || start >= from)
-}

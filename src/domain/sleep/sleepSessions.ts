@@ -4,6 +4,7 @@ import type {InBedPeriod, SleepInterval, SleepSegment, SleepSession} from '@data
 import {HOUR_MS, MINUTE_MS, type TimeInterval} from '@data/models/time'
 
 import {toDayKey} from '../time/days'
+import {sortByStart} from '../time/intervals'
 import {buildSleepSegments} from './sleepSegments'
 
 const MAX_SESSION_GAP_MS = 2 * HOUR_MS
@@ -38,7 +39,7 @@ function buildSourceSessions(intervals: readonly SleepInterval[]): SleepSession[
       end,
       day: toDayKey(end),
       asleepMin: sumMinutes(asleepSegments),
-      segments: [...asleepSegments, ...interruptions].sort((a, b) => a.start - b.start),
+      segments: sortByStart([...asleepSegments, ...interruptions]),
       hasStages: asleepSegments.some(({stage}) => stage !== 'asleep'),
       sourceId,
       sourceName

@@ -1,6 +1,7 @@
 import {groups, least} from 'd3-array'
 
 import type {StatisticsBucket} from '@data/models/sample'
+import {sortByStart} from '@domain/time/intervals'
 
 /**
  * Keeps, for each bucket start, the bucket of the first source in `sourceIds` that has one. Sources are never added,
@@ -13,7 +14,6 @@ export function mergeBucketsBySource(
   const getRank = ({sourceId}: StatisticsBucket): number => (sourceId === undefined ? -1 : sourceIds.indexOf(sourceId))
   const listedBuckets = buckets.filter(bucket => getRank(bucket) >= 0)
 
-  return groups(listedBuckets, bucket => bucket.start)
-    .flatMap(([, candidates]) => least(candidates, getRank) ?? [])
-    .sort((a, b) => a.start - b.start)
+  const bucketsByStart = groups(listedBuckets, bucket => bucket.start)
+  return sortByStart(bucketsByStart.flatMap(([, candidates]) => least(candidates, getRank) ?? []))
 }

@@ -3,14 +3,14 @@ import {deviation, mean} from 'd3-array'
 import type {DailyValue, ValueRange} from '@data/models/sample'
 import type {DayKey} from '@data/models/time'
 
-import {getTrailingRange, shiftDay, sliceByDay} from '../time/days'
+import {getPrecedingRange, sliceByDay} from '../time/days'
 
 export const BASELINE_DAY_COUNT = 30
 export const MIN_BASELINE_DAY_COUNT = 7
 
 /** The values of the 30 days before `day`. `values` must be in ascending day order. */
 export function selectBaseline(values: readonly DailyValue[], day: DayKey): number[] {
-  const range = getTrailingRange(shiftDay(day, -1), BASELINE_DAY_COUNT)
+  const range = getPrecedingRange(day, BASELINE_DAY_COUNT)
   return sliceByDay(values, range).map(entry => entry.value)
 }
 

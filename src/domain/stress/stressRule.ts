@@ -3,7 +3,7 @@ import {least, mean} from 'd3-array'
 import type {DailyValue} from '@data/models/sample'
 import type {StressAlert, StressThresholds} from '@data/models/stress'
 import {type DayKey, HOUR_MS, MINUTE_MS, type TimeInterval} from '@data/models/time'
-import {getTrailingRange, isDayInRange, shiftDay} from '@domain/time/days'
+import {getPrecedingRange, isDayInRange} from '@domain/time/days'
 
 export const STRESS_RULE = {
   baselineDayCount: 30,
@@ -40,7 +40,7 @@ export function getStressThresholds(
   day: DayKey,
   restingHeartRate: number | null | undefined
 ): StressThresholds | null {
-  const baselineRange = getTrailingRange(shiftDay(day, -1), STRESS_RULE.baselineDayCount)
+  const baselineRange = getPrecedingRange(day, STRESS_RULE.baselineDayCount)
   const baseline = dailyHrv.filter(dailyValue => isDayInRange(dailyValue.day, baselineRange))
   const meanHrv = mean(baseline, dailyValue => dailyValue.value)
   if (baseline.length < STRESS_RULE.minBaselineDayCount || !meanHrv || !restingHeartRate) return null
@@ -79,13 +79,13 @@ export function evaluateStress(
 ): StressDecision {
   // After the clock is set back, the cooldown restarts at `now`: it neither ends early nor lasts until the old time.
   const lastAlert = storedAlert && {...storedAlert, time: Math.min(storedAlert.time, now)}
-  const silence = {shouldNotify: false, lastAlert}
+  const noAlert = {shouldNotify: false, lastAlert}
 
   const pastSamples = signals.hrvSamples.filter(sample => sample.end <= now)
   const hrv = least(pastSamples, sample => now - sample.end)
-  if (!hrv || now - hrv.end >= thresholds.maxSampleAgeMs) return silence
-  if (lastAlert && (now - lastAlert.time < thresholds.cooldownMs || lastAlert.sampleTime === hrv.end)) return silence
-  if (!isStressSample(hrv, signals, thresholds)) return silence
+  if (!hrv || now - hrv.end >= thresholds.maxSampleAgeMs) return noAlert
+  if (lastAlert && (now - lastAlert.time < thresholds.cooldownMs || lastAlert.sampleTime === hrv.end)) return noAlert
+  if (!isStressSample(hrv, signals, thresholds)) return noAlert
 
   return {shouldNotify: true, lastAlert: {time: now, sampleTime: hrv.end}}
 }

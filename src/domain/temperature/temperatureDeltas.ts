@@ -1,7 +1,7 @@
 import {group, mean, median, rollups} from 'd3-array'
 
 import type {HealthSample} from '@data/models/sample'
-import {getTrailingRange, isDayInRange, shiftDay, toDayKey} from '@domain/time/days'
+import {getPrecedingRange, isDayInRange, toDayKey} from '@domain/time/days'
 
 export const TEMPERATURE_BASELINE_NIGHTS = 30
 const MIN_BASELINE_NIGHTS = 5
@@ -14,7 +14,7 @@ function toSourceDeltas(samples: HealthSample[]): HealthSample[] {
   )
 
   return samples.flatMap(sample => {
-    const baselineRange = getTrailingRange(shiftDay(toDayKey(sample.end), -1), TEMPERATURE_BASELINE_NIGHTS)
+    const baselineRange = getPrecedingRange(toDayKey(sample.end), TEMPERATURE_BASELINE_NIGHTS)
     const baselineNights = nights.filter(([day]) => isDayInRange(day, baselineRange))
     const baseline = median(baselineNights, ([, temperature]) => temperature)
     if (baseline === undefined || baselineNights.length < MIN_BASELINE_NIGHTS) return []

@@ -41,6 +41,20 @@ export function getTrailingRange(lastDay: DayKey, dayCount: number): DayRange {
   return {firstDay: shiftDay(lastDay, 1 - dayCount), lastDay}
 }
 
+/** The `dayCount` days before `day`, without `day` itself. */
+export function getPrecedingRange(day: DayKey, dayCount: number): DayRange {
+  return getTrailingRange(shiftDay(day, -1), dayCount)
+}
+
+export function toDayRange(day: DayKey): DayRange {
+  return {firstDay: day, lastDay: day}
+}
+
+/** `range` with one more day at each end. */
+export function padDayRange({firstDay, lastDay}: DayRange): DayRange {
+  return {firstDay: shiftDay(firstDay, -1), lastDay: shiftDay(lastDay, 1)}
+}
+
 export function listDays({firstDay, lastDay}: DayRange): DayKey[] {
   return Array.from({length: countDaysBetween(firstDay, lastDay) + 1}, (_, index) => shiftDay(firstDay, index))
 }

@@ -1,8 +1,6 @@
-import type {DayKey, DayRange} from '@data/models/time'
+import {type DayKey, type DayRange, DAYS_PER_WEEK} from '@data/models/time'
 
 import {getDayStart, listDays, toDayKey} from './days'
-
-export const DAYS_PER_WEEK = 7
 
 /** The calendar month that holds `day`, moved by `monthOffset` months. */
 export function getMonthRange(day: DayKey, monthOffset = 0): DayRange {

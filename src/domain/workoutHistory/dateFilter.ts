@@ -1,5 +1,5 @@
 import type {DayKey, DayRange} from '@data/models/time'
-import {getTrailingRange} from '@domain/time/days'
+import {getTrailingRange, toDayRange} from '@domain/time/days'
 import {getMonthRange, getWeekdayIndex} from '@domain/time/months'
 
 export const DATE_PRESETS = ['thisWeek', 'thisMonth', 'last30Days', 'last90Days', 'thisYear', 'allTime'] as const
@@ -34,5 +34,5 @@ export function resolveDateFilter(filter: DateFilter, today: DayKey, firstWeekda
 /** Sets one bound of `range` to `day`. The other bound follows when `day` passes it. */
 export function setRangeBound(range: DayRange, bound: keyof DayRange, day: DayKey): DayRange {
   const nextRange = {...range, [bound]: day}
-  return nextRange.firstDay <= nextRange.lastDay ? nextRange : {firstDay: day, lastDay: day}
+  return nextRange.firstDay <= nextRange.lastDay ? nextRange : toDayRange(day)
 }

@@ -1,9 +1,9 @@
 import {extent, group, range as listIndexes} from 'd3-array'
 
-import type {DayKey, DayRange} from '@data/models/time'
+import {type DayKey, type DayRange, DAYS_PER_WEEK} from '@data/models/time'
 import type {Workout} from '@data/models/workout'
 import {countDaysBetween, getDayStart, shiftDay, toDayKey} from '@domain/time/days'
-import {DAYS_PER_WEEK, getWeekdayIndex} from '@domain/time/months'
+import {getWeekdayIndex} from '@domain/time/months'
 
 import {sumWorkouts, type Totals} from './totals'
 

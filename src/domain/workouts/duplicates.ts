@@ -1,6 +1,7 @@
 import {ascending, descending, sort} from 'd3-array'
 
 import type {Workout} from '@data/models/workout'
+import {getOverlapMs} from '@domain/time/intervals'
 
 const MIN_OVERLAP_RATIO = 0.8
 
@@ -18,7 +19,7 @@ export interface WorkoutContents {
 export type WorkoutPair = [Workout, Workout]
 
 function areDuplicates(first: Workout, second: Workout): boolean {
-  const overlapMs = Math.min(first.end, second.end) - Math.max(first.start, second.start)
+  const overlapMs = getOverlapMs(first, second)
   const shorterMs = Math.min(first.end - first.start, second.end - second.start)
   const isSameType = first.activityType === second.activityType || [first, second].some(isUntyped)
   return first.sourceId !== second.sourceId && isSameType && overlapMs >= MIN_OVERLAP_RATIO * shorterMs
@@ -28,13 +29,13 @@ function isUntyped(workout: Workout): boolean {
   return workout.activityType === 'other'
 }
 
-function sortByStart<Item extends Workout>(workouts: Iterable<Item>): Item[] {
+function sortByStartAndId<Item extends Workout>(workouts: Iterable<Item>): Item[] {
   return sort(workouts, (left, right) => left.start - right.start || ascending(left.id, right.id))
 }
 
 /** Compares each workout only with those that start before it ends, so the cost is near-linear. */
 export function findDuplicatePairs(workouts: readonly Workout[]): WorkoutPair[] {
-  const sortedWorkouts = sortByStart(workouts)
+  const sortedWorkouts = sortByStartAndId(workouts)
   return sortedWorkouts.flatMap((workout, index) => {
     const pairs: WorkoutPair[] = []
     for (let next = index + 1; next < sortedWorkouts.length && sortedWorkouts[next].start <= workout.end; next++) {
@@ -78,7 +79,7 @@ export function mergeDuplicates(workouts: readonly Workout[], contents: WorkoutC
     if (original) original.duplicates.push(workout)
     else keptById.set(workout.id, {...workout, duplicates: []})
   }
-  return sortByStart(keptById.values())
+  return sortByStartAndId(keptById.values())
 }
 
 export function listSourceNames(workouts: readonly Workout[]): string[] {

@@ -1,9 +1,6 @@
 import {greatest, range} from 'd3-array'
 
-import {ACTIVITIES, type ActivityType} from '@data/models/activityTable'
-import type {UnitSystem} from '@data/models/config'
 import {SECOND_MS} from '@data/models/time'
-import {METRES_PER_KILOMETRE, METRES_PER_MILE, METRES_PER_YARD} from '@domain/units/conversions'
 
 import {type DistanceCurve, getTimeAtDistance, getTotalDistanceM} from './distanceCurve'
 import {type ElevationProfile, getElevationChangeM} from './elevation'
@@ -32,12 +29,6 @@ interface SplitInputs {
   distance: DistanceCurve | null
   heartRate: StepSeries
   elevation: ElevationProfile | null
-}
-
-/** A kilometre or mile, and 100 m or 100 yd for a swim. */
-export function getSplitLengthM(activityType: ActivityType, units: UnitSystem): number {
-  if (ACTIVITIES[activityType].speedStyle === 'swimPace') return units === 'metric' ? 100 : 100 * METRES_PER_YARD
-  return units === 'metric' ? METRES_PER_KILOMETRE : METRES_PER_MILE
 }
 
 export function calculateSplits({distance, heartRate, elevation}: SplitInputs, splitLengthM: number): Split[] {

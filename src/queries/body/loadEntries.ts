@@ -2,7 +2,7 @@ import type {WritableType} from '@data/models/metric'
 import type {HealthSample} from '@data/models/sample'
 import type {DayRange} from '@data/models/time'
 import {createEntries, type MeasurementEntry, selectListedSamples} from '@domain/body/entries'
-import {getDayStart, getTrailingRange, isDayInRange, shiftDay, toDayKey} from '@domain/time/days'
+import {getDayStart, getTrailingRange, isDayInRange, padDayRange, toDayKey} from '@domain/time/days'
 import type {HealthContext} from '@queries/core/healthContext'
 import {loadSamples} from '@queries/metrics/loadSamples'
 
@@ -23,8 +23,7 @@ async function loadWindow(
   sourceId?: string
 ): Promise<HealthSample[]> {
   // A duplicate can lie on the other side of the window's edge.
-  const paddedRange = {firstDay: shiftDay(range.firstDay, -1), lastDay: shiftDay(range.lastDay, 1)}
-  const {samples, sourceIds} = await loadSamples(context, type, paddedRange, sourceId)
+  const {samples, sourceIds} = await loadSamples(context, type, padDayRange(range), sourceId)
   return selectListedSamples(samples, sourceIds).filter(sample => isDayInRange(toDayKey(sample.end), range))
 }
 

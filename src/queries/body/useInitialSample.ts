@@ -2,7 +2,7 @@ import type {UseQueryResult} from '@tanstack/react-query'
 
 import type {WritableType} from '@data/models/metric'
 import type {HealthSample} from '@data/models/sample'
-import {toDayKey, toTimeInterval} from '@domain/time/days'
+import {toDayKey, toDayRange, toTimeInterval} from '@domain/time/days'
 import type {HealthContext} from '@queries/core/healthContext'
 import {useHealthQuery} from '@queries/core/useHealthQuery'
 import {loadLatestMeasurement} from '@queries/metrics/loadMeasurements'
@@ -18,7 +18,7 @@ async function loadOwnSample(
   {clientId, time}: EntryReference
 ): Promise<HealthSample | null> {
   const day = toDayKey(time)
-  const {start, end} = toTimeInterval({firstDay: day, lastDay: day})
+  const {start, end} = toTimeInterval(toDayRange(day))
   return (await reader.query(type, start, end)).find(sample => sample.clientId === clientId) ?? null
 }
 

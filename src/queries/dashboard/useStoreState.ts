@@ -1,7 +1,8 @@
 import type {UseQueryResult} from '@tanstack/react-query'
 
-import {type AccessStatus, READ_TYPES} from '@data/models/access'
+import type {AccessStatus} from '@data/models/access'
 import {METRIC_TYPES} from '@data/models/metric'
+import {getAccessLevel} from '@domain/access/accessLevel'
 
 import type {HealthContext} from '../core/healthContext'
 import {loadIfGranted} from '../core/loadIfGranted'
@@ -20,9 +21,9 @@ async function loadIsStoreEmpty(context: HealthContext): Promise<boolean> {
 }
 
 async function loadStoreState(context: HealthContext): Promise<StoreState> {
-  const {availability, deniedReadTypes, unsupportedTypes} = await context.reader.getAccessStatus()
-  if (availability !== 'available') return availability
-  if (READ_TYPES.every(type => deniedReadTypes.includes(type) || unsupportedTypes.includes(type))) return 'denied'
+  const status = await context.reader.getAccessStatus()
+  if (status.availability !== 'available') return status.availability
+  if (getAccessLevel(status) === 'denied') return 'denied'
   return (await loadIsStoreEmpty(context)) ? 'empty' : 'ready'
 }
 

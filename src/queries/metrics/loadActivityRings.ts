@@ -1,6 +1,7 @@
 import type {RingGoals} from '@data/models/access'
 import type {DayKey} from '@data/models/time'
 import {listRingTypes} from '@domain/dashboard/ringTypes'
+import {toDayRange} from '@domain/time/days'
 import {HealthStoreError} from '@service/healthStore/HealthStoreError'
 
 import type {HealthContext} from '../core/healthContext'
@@ -25,7 +26,7 @@ export async function loadActivityRings(context: HealthContext, day: DayKey): Pr
   const rings = await Promise.all(
     listRingTypes(unsupportedTypes).map(async type => {
       const [values, profile] = await Promise.all([
-        loadIfGranted(loadDailyValues(context, type, {firstDay: day, lastDay: day})),
+        loadIfGranted(loadDailyValues(context, type, toDayRange(day))),
         loadIfGranted(reader.getProfile())
       ])
       const storeGoal = profile?.ringGoals[type]

@@ -2,8 +2,9 @@ import type {MetricType} from '@data/models/metric'
 import type {DailyValue} from '@data/models/sample'
 import type {DayRange} from '@data/models/time'
 import {computeBmiSeries} from '@domain/body/bmi'
-import {averageSamplesByDay, selectLatestByDay, sumBucketsByDay, toDailyValue} from '@domain/metrics/dailyValues'
+import {selectLatestByDay, sumBucketsByDay, toDailyValue} from '@domain/metrics/dailyValues'
 import {type CumulativeType, isCumulativeType, isVitalType, type VitalType} from '@domain/metrics/metricTypes'
+import {bucketSamples} from '@domain/samples/bucketSamples'
 import {listSleepValues} from '@domain/sleep/sleepDays'
 import {mergeBucketsBySource} from '@domain/sources/mergeBuckets'
 import {countDaysBetween, toDayKey} from '@domain/time/days'
@@ -43,7 +44,7 @@ async function loadVitalValues(
     return (await loadFirstSourceBuckets(context, type, range, 'day', sourceId)).map(toDailyValue)
   }
   const {samples, sourceIds} = await loadSamples(context, type, range, sourceId)
-  return mergeBucketsBySource(averageSamplesByDay(samples), sourceIds).map(toDailyValue)
+  return mergeBucketsBySource(bucketSamples(type, samples, 'day'), sourceIds).map(toDailyValue)
 }
 
 /** The days of `range` that have a value, ascending, from the enabled sources or only from `sourceId`. */

@@ -3,7 +3,7 @@ import type {DayKey, DayRange} from '@data/models/time'
 import type {MeasurementType} from '@domain/metrics/metricTypes'
 import {mergeMeasurements} from '@domain/sources/mergeMeasurements'
 import {getSourcePreferences} from '@domain/sources/sourcePreferences'
-import {getDayEnd, isDayInRange, shiftDay, toDayKey} from '@domain/time/days'
+import {getDayEnd, isDayInRange, padDayRange, shiftDay, toDayKey} from '@domain/time/days'
 
 import type {HealthContext} from '../core/healthContext'
 import {getRecentRange} from '../core/readRange'
@@ -17,8 +17,7 @@ export async function loadMeasurements(
   sourceId?: string
 ): Promise<HealthSample[]> {
   // A duplicate can lie on the other side of midnight.
-  const paddedRange = {firstDay: shiftDay(range.firstDay, -1), lastDay: shiftDay(range.lastDay, 1)}
-  const {samples, sourceIds} = await loadSamples(context, type, paddedRange, sourceId)
+  const {samples, sourceIds} = await loadSamples(context, type, padDayRange(range), sourceId)
   return mergeMeasurements(samples, sourceIds).filter(sample => isDayInRange(toDayKey(sample.end), range))
 }
 

@@ -2,7 +2,7 @@ import type {UseQueryResult} from '@tanstack/react-query'
 
 import {type DayKey, MINUTE_MS} from '@data/models/time'
 import {groupIntoSlots, type TimeSlot} from '@domain/metrics/timeSlots'
-import {toTimeInterval} from '@domain/time/days'
+import {toDayRange, toTimeInterval} from '@domain/time/days'
 
 import type {HealthContext} from '../core/healthContext'
 import {useHealthQuery} from '../core/useHealthQuery'
@@ -11,7 +11,7 @@ import {loadDailyValues} from './loadDailyValues'
 const SLOT_MS = 30 * MINUTE_MS
 
 async function loadHeartRateSlots(context: HealthContext, day: DayKey, sourceId?: string): Promise<TimeSlot[]> {
-  const range = {firstDay: day, lastDay: day}
+  const range = toDayRange(day)
   const interval = toTimeInterval(range)
   const daySourceId = (await loadDailyValues(context, 'heartRate', range, sourceId)).at(0)?.sourceId
   const samples = daySourceId

@@ -15,6 +15,7 @@ import {loadRecentChanges} from '../metrics/loadRecentChanges'
 import {loadReadiness} from '../scores/readiness'
 import {loadStressThresholds} from '../stress/loadStressInputs'
 import {loadWorkouts} from '../workoutList/loadWorkouts'
+import {loadWorkoutTotals} from '../workoutList/loadWorkoutTotals'
 
 const VITAL_TYPES: MetricType[] = ['spo2', 'hrv', 'restingHR', 'heartRate', 'respRate']
 const WORKOUT_DAY_COUNT = 30
@@ -48,15 +49,9 @@ async function loadMetric(context: HealthContext, type: MetricType): Promise<Met
 
 async function loadRecentWorkouts(context: HealthContext): Promise<Workout[]> {
   const workouts = await loadWorkouts(context, getTrailingRange(context.today, WORKOUT_DAY_COUNT))
+  const recentWorkouts = workouts.slice(-RECENT_WORKOUT_COUNT).reverse()
   return Promise.all(
-    workouts
-      .slice(-RECENT_WORKOUT_COUNT)
-      .reverse()
-      .map(async workout =>
-        workout.hasTotals
-          ? workout
-          : {...workout, ...(await loadIfGranted(context.reader.getWorkoutTotals(workout.id)))}
-      )
+    recentWorkouts.map(async workout => (await loadIfGranted(loadWorkoutTotals(context, workout))) ?? workout)
   )
 }
 

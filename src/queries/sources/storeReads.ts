@@ -7,7 +7,7 @@ import type {DayRange} from '@data/models/time'
 import {isCumulativeType} from '@domain/metrics/metricTypes'
 import {buildInBedPeriods, buildSleepSessions} from '@domain/sleep/sleepSessions'
 import type {SourceRecord} from '@domain/sources/orderSources'
-import {shiftDay, toDayKey, toTimeInterval} from '@domain/time/days'
+import {padDayRange, toDayKey, toTimeInterval} from '@domain/time/days'
 
 import type {HealthContext} from '../core/healthContext'
 import {getReadRange, getRecentRange} from '../core/readRange'
@@ -58,7 +58,7 @@ export async function readSleep(
 ): Promise<StoreRead<{sessions: SleepSession[]; inBedPeriods: InBedPeriod[]}>> {
   const range = getReadRange('sleep', requestedRange, today)
   // A session can start on the day before the range, or continue into the day after it.
-  const {start, end} = toTimeInterval({firstDay: shiftDay(range.firstDay, -1), lastDay: shiftDay(range.lastDay, 1)})
+  const {start, end} = toTimeInterval(padDayRange(range))
   const rows = buildSleepRows(await reader.listSleepIntervals(start, end))
   return {type: 'sleep', range, rows, records: [...rows.sessions, ...rows.inBedPeriods]}
 }

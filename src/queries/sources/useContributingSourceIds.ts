@@ -3,6 +3,7 @@ import type {UseQueryResult} from '@tanstack/react-query'
 import type {MetricType} from '@data/models/metric'
 import type {DayKey} from '@data/models/time'
 import {isCumulativeType} from '@domain/metrics/metricTypes'
+import {toDayRange} from '@domain/time/days'
 
 import type {HealthContext} from '../core/healthContext'
 import {useHealthQuery} from '../core/useHealthQuery'
@@ -16,7 +17,7 @@ function listSourceIds(items: readonly {sourceId?: string}[]): string[] {
 }
 
 async function loadContributingSourceIds(context: HealthContext, type: MetricType, day: DayKey): Promise<string[]> {
-  const range = {firstDay: day, lastDay: day}
+  const range = toDayRange(day)
   if (type === 'sleep') {
     const sleepDays = await loadSleepDays(context, range)
     return listSourceIds(sleepDays.map(({main, naps, inBed}) => main ?? inBed ?? naps[0]))

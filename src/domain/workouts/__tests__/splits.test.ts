@@ -1,4 +1,5 @@
-import {calculateSplits, findFastestSplit, getSplitLengthM, isNegativeSplit} from '../splits'
+import {getSplitLengthM} from '../distanceUnit'
+import {calculateSplits, findFastestSplit, isNegativeSplit} from '../splits'
 import {analyzeRecording, createPause, createRoute, createSample, createSamples, createWorkout} from './recordings'
 
 const getSplits = (recording, splitLengthM = 1000) => calculateSplits(analyzeRecording(recording), splitLengthM)

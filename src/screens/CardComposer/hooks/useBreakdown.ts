@@ -1,7 +1,7 @@
 import {useMemo} from 'react'
 
 import {calculateCardSplits} from '@domain/workouts/cardSplits'
-import {getSplitLengthM} from '@domain/workouts/splits'
+import {getSplitLengthM} from '@domain/workouts/distanceUnit'
 import {useWorkoutZones} from '@hooks/useWorkoutZones'
 import {useLocalization} from '@i18n/localization'
 import {useMaxHeartRate} from '@queries/scores/maxHeartRate'

@@ -1,8 +1,8 @@
 import type {SampleType} from '@data/models/metric'
 import type {HealthSample} from '@data/models/sample'
 import type {TimeInterval} from '@data/models/time'
-import {sortByStart} from '@domain/samples/bucketSamples'
-import {isPlausibleInterval, isPlausibleSample, overlapsRange} from '@domain/samples/plausibility'
+import {isPlausibleInterval, isPlausibleSample} from '@domain/samples/plausibility'
+import {overlapsRange, sortByStart} from '@domain/time/intervals'
 
 import type {SourceSelection} from '../HealthStore'
 

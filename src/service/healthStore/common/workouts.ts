@@ -3,8 +3,7 @@ import {greatest, group} from 'd3-array'
 import type {ActivityType} from '@data/models/activityTable'
 import type {TimeInterval} from '@data/models/time'
 import type {RoutePoint, RouteResult, SeriesPoint, SeriesType, Workout} from '@data/models/workout'
-import {sortByStart} from '@domain/samples/bucketSamples'
-import {overlapsRange} from '@domain/samples/plausibility'
+import {overlapsRange, sortByStart} from '@domain/time/intervals'
 
 import {selectInRange} from './samples'
 

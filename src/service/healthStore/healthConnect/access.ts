@@ -34,7 +34,7 @@ async function getAvailability(client: HealthConnectClient): Promise<Availabilit
   }
 }
 
-async function listGranted(client: HealthConnectClient): Promise<Permission[]> {
+async function listGrantedPermissions(client: HealthConnectClient): Promise<Permission[]> {
   const granted = await client.call('getGrantedPermissions', library => library.getGrantedPermissions())
   client.canReadInBackground = includesPermission(granted, BACKGROUND_PERMISSION)
   return granted
@@ -42,7 +42,7 @@ async function listGranted(client: HealthConnectClient): Promise<Permission[]> {
 
 export async function getAccessStatus(client: HealthConnectClient): Promise<AccessStatus> {
   const availability = await getAvailability(client)
-  const granted = availability === 'available' ? await listGranted(client) : []
+  const granted = availability === 'available' ? await listGrantedPermissions(client) : []
   // The time only refines a hint about missing history, so a storage failure must not hide the access status.
   if (granted.length > 0) await recordFirstGrant(client).catch(() => undefined)
 
@@ -83,7 +83,7 @@ export async function requestAccess(client: HealthConnectClient, types: readonly
 
 export async function requestBackgroundAccess(client: HealthConnectClient): Promise<boolean> {
   if ((await getAvailability(client)) !== 'available') return false
-  if (includesPermission(await listGranted(client), BACKGROUND_PERMISSION)) return true
+  if (includesPermission(await listGrantedPermissions(client), BACKGROUND_PERMISSION)) return true
   const granted = await client.showDialog('requestPermission', library =>
     library.requestPermission([BACKGROUND_PERMISSION])
   )

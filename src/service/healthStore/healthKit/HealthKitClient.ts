@@ -33,7 +33,7 @@ export class HealthKitClient {
   }
 
   /** The identifiers that the app uses and this iOS version has. Empty on a device without HealthKit. */
-  listSupported(): ObjectTypeIdentifier[] {
+  listSupportedIdentifiers(): ObjectTypeIdentifier[] {
     if (!this.supportedIdentifiers) {
       const {library} = this.dependencies
       const identifiers = listReadIdentifiers(READ_TYPES)
@@ -44,11 +44,11 @@ export class HealthKitClient {
   }
 
   isAvailable(): boolean {
-    return this.listSupported().length > 0
+    return this.listSupportedIdentifiers().length > 0
   }
 
   isSupported(identifier: ObjectTypeIdentifier): boolean {
-    return this.listSupported().includes(identifier)
+    return this.listSupportedIdentifiers().includes(identifier)
   }
 
   async call<T>(operation: string, run: LibraryCall<T>): Promise<T> {
@@ -60,7 +60,7 @@ export class HealthKitClient {
     }
   }
 
-  async request(toRead: ObjectTypeIdentifier[], toShare: SampleTypeIdentifierWriteable[]): Promise<void> {
+  async requestAuthorization(toRead: ObjectTypeIdentifier[], toShare: SampleTypeIdentifierWriteable[]): Promise<void> {
     const types = {
       toRead: toRead.filter(identifier => this.isSupported(identifier)),
       toShare: toShare.filter(identifier => this.isSupported(identifier))
@@ -70,7 +70,7 @@ export class HealthKitClient {
   }
 
   isEverythingRequested(): Promise<boolean> {
-    return this.checkRequestStatus(this.listSupported())
+    return this.checkRequestStatus(this.listSupportedIdentifiers())
   }
 
   /** An iOS update can add a type, so one unrequested type must not block the others. */

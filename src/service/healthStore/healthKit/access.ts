@@ -1,20 +1,16 @@
 import type {AuthorizationStatus} from '@kingstinct/react-native-healthkit'
 import {min} from 'd3-array'
 
-import {type AccessStatus, READ_TYPES, type ReadType} from '@data/models/access'
-import {WRITABLE_TYPES} from '@data/models/metric'
+import {type AccessStatus, READ_TYPES, type ReadType, WRITE_TYPES, type WriteType} from '@data/models/access'
 
 import {readOptional} from '../HealthStoreError'
 import type {HealthKitClient} from './HealthKitClient'
 import {EFFORT, getIdentifier, listReadIdentifiers, WRITE_IDENTIFIERS} from './identifiers'
 import {querySources} from './sources'
 
-type WriteType = keyof typeof WRITE_IDENTIFIERS
-
 const NOT_DETERMINED: AuthorizationStatus = 0
 const SHARING_DENIED: AuthorizationStatus = 1
 const SHARING_AUTHORIZED: AuthorizationStatus = 2
-const WRITE_TYPES: WriteType[] = [...WRITABLE_TYPES, 'effort']
 const HEALTH_APP_URL = 'x-apple-health://'
 
 function getWriteStatus(client: HealthKitClient, type: WriteType): Promise<AuthorizationStatus> {
@@ -37,7 +33,7 @@ export async function getAccessStatus(client: HealthKitClient): Promise<AccessSt
       availability: 'unavailable',
       unsupportedTypes: [],
       deniedReadTypes: [...READ_TYPES],
-      deniedWriteTypes: WRITE_TYPES,
+      deniedWriteTypes: [...WRITE_TYPES],
       canSaveEffort: false,
       canReadInBackground: false
     }
@@ -61,7 +57,7 @@ export async function getAccessStatus(client: HealthKitClient): Promise<AccessSt
 export async function requestAccess(client: HealthKitClient, types: readonly ReadType[]): Promise<AccessStatus> {
   if (client.isAvailable()) {
     const writeTypes = WRITE_TYPES.filter(type => types.includes(type === 'effort' ? 'workouts' : type))
-    await client.request(
+    await client.requestAuthorization(
       listReadIdentifiers(types),
       writeTypes.map(type => WRITE_IDENTIFIERS[type])
     )
@@ -72,7 +68,7 @@ export async function requestAccess(client: HealthKitClient, types: readonly Rea
 /** Asks for a write type that no request has covered, such as effort after an update to iOS 18. */
 export async function requestMissingWriteAccess(client: HealthKitClient, type: WriteType): Promise<void> {
   if ((await getWriteStatus(client, type)) !== NOT_DETERMINED) return
-  await client.request([WRITE_IDENTIFIERS[type]], [WRITE_IDENTIFIERS[type]])
+  await client.requestAuthorization([WRITE_IDENTIFIERS[type]], [WRITE_IDENTIFIERS[type]])
 }
 
 /** The Health app lists only the types that were requested, so the permission sheet comes first for the others. */

@@ -5,8 +5,8 @@ import type {
   SampleTypeIdentifierWriteable
 } from '@kingstinct/react-native-healthkit'
 
-import type {ReadType} from '@data/models/access'
-import type {SampleType, WritableType} from '@data/models/metric'
+import type {ReadType, WriteType} from '@data/models/access'
+import type {SampleType} from '@data/models/metric'
 
 export type QuantitySampleType = Exclude<SampleType, 'standHours'>
 
@@ -32,7 +32,7 @@ export const WRITE_IDENTIFIERS = {
   bodyFat: 'HKQuantityTypeIdentifierBodyFatPercentage',
   height: 'HKQuantityTypeIdentifierHeight',
   effort: EFFORT
-} as const satisfies Record<WritableType | 'effort', SampleTypeIdentifierWriteable>
+} as const satisfies Record<WriteType, SampleTypeIdentifierWriteable>
 
 export const QUANTITIES: Record<QuantitySampleType, QuantityMapping> = {
   steps: {identifier: 'HKQuantityTypeIdentifierStepCount', unit: 'count'},

@@ -44,7 +44,11 @@ async function readQuantities(
 }
 
 /** Plausible samples as HealthKit stores them: a wrist temperature is still absolute. */
-async function readStored(client: HealthKitClient, type: SampleType, query: SampleQuery): Promise<HealthSample[]> {
+async function readStoredSamples(
+  client: HealthKitClient,
+  type: SampleType,
+  query: SampleQuery
+): Promise<HealthSample[]> {
   const samples = await (type === 'standHours' ? readStandHours(client, query) : readQuantities(client, type, query))
   return keepPlausibleSamples(type, samples, client.getTime())
 }
@@ -56,7 +60,7 @@ export async function readSamples(
 ): Promise<HealthSample[]> {
   const isTemperature = type === 'skinTempDelta'
   const start = isTemperature ? range.start - TEMPERATURE_LOOKBACK_MS : range.start
-  const samples = await readStored(client, type, {filter: toDateFilter({start, end: range.end}), limit: 0})
+  const samples = await readStoredSamples(client, type, {filter: toDateFilter({start, end: range.end}), limit: 0})
   return selectInRange(isTemperature ? toTemperatureDeltas(samples) : samples, range, client.getTime())
 }
 
@@ -73,7 +77,10 @@ export async function getLatestSample(
     if (filter.sources.length === 0) return null
   }
 
-  const latest = findLatestSample(await readStored(client, type, {filter, limit: LATEST_CANDIDATE_COUNT}), before)
+  const latest = findLatestSample(
+    await readStoredSamples(client, type, {filter, limit: LATEST_CANDIDATE_COUNT}),
+    before
+  )
   if (!latest || type !== 'skinTempDelta') return latest
   const deltas = await readSamples(client, type, {start: latest.start, end: latest.end + 1})
   return findLatestSample(deltas, before, sourceIds)

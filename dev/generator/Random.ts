@@ -27,8 +27,3 @@ export class Random {
     return items[Math.floor(this.getUniform(0, items.length))]
   }
 }
-
-export function roundTo(value: number, fractionDigits: number): number {
-  const factor = 10 ** fractionDigits
-  return Math.round(value * factor) / factor
-}
