@@ -2,10 +2,9 @@ import type {ReactElement} from 'react'
 
 import {SegmentedControl} from '@components/SegmentedControl'
 import {CHART_RANGES, type ChartRange} from '@data/models/time'
+import {PRO_RANGES} from '@hooks/useChartRange'
 import {useProGate} from '@hooks/useProGate'
 import {useLocalization} from '@i18n/localization'
-
-const PRO_RANGES: ChartRange[] = ['sixMonths', 'year']
 
 interface Props {
   value: ChartRange

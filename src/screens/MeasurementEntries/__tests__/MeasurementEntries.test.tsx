@@ -39,6 +39,18 @@ test('an edit returns to the list, which shows the new value', async () => {
   expect(screen.getAllByTestId('entry-row')[0]).toHaveTextContent(/^71\.0 kg/)
 })
 
+test('Metric Detail shows an edit that was saved from its full list', async () => {
+  await renderApp({path: '/metrics/weight', services: await createBodyServices(ENTRIES)})
+  await pressButton('All entries')
+  await pressButton(/72\.5 kg/)
+  await pressButton('Edit entry')
+  await enterText('71')
+  await pressButton('Save')
+  await pressButton('Back')
+
+  expect(screen.getByTestId('latest-value')).toHaveTextContent('71.0 kg')
+})
+
 describe('deleting an own entry', () => {
   async function requestDeletion(behavior) {
     const {services} = await renderEntries({...ENTRIES, behavior})

@@ -2,6 +2,7 @@ import {useState} from 'react'
 
 import type {MetricType} from '@data/models/metric'
 import type {HealthSource} from '@data/models/sample'
+import {useIsPro} from '@hooks/useIsPro'
 import {useMetricSources} from '@queries/sources/useMetricSources'
 
 export type SourcePair = [HealthSource, HealthSource]
@@ -17,11 +18,13 @@ export interface SourceChoice {
   setChosenIds: (ids: ChosenIds) => void
 }
 
-/** A chosen source that disappears or is turned off drops out of the choice. */
+/** A chosen source that disappears or is turned off drops out of the choice. A comparison ends with Pro. */
 export function useSourceChoice(type: MetricType): SourceChoice {
   const sources = useMetricSources(type).data?.filter(({isEnabled}) => isEnabled)
   const [chosenIds, setChosenIds] = useState<ChosenIds>([])
-  const chosenSources = chosenIds.flatMap(chosenId => sources?.find(({id}) => id === chosenId) ?? [])
+  const isPro = useIsPro()
+  const allowedIds: string[] = chosenIds.length === 2 && !isPro ? [] : chosenIds
+  const chosenSources = allowedIds.flatMap(chosenId => sources?.find(({id}) => id === chosenId) ?? [])
   return {
     sources,
     sourceId: chosenSources.length === 1 ? chosenSources[0].id : undefined,

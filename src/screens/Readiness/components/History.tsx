@@ -1,11 +1,12 @@
-import {type ReactElement, useState} from 'react'
+import type {ReactElement} from 'react'
 
 import {HistoryLimitNotice} from '@components/HistoryLimitNotice'
 import {QueryBoundary} from '@components/QueryBoundary'
 import {RangeSelector} from '@components/RangeSelector'
 import {SectionHeader} from '@components/SectionHeader'
-import type {ChartRange, DayKey} from '@data/models/time'
+import type {DayKey} from '@data/models/time'
 import {getPeriod, hasDailyBuckets} from '@domain/ranges/periods'
+import {useChartRange} from '@hooks/useChartRange'
 import {useLocalization} from '@i18n/localization'
 import {useReadinessHistory} from '@queries/scores/readiness'
 
@@ -14,7 +15,7 @@ import {HistoryCard, HistorySkeleton} from './HistoryCard'
 /** The scores of the range that ends on `day`. */
 export function History({day}: {day: DayKey}): ReactElement {
   const {t} = useLocalization()
-  const [range, setRange] = useState<ChartRange>('month')
+  const [range, setRange] = useChartRange('month')
   const period = getPeriod(range, day)
   const query = useReadinessHistory(period)
   const hasScoredDays = hasDailyBuckets(period) && query.data?.some(readiness => readiness.status === 'scored')

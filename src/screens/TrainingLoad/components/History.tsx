@@ -1,12 +1,12 @@
-import {type ReactElement, useState} from 'react'
+import type {ReactElement} from 'react'
 
 import {HistoryLimitNotice} from '@components/HistoryLimitNotice'
 import {QueryBoundary} from '@components/QueryBoundary'
 import {RangeSelector} from '@components/RangeSelector'
-import type {ChartRange} from '@data/models/time'
 import {getPeriod} from '@domain/ranges/periods'
 import {isDayInRange, toDayKey} from '@domain/time/days'
 import {getLoadInputRange, type TrainingLoad} from '@domain/trainingLoad/trainingLoad'
+import {useChartRange} from '@hooks/useChartRange'
 import {useLoadHistory} from '@queries/scores/trainingLoad'
 
 import {DailyLoadSection} from './DailyLoadSection'
@@ -15,7 +15,7 @@ import {TrendCard, TrendSkeleton} from './TrendCard'
 
 /** The charts of the range that ends on the day of `load`. */
 export function History({load}: {load: TrainingLoad}): ReactElement {
-  const [range, setRange] = useState<ChartRange>('month')
+  const [range, setRange] = useChartRange('month')
   const period = getPeriod(range, load.day)
   const query = useLoadHistory(period)
   return (
