@@ -1,3 +1,4 @@
+import {type ValueRange} from '@data/models/sample'
 import type {MetricType} from '@data/models/metric'
 import {METRICS} from '@data/models/metricTable'
 import {joinQuantity} from '@i18n/format/quantity'
@@ -8,6 +9,10 @@ import type {Series, YAxis} from './types'
 /** Converts canonical values to the display unit, in which the ticks of `getMetricAxis` are round. */
 export function convertSeries(type: MetricType, values: Series, {format}: Localization): Series {
   return values.map(value => (value === null ? null : format.convertMetric(type, value)))
+}
+
+export function convertRange(type: MetricType, {low, high}: ValueRange, {format}: Localization): ValueRange {
+return {low: format.convertMetric(type, low), high: format.convertMetric(type, high)}
 }
 
 export function getMetricAxis(type: MetricType, {format}: Localization): YAxis {

@@ -1,3 +1,5 @@
+import {createUsualRangeLayer, createUsualRangeLegend} from '../usualRange'
+import {useMetricOverview} from '@queries/metrics/useMetricOverview'
 import type {ReactElement} from 'react'
 
 import {Chart} from '@components/charts/Chart'
@@ -26,12 +28,13 @@ interface Props {
   selection: ChartSelection
 }
 
-/** Entries as dots under the trend line, with the weight goal. */
-export function BodyChart({view: {type, period, today}, series: {values, trend}, selection}: Props): ReactElement {
+/** Entries as dots under the trend line, with the usual range and the weight goal. */
+export function BodyChart({view: {type, period, day, today, sourceId}, series: {values, trend}, selection}: Props): ReactElement {
   const localization = useLocalization()
   const {t, format} = localization
   const {colors, fills} = useTheme()
-  const goalKg = useAppSelector(state => (type === 'weight' ? state.profile.weightGoal?.targetKg : undefined))
+  const usualRange = useMetricOverview(type, day, sourceId).data?.usualRange
+const goalKg = useAppSelector(state => (type === 'weight' ? state.profile.weightGoal?.targetKg : undefined))
 
   const toSeries = (dailyValues: DailyValue[]): Series =>
     indexByDay(dailyValues, period).map(daily => (daily ? format.convertMetric(type, daily.value) : null))
@@ -51,7 +54,11 @@ export function BodyChart({view: {type, period, today}, series: {values, trend},
     {label: t('body.entries.heading'), color: fills.body, shape: 'dot'},
     {label: t('body.trend.title'), color: fills.body, shape: 'line'}
   ]
-  if (goalKg !== undefined) {
+  if (usualRange) {
+layers.unshift(createUsualRangeLayer(type, usualRange, colors.textMuted, localization))
+legendItems.push(createUsualRangeLegend(type, usualRange, colors.textMuted, localization))
+}
+if (goalKg !== undefined) {
     const position = getGoalPosition(goalKg, values)
     const label = t(`body.goal.legend.${position}`, {value: joinQuantity(format.metric(type, goalKg))})
     legendItems.push({label, color: colors.accent, shape: 'dashedLine'})
@@ -60,11 +67,11 @@ export function BodyChart({view: {type, period, today}, series: {values, trend},
   }
 
   function describeIndex(index: number): string {
-    const day = shiftDay(period.firstDay, index)
+    const pointDay = shiftDay(period.firstDay, index)
     const formatValueOfDay = (dailyValues: DailyValue[]): string =>
-      joinQuantity(dailyValues.filter(daily => daily.day === day).flatMap(({value}) => format.metric(type, value)))
+      joinQuantity(dailyValues.filter(daily => daily.day === pointDay).flatMap(({value}) => format.metric(type, value)))
     return t('body.chart.point', {
-      day: format.relativeDay(day, today),
+      day: format.relativeDay(pointDay, today),
       value: formatValueOfDay(values),
       trend: formatValueOfDay(trend)
     })

@@ -1,3 +1,6 @@
+import {METRICS} from '@data/models/metricTable'
+import {createUsualRangeLegend} from '../usualRange'
+import {Legend} from '@components/charts/Legend'
 import type {ReactElement} from 'react'
 
 import {Card} from '@components/Card'
@@ -19,7 +22,6 @@ import type {MetricView} from '../metricView'
 import {createChartData} from './chartData'
 import {createChartLayers} from './chartLayers'
 import {formatCaption, MetricReadout} from './MetricReadout'
-import {UsualRangeLegend} from './UsualRangeLegend'
 
 function LoadedChartCard({view, values}: {view: MetricView; values: DailyValue[]}): ReactElement {
   const localization = useLocalization()
@@ -61,7 +63,7 @@ function LoadedChartCard({view, values}: {view: MetricView; values: DailyValue[]
         accessibilityLabel={chartLabel}
         describeIndex={describeIndex}
       />
-      {usualRange && <UsualRangeLegend type={type} usualRange={usualRange} />}
+      {usualRange && <Legend items={[createUsualRangeLegend(type, usualRange, theme.fills[METRICS[type].color], localization)]} />}
       {statistics && (
         <>
           <StatisticsRow type={type} statistics={statistics} />

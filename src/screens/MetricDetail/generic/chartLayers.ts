@@ -1,4 +1,5 @@
-import {convertSeries} from '@components/charts/metricAxis'
+import {createUsualRangeLayer} from '../usualRange'
+import {convertSeries, convertRange} from '@components/charts/metricAxis'
 import type {ChartLayer} from '@components/charts/types'
 import type {MetricType} from '@data/models/metric'
 import {METRICS} from '@data/models/metricTable'
@@ -25,15 +26,10 @@ export function createChartLayers({
   localization,
   theme: {fills, colors}
 }: LayerInput): ChartLayer[] {
-  const {convertMetric} = localization.format
-  const convertRange = ({low, high}: ValueRange): ValueRange => ({
-    low: convertMetric(type, low),
-    high: convertMetric(type, high)
-  })
   const color = fills[METRICS[type].color]
   const values = convertSeries(type, data.means, localization)
   const highlightedIndex = data.latestIndex
-  const band: ChartLayer[] = usualRange ? [{kind: 'band', range: convertRange(usualRange), color}] : []
+  const band = usualRange ? [createUsualRangeLayer(type, usualRange, color, localization)] : []
 
   switch (METRICS[type].chart) {
     case 'bars':
@@ -44,7 +40,7 @@ export function createChartLayers({
       return [...band, zeroLine, {kind: 'bars', values, color: barColors, highlightedIndex}]
     }
     case 'rangeBars': {
-      const ranges = data.readingRanges.map(range => range && convertRange(range))
+      const ranges = data.readingRanges.map(range => range && convertRange(type, range, localization))
       return [...band, {kind: 'rangeBars', ranges, color, highlightedIndex, marks: {values, color: colors.textPrimary}}]
     }
     case 'line':

@@ -1,3 +1,4 @@
+import {createUsualRangeLayer, createUsualRangeLegend} from '../usualRange'
 import type {LegendItem} from '@components/charts/Legend'
 import {convertSeries} from '@components/charts/metricAxis'
 import type {ChartLayer} from '@components/charts/types'
@@ -39,24 +40,17 @@ export function createDurationLayers(input: DurationChartInput): ChartLayer[] {
     stacked: {values: convertSeries('sleep', napMinutes, localization), color: barColors.shortSleep},
     highlightedIndex
   }
-  if (!usualRange) return [bars]
-
-  const {convertMetric} = localization.format
-  const range = {low: convertMetric('sleep', usualRange.low), high: convertMetric('sleep', usualRange.high)}
-  return [{kind: 'band', range, color: barColors.asleep}, bars]
+  return usualRange ? [createUsualRangeLayer('sleep', usualRange, barColors.asleep, localization), bars] : [bars]
 }
 
 /** Names only what the chart holds. */
 export function listDurationLegend({durations, usualRange, localization, theme}: DurationChartInput): LegendItem[] {
-  const {t, format} = localization
+  const {t} = localization
   const barColors = getBarColors(theme)
   const hasKind = (kind: SleepDuration['kind']): boolean => durations.some(duration => duration?.kind === kind)
   const items: LegendItem[] = []
 
-  if (usualRange) {
-    const label = t('metrics.usualRange', {range: format.metricRange('sleep', usualRange)})
-    items.push({label, color: barColors.asleep, shape: 'band'})
-  }
+  if (usualRange) items.push(createUsualRangeLegend('sleep', usualRange, barColors.asleep, localization))
   if (hasKind('shortSleep') || durations.some(duration => duration?.napMin)) {
     const label = t(hasKind('shortSleep') ? 'sleep.duration.napsAndShortSleep' : 'sleep.duration.naps')
     items.push({label, color: barColors.shortSleep, shape: 'bar'})

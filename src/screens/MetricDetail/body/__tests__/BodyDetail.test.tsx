@@ -122,3 +122,9 @@ describe('BMI', () => {
     expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen()
   })
 })
+
+test('the chart names the usual range of the previous 30 days', async () => {
+  const samples = [71, 73, 71, 73, 71, 73, 72].map((weightKg, index) => createSample('weight', weightKg, index + 1))
+  await renderDetail('weight', samples)
+  expect(screen.getByText(/^Usual range 71\.0–73\.0$/)).toBeOnTheScreen()
+})
