@@ -1,9 +1,5 @@
 import {RING_COLORS} from '@components/ActivityRings'
-import {
-  describeUnscoredReadiness,
-  getReadinessColor,
-  getReadinessLabel
-} from '@components/ReadinessTile/readinessAppearance'
+import {describeUnscoredReadiness, getReadinessColor, getReadinessLabel} from '@components/readinessAppearance'
 import {ACTIVITIES} from '@data/models/activityTable'
 import {METRICS} from '@data/models/metricTable'
 import type {SnapshotColor, SnapshotMetric, SnapshotWorkout, WidgetSnapshot} from '@data/models/snapshot'

@@ -1,5 +1,5 @@
 import type {ChartLayer, Series} from '@components/charts/types'
-import {getZoneFill} from '@components/ZoneBar/index.util'
+import {getZoneFill} from '@components/zoneAppearance'
 import {SECOND_MS} from '@data/models/time'
 import {getZoneLowerBounds} from '@domain/trainingLoad/zones'
 import {interpolate} from '@domain/workouts/curve'

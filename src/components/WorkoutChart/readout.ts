@@ -1,4 +1,4 @@
-import {getZoneName} from '@components/ZoneBar/index.util'
+import {getZoneName} from '@components/zoneAppearance'
 import type {ActivityType} from '@data/models/activityTable'
 import {SECOND_MS} from '@data/models/time'
 import {getZone, getZoneLowerBounds} from '@domain/trainingLoad/zones'

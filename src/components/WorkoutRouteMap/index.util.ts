@@ -1,7 +1,7 @@
 import {quantile, range, tickStep} from 'd3-array'
 import {scaleQuantize} from 'd3-scale'
 
-import {getZoneFill} from '@components/ZoneBar/index.util'
+import {getZoneFill} from '@components/zoneAppearance'
 import type {DistanceMarker, RouteLine} from '@data/models/route'
 import {getZone, getZoneLowerBounds} from '@domain/trainingLoad/zones'
 import {type DistanceCurve, getTimeAtDistance, getTotalDistanceM} from '@domain/workouts/distanceCurve'

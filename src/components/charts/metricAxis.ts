@@ -1,6 +1,6 @@
-import {type ValueRange} from '@data/models/sample'
 import type {MetricType} from '@data/models/metric'
 import {METRICS} from '@data/models/metricTable'
+import {type ValueRange} from '@data/models/sample'
 import {joinQuantity} from '@i18n/format/quantity'
 import type {Localization} from '@i18n/localization'
 
@@ -12,7 +12,7 @@ export function convertSeries(type: MetricType, values: Series, {format}: Locali
 }
 
 export function convertRange(type: MetricType, {low, high}: ValueRange, {format}: Localization): ValueRange {
-return {low: format.convertMetric(type, low), high: format.convertMetric(type, high)}
+  return {low: format.convertMetric(type, low), high: format.convertMetric(type, high)}
 }
 
 export function getMetricAxis(type: MetricType, {format}: Localization): YAxis {

@@ -1,6 +1,6 @@
 import {max} from 'd3-array'
 
-import {getZoneFill, getZoneName} from '@components/ZoneBar/index.util'
+import {getZoneFill, getZoneName} from '@components/zoneAppearance'
 import {ACTIVITIES, type ActivityType} from '@data/models/activityTable'
 import type {ZoneDurations} from '@data/models/scores'
 import {getDistanceUnitM} from '@domain/workouts/distanceUnit'

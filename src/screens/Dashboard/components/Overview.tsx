@@ -1,9 +1,7 @@
 import {memo, type ReactElement} from 'react'
 import {StyleSheet, View} from 'react-native'
 
-import {ReadinessTile} from '@components/ReadinessTile'
 import {SectionHeader} from '@components/SectionHeader'
-import {TrainingLoadTile} from '@components/TrainingLoadTile'
 import type {DayKey} from '@data/models/time'
 import {useIsLargeText} from '@hooks/useIsLargeText'
 import {useLocalization} from '@i18n/localization'
@@ -12,10 +10,12 @@ import {useAppSelector} from '@store/hooks'
 import {SPACING} from '@styles/layout'
 
 import {DayWorkouts} from './DayWorkouts'
+import {ReadinessTile} from './ReadinessTile'
 import {RecentChanges} from './RecentChanges'
 import {RingsCard} from './RingsCard'
 import {StarTile} from './StarTile'
 import {StoreStateView} from './StoreStateView'
+import {TrainingLoadTile} from './TrainingLoadTile'
 
 interface Props {
   day: DayKey

@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native'
 import type {ReactElement} from 'react'
 
 import {Text} from '@components/Text'
-import {getZoneFill, getZoneName} from '@components/ZoneBar/index.util'
+import {getZoneFill, getZoneName} from '@components/zoneAppearance'
 import type {MaxHeartRate} from '@domain/trainingLoad/maxHeartRate'
 import {getZoneRanges, ZONE_LOWER_PERCENTS} from '@domain/trainingLoad/zones'
 import {useLocalization} from '@i18n/localization'

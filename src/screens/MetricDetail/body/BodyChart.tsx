@@ -1,5 +1,3 @@
-import {createUsualRangeLayer, createUsualRangeLegend} from '../usualRange'
-import {useMetricOverview} from '@queries/metrics/useMetricOverview'
 import type {ReactElement} from 'react'
 
 import {Chart} from '@components/charts/Chart'
@@ -13,10 +11,12 @@ import {shiftDay} from '@domain/time/days'
 import {joinQuantity} from '@i18n/format/quantity'
 import {useLocalization} from '@i18n/localization'
 import type {BodySeries} from '@queries/body/useBodySeries'
+import {useMetricOverview} from '@queries/metrics/useMetricOverview'
 import {useAppSelector} from '@store/hooks'
 import {useTheme} from '@styles/theme'
 
 import type {MetricView} from '../metricView'
+import {createUsualRangeLayer, createUsualRangeLegend} from '../usualRange'
 import {getDailyAxis, getGoalPosition, indexByDay} from './chartModel'
 
 /** BMI moves about a third as far as weight in kg. */
@@ -29,12 +29,16 @@ interface Props {
 }
 
 /** Entries as dots under the trend line, with the usual range and the weight goal. */
-export function BodyChart({view: {type, period, day, today, sourceId}, series: {values, trend}, selection}: Props): ReactElement {
+export function BodyChart({
+  view: {type, period, day, today, sourceId},
+  series: {values, trend},
+  selection
+}: Props): ReactElement {
   const localization = useLocalization()
   const {t, format} = localization
   const {colors, fills} = useTheme()
   const usualRange = useMetricOverview(type, day, sourceId).data?.usualRange
-const goalKg = useAppSelector(state => (type === 'weight' ? state.profile.weightGoal?.targetKg : undefined))
+  const goalKg = useAppSelector(state => (type === 'weight' ? state.profile.weightGoal?.targetKg : undefined))
 
   const toSeries = (dailyValues: DailyValue[]): Series =>
     indexByDay(dailyValues, period).map(daily => (daily ? format.convertMetric(type, daily.value) : null))
@@ -55,10 +59,10 @@ const goalKg = useAppSelector(state => (type === 'weight' ? state.profile.weight
     {label: t('body.trend.title'), color: fills.body, shape: 'line'}
   ]
   if (usualRange) {
-layers.unshift(createUsualRangeLayer(type, usualRange, colors.textMuted, localization))
-legendItems.push(createUsualRangeLegend(type, usualRange, colors.textMuted, localization))
-}
-if (goalKg !== undefined) {
+    layers.unshift(createUsualRangeLayer(type, usualRange, colors.textMuted, localization))
+    legendItems.push(createUsualRangeLegend(type, usualRange, colors.textMuted, localization))
+  }
+  if (goalKg !== undefined) {
     const position = getGoalPosition(goalKg, values)
     const label = t(`body.goal.legend.${position}`, {value: joinQuantity(format.metric(type, goalKg))})
     legendItems.push({label, color: colors.accent, shape: 'dashedLine'})

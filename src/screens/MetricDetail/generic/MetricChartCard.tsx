@@ -1,13 +1,12 @@
-import {METRICS} from '@data/models/metricTable'
-import {createUsualRangeLegend} from '../usualRange'
-import {Legend} from '@components/charts/Legend'
 import type {ReactElement} from 'react'
 
 import {Card} from '@components/Card'
 import {Chart} from '@components/charts/Chart'
+import {Legend} from '@components/charts/Legend'
 import {getMetricAxis} from '@components/charts/metricAxis'
 import {formatBucketLabel, getPeriodAxis} from '@components/charts/periodAxis'
 import {QueryBoundary} from '@components/QueryBoundary'
+import {METRICS} from '@data/models/metricTable'
 import type {DailyValue} from '@data/models/sample'
 import {joinQuantity} from '@i18n/format/quantity'
 import {useLocalization} from '@i18n/localization'
@@ -19,6 +18,7 @@ import {ChartCardSkeleton} from '../components/ChartCardSkeleton'
 import {StatisticsRow} from '../components/StatisticsRow'
 import {SummaryText} from '../components/SummaryText'
 import type {MetricView} from '../metricView'
+import {createUsualRangeLegend} from '../usualRange'
 import {createChartData} from './chartData'
 import {createChartLayers} from './chartLayers'
 import {formatCaption, MetricReadout} from './MetricReadout'
@@ -63,7 +63,9 @@ function LoadedChartCard({view, values}: {view: MetricView; values: DailyValue[]
         accessibilityLabel={chartLabel}
         describeIndex={describeIndex}
       />
-      {usualRange && <Legend items={[createUsualRangeLegend(type, usualRange, theme.fills[METRICS[type].color], localization)]} />}
+      {usualRange && (
+        <Legend items={[createUsualRangeLegend(type, usualRange, theme.fills[METRICS[type].color], localization)]} />
+      )}
       {statistics && (
         <>
           <StatisticsRow type={type} statistics={statistics} />

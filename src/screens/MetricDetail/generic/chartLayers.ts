@@ -1,5 +1,4 @@
-import {createUsualRangeLayer} from '../usualRange'
-import {convertSeries, convertRange} from '@components/charts/metricAxis'
+import {convertRange, convertSeries} from '@components/charts/metricAxis'
 import type {ChartLayer} from '@components/charts/types'
 import type {MetricType} from '@data/models/metric'
 import {METRICS} from '@data/models/metricTable'
@@ -8,6 +7,7 @@ import type {Localization} from '@i18n/localization'
 import type {Theme} from '@styles/theme'
 
 import {getLineMaxGap} from '../metricView'
+import {createUsualRangeLayer} from '../usualRange'
 import type {ChartData} from './chartData'
 
 interface LayerInput {

@@ -1,4 +1,3 @@
-import {createUsualRangeLayer, createUsualRangeLegend} from '../usualRange'
 import type {LegendItem} from '@components/charts/Legend'
 import {convertSeries} from '@components/charts/metricAxis'
 import type {ChartLayer} from '@components/charts/types'
@@ -6,6 +5,8 @@ import type {ValueRange} from '@data/models/sample'
 import type {SleepDuration} from '@domain/sleep/sleepDurations'
 import type {Localization} from '@i18n/localization'
 import type {Theme} from '@styles/theme'
+
+import {createUsualRangeLayer, createUsualRangeLegend} from '../usualRange'
 
 const LONG_SLEEP_MIN = 11 * 60
 

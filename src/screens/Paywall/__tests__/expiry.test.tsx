@@ -1,10 +1,10 @@
-import {createWorkout} from '@test/workoutScreens'
-import {createDailySamples, createSample} from '@test/healthRecords'
 import {screen} from '@testing-library/react-native'
 
 import {HOUR_MS} from '@data/models/time'
+import {createDailySamples, createSample} from '@test/healthRecords'
 import {pressTestId} from '@test/pressControl'
 import {renderApp, returnToForeground} from '@test/renderApp'
+import {createWorkout} from '@test/workoutScreens'
 
 import {createFakeServices} from '../../../../dev/fakes/createFakeServices'
 

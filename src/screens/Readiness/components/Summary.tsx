@@ -10,7 +10,7 @@ import {
   getReadinessColor,
   getReadinessFraction,
   getReadinessLabel
-} from '@components/ReadinessTile/readinessAppearance'
+} from '@components/readinessAppearance'
 import {Text} from '@components/Text'
 import type {ScoredReadiness, UnscoredReadiness} from '@domain/readiness/readiness'
 import {getReadinessReason} from '@domain/readiness/readinessReason'

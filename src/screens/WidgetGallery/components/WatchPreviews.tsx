@@ -3,7 +3,7 @@ import type {ReactElement, ReactNode} from 'react'
 
 import {ActivityRings} from '@components/ActivityRings'
 import {Gauge} from '@components/Gauge'
-import {getReadinessColor} from '@components/ReadinessTile/readinessAppearance'
+import {getReadinessColor} from '@components/readinessAppearance'
 import {Text} from '@components/Text'
 import {ValueText} from '@components/ValueText'
 import type {WidgetSnapshot} from '@data/models/snapshot'

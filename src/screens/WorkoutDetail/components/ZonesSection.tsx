@@ -9,7 +9,6 @@ import {QueryBoundary} from '@components/QueryBoundary'
 import {SectionHeader} from '@components/SectionHeader'
 import {Skeleton} from '@components/Skeleton'
 import {Text} from '@components/Text'
-import {ZoneBar} from '@components/ZoneBar'
 import type {WorkoutAnalysis} from '@domain/workouts/analyzeWorkout'
 import {useOpenAccessSettings} from '@hooks/useOpenAccessSettings'
 import {useWorkoutZones} from '@hooks/useWorkoutZones'
@@ -17,6 +16,8 @@ import {useLocalization} from '@i18n/localization'
 import {useAccessStatus} from '@queries/core/useAccessStatus'
 import {useMaxHeartRate} from '@queries/scores/maxHeartRate'
 import {SPACING} from '@styles/layout'
+
+import {ZoneBar} from './ZoneBar'
 
 function MissingHeartRate(): ReactElement {
   const {t} = useLocalization()

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react'
 
 import {Text} from '@components/Text'
 import type {RouteColoring} from '@components/WorkoutRouteMap/index.util'
-import {getZoneName} from '@components/ZoneBar/index.util'
+import {getZoneName} from '@components/zoneAppearance'
 import {useLocalization} from '@i18n/localization'
 import {RADIUS, SPACING} from '@styles/layout'
 import {useTheme, ZONE_COLORS} from '@styles/theme'

@@ -2,7 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native'
 
 import {advanceTime} from '@test/renderApp'
 
-import {listRowIds, pressAll, renderHistory} from './history'
+import {listRowIds, pressAll, renderHistory} from './helpers'
 
 beforeEach(async () => {
   await renderHistory()

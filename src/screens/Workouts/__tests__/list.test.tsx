@@ -3,7 +3,7 @@ import {fireEvent, screen} from '@testing-library/react-native'
 import {parseTime} from '@test/healthRecords'
 import {advanceTime} from '@test/renderApp'
 
-import {createWorkout, listRowIds, pressAll, renderHistory, WORKOUTS} from './history'
+import {createWorkout, listRowIds, pressAll, renderHistory, WORKOUTS} from './helpers'
 
 test('opens on the last 30 days, newest first', async () => {
   await renderHistory()

@@ -3,7 +3,7 @@ import {fireEvent, screen} from '@testing-library/react-native'
 import {ListRow} from '@components/ListRow'
 import {advanceTime} from '@test/renderApp'
 
-import {listRowIds, pressAll, renderHistory, typeSearch, WORKOUTS} from './history'
+import {listRowIds, pressAll, renderHistory, typeSearch, WORKOUTS} from './helpers'
 
 jest.mock('@components/ListRow', () => ({ListRow: jest.fn(jest.requireActual('@components/ListRow').ListRow)}))
 

@@ -5,7 +5,7 @@ import {advanceTime, returnToForeground} from '@test/renderApp'
 
 import {createFakeServices} from '../../../../dev/fakes/createFakeServices'
 import {MAX_AUTOMATIC_COUNT, MAX_REQUESTED_COUNT} from '../hooks/useCompletedWorkouts'
-import {createWorkout, listRowIds, pressAll, renderHistory, typeSearch} from './history'
+import {createWorkout, listRowIds, pressAll, renderHistory, typeSearch} from './helpers'
 
 const getTotals = () => screen.getByTestId('workout-totals-running')
 

@@ -2,7 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native'
 
 import {advanceTime} from '@test/renderApp'
 
-import {createDailySamples, pressControl, renderMetric} from './metricDetailSupport'
+import {createDailySamples, pressControl, renderMetric} from './helpers'
 
 const steps = [
   ...createDailySamples('steps', [6000, 7000, 800]),

@@ -3,6 +3,7 @@ import {sum} from 'd3-array'
 import type {ReactElement} from 'react'
 
 import {Text} from '@components/Text'
+import {getZoneFill, getZoneName, getZoneTextColor} from '@components/zoneAppearance'
 import type {ZoneDurations} from '@data/models/scores'
 import {roundPreservingSum} from '@domain/statistics/roundPreservingSum'
 import {getZoneRanges} from '@domain/trainingLoad/zones'
@@ -10,8 +11,7 @@ import {useIsLargeText} from '@hooks/useIsLargeText'
 import {useLocalization} from '@i18n/localization'
 import {useTheme} from '@styles/theme'
 
-import {useStyles} from './index.styled'
-import {getZoneFill, getZoneName, getZoneTextColor} from './index.util'
+import {useStyles} from './ZoneBar.styled'
 
 interface Props {
   zoneDurations: ZoneDurations

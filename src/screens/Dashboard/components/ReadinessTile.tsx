@@ -4,7 +4,12 @@ import type {ReactElement} from 'react'
 
 import {Badge} from '@components/Badge'
 import {Gauge} from '@components/Gauge'
-import {ScoreTile} from '@components/ScoreTile'
+import {
+  describeUnscoredReadiness,
+  getReadinessColor,
+  getReadinessFraction,
+  getReadinessLabel
+} from '@components/readinessAppearance'
 import {Skeleton} from '@components/Skeleton'
 import {Text} from '@components/Text'
 import type {DayKey} from '@data/models/time'
@@ -14,12 +19,7 @@ import {useToday} from '@queries/core/useToday'
 import {useReadiness} from '@queries/scores/readiness'
 import {RADIUS, SPACING} from '@styles/layout'
 
-import {
-  describeUnscoredReadiness,
-  getReadinessColor,
-  getReadinessFraction,
-  getReadinessLabel
-} from './readinessAppearance'
+import {ScoreTile} from './ScoreTile'
 
 const GAUGE_SIZE = 104
 const UNSCORED_GAUGE_SIZE = 68

@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native'
 import {useNavigation} from '@react-navigation/native'
 import type {ReactElement} from 'react'
 
-import {ScoreTile} from '@components/ScoreTile'
+import {getRatioColor, LoadBandBadge, LoadBandScale} from '@components/LoadBand'
 import {Skeleton} from '@components/Skeleton'
 import {Text} from '@components/Text'
 import type {DayKey} from '@data/models/time'
@@ -12,7 +12,7 @@ import {useToday} from '@queries/core/useToday'
 import {useTrainingLoad} from '@queries/scores/trainingLoad'
 import {RADIUS} from '@styles/layout'
 
-import {getRatioColor, LoadBandBadge, LoadBandScale} from './LoadBand'
+import {ScoreTile} from './ScoreTile'
 
 const RATIO_TEST_ID = 'training-load-ratio'
 

@@ -5,7 +5,7 @@ import {getDayStart} from '@domain/time/days'
 import {updateConfig} from '@store/configSlice'
 import {advanceTime} from '@test/renderApp'
 
-import {createDailySamples, pressControl, renderMetric, selectEarlierValue, TODAY} from './metricDetailSupport'
+import {createDailySamples, pressControl, renderMetric, selectEarlierValue, TODAY} from './helpers'
 
 const watchSamples = createDailySamples('restingHR', [50, 52, null, 54])
 const samples = [...watchSamples, ...createDailySamples('restingHR', [null, 55, 61, 59], 'ring')]

@@ -3,7 +3,7 @@ import {Rect} from 'react-native-svg'
 
 import {METRIC_TYPES} from '@data/models/metric'
 
-import {createDailySamples, pressControl, renderMetric, selectEarlierValue} from './metricDetailSupport'
+import {createDailySamples, pressControl, renderMetric, selectEarlierValue} from './helpers'
 
 const steps = createDailySamples('steps', [...Array(28).fill(5000), ...Array(6).fill(6000), 7500, 400])
 

@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native'
 
 import {getDayStart} from '@domain/time/days'
 
-import {createDailySamples, pressControl, renderMetric, selectEarlierValue} from './metricDetailSupport'
+import {createDailySamples, pressControl, renderMetric, selectEarlierValue} from './helpers'
 
 /** 1,000 on 2 December, rising by 100 a day to 4,900 today. */
 const steps = createDailySamples(
