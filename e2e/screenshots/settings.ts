@@ -1,13 +1,12 @@
 import type {Page} from '@playwright/test'
 
+import {clickAll} from '../support/clickAll'
 import type {Screenshot} from '../support/Screenshot'
 
 const SETTINGS = {path: '/settings'}
 const PAYWALL = {path: '/paywall'}
 const ZONES = {path: '/settings/zones'}
 const ACCESS = {path: '/settings/access', height: 1000}
-
-const clickTestId = (testId: string) => (page: Page) => page.getByTestId(testId).click()
 
 async function importTextFile(page: Page): Promise<void> {
   const fileChooserPromise = page.waitForEvent('filechooser')
@@ -18,17 +17,17 @@ async function importTextFile(page: Page): Promise<void> {
 export const screenshots: Screenshot[] = [
   {name: 'settings', ...SETTINGS, height: 1320},
   {name: 'settings-pro', ...SETTINGS, parameters: {pro: '1'}},
-  {name: 'settings-units', ...SETTINGS, prepare: clickTestId('settings-units')},
-  {name: 'settings-language', ...SETTINGS, prepare: clickTestId('settings-language')},
-  {name: 'settings-appearance', ...SETTINGS, prepare: clickTestId('settings-appearance')},
+  {name: 'settings-units', ...SETTINGS, prepare: clickAll('settings-units')},
+  {name: 'settings-language', ...SETTINGS, prepare: clickAll('settings-language')},
+  {name: 'settings-appearance', ...SETTINGS, prepare: clickAll('settings-appearance')},
   {name: 'settings-import-rejected', ...SETTINGS, prepare: importTextFile},
   {name: 'paywall', ...PAYWALL},
   {name: 'paywall-returning', ...PAYWALL, parameters: {billing: 'returning'}},
   {name: 'paywall-loading', ...PAYWALL, parameters: {billing: 'slow'}},
   {name: 'paywall-unavailable', ...PAYWALL, parameters: {billing: 'unavailable'}},
-  {name: 'paywall-cancelled', ...PAYWALL, parameters: {billing: 'cancelled'}, prepare: clickTestId('paywall-purchase')},
-  {name: 'paywall-refused', ...PAYWALL, parameters: {billing: 'refused'}, prepare: clickTestId('paywall-purchase')},
-  {name: 'paywall-nothing-to-restore', ...PAYWALL, prepare: clickTestId('paywall-restore')},
+  {name: 'paywall-cancelled', ...PAYWALL, parameters: {billing: 'cancelled'}, prepare: clickAll('paywall-purchase')},
+  {name: 'paywall-refused', ...PAYWALL, parameters: {billing: 'refused'}, prepare: clickAll('paywall-purchase')},
+  {name: 'paywall-nothing-to-restore', ...PAYWALL, prepare: clickAll('paywall-restore')},
   {name: 'paywall-already-pro', ...PAYWALL, parameters: {pro: '1'}},
   {name: 'zones', ...ZONES},
   {name: 'zones-android', ...ZONES, parameters: {scenario: 'android'}},
@@ -41,5 +40,5 @@ export const screenshots: Screenshot[] = [
   {name: 'about', path: '/about'},
   {name: 'privacy', path: '/privacy', height: 1500},
   {name: 'licenses', path: '/licenses'},
-  {name: 'licenses-expanded', path: '/licenses', prepare: clickTestId('license-ISC')}
+  {name: 'licenses-expanded', path: '/licenses', prepare: clickAll('license-ISC')}
 ]

@@ -25,12 +25,14 @@ interface Props {
   testID?: string
 }
 
-/** A 36 pt pill inside a 44 pt target. */
+/** A 36 pt pill inside a 44 pt target. A disabled one loses its fill, and its label stays legible. */
 export function Chip(props: Props): ReactElement {
   const {label, isSelected, isDisabled, icon, trailingIcon, hasProMark, background = 'surface', role = 'button'} = props
   const {colors} = useTheme()
   const {t} = useLocalization()
-  const textColor = isSelected ? 'background' : 'textSecondary'
+  const restingTextColor = isDisabled ? 'textMuted' : 'textSecondary'
+  const textColor = isSelected ? 'background' : restingTextColor
+  const restingStyle = isDisabled ? [styles.outline, {outlineColor: colors.border}] : {backgroundColor: colors[background]}
   return (
     <Touchable
       testID={props.testID}
@@ -39,8 +41,8 @@ export function Chip(props: Props): ReactElement {
       {...(role === 'button' ? {'aria-selected': isSelected} : {'aria-checked': isSelected})}
       disabled={isDisabled}
       onPress={props.onPress}
-      style={[styles.target, isDisabled && styles.disabled]}>
-      <View style={[styles.pill, {backgroundColor: colors[isSelected ? 'textPrimary' : background]}]}>
+      style={styles.target}>
+      <View style={[styles.pill, isSelected ? {backgroundColor: colors.textPrimary} : restingStyle]}>
         {icon && <Icon name={icon} size={16} color={textColor} />}
         <Text variant="labelLarge" color={textColor} style={styles.label}>
           {label}
@@ -54,7 +56,7 @@ export function Chip(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   target: {justifyContent: 'center', maxWidth: '100%', paddingVertical: SPACING.xs},
-  disabled: {opacity: 0.45},
+  outline: {outlineWidth: 1, outlineStyle: 'dashed'},
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
