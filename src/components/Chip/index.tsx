@@ -32,7 +32,9 @@ export function Chip(props: Props): ReactElement {
   const {t} = useLocalization()
   const restingTextColor = isDisabled ? 'textMuted' : 'textSecondary'
   const textColor = isSelected ? 'background' : restingTextColor
-  const restingStyle = isDisabled ? [styles.outline, {outlineColor: colors.border}] : {backgroundColor: colors[background]}
+  const restingStyle = isDisabled
+    ? [styles.outline, {outlineColor: colors.border}]
+    : {backgroundColor: colors[background]}
   return (
     <Touchable
       testID={props.testID}

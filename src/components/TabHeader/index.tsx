@@ -15,7 +15,7 @@ interface Props {
 export function TabHeader({title, overline, children}: Props): ReactElement {
   return (
     <View style={styles.header}>
-      <View style={overline ? styles.titles : styles.singleTitle}>
+      <View style={styles.titles}>
         {overline && (
           <Text variant="overline" color="accent" maxFontSizeMultiplier={1.4}>
             {overline}
@@ -33,7 +33,6 @@ export function TabHeader({title, overline, children}: Props): ReactElement {
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     gap: SPACING.sm,
     minHeight: 72,
@@ -41,7 +40,5 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.md,
     paddingBottom: SPACING.sm
   },
-  titles: {flex: 1},
-  // Keeps its own width, so that controls that do not fit beside it move below it.
-  singleTitle: {flexGrow: 1, maxWidth: '100%'}
+  titles: {flex: 1}
 })

@@ -101,6 +101,7 @@ const styles = StyleSheet.create({
   preview: {
     flexDirection: 'row',
     alignItems: 'center',
+    marginLeft: 'auto',
     minWidth: PREVIEW_DAY_COUNT * COLUMN_WIDTH,
     minHeight: BAR_AREA_HEIGHT + 2 * SPACING.lg,
     paddingRight: SPACING.md

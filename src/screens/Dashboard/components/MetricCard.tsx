@@ -9,6 +9,7 @@ import {Skeleton} from '@components/Skeleton'
 import {Touchable} from '@components/Touchable'
 import type {MetricType} from '@data/models/metric'
 import type {DayKey} from '@data/models/time'
+import {useIsLargeText} from '@hooks/useIsLargeText'
 import {useLocalization} from '@i18n/localization'
 import {useMetricCard} from '@queries/dashboard/useMetricCard'
 import {RADIUS, SPACING} from '@styles/layout'
@@ -44,6 +45,7 @@ export const MetricCard = memo(function MetricCard({type, day, today, onMove}: P
     subject &&
     (selectedDay === day ? describeCard(subject, localization) : describeEarlierDay(selectedDay, subject, localization))
   const hasFailed = !data && error !== null
+  const isStacked = useIsLargeText() || hasFailed
   const valueTestId = `metric-value-${type}`
 
   function liftCard(): void {
@@ -52,7 +54,7 @@ export const MetricCard = memo(function MetricCard({type, day, today, onMove}: P
   }
 
   return (
-    <View style={[styles.card, hasFailed && styles.failedCard, isDragged && styles.draggedCard]}>
+    <View style={[styles.card, isStacked && styles.stackedCard, isDragged && styles.draggedCard]}>
       <Touchable
         testID={`metric-card-${type}`}
         accessibilityActions={[
@@ -62,7 +64,7 @@ export const MetricCard = memo(function MetricCard({type, day, today, onMove}: P
         onAccessibilityAction={event => onMove(type, event.nativeEvent.actionName === 'moveUp' ? -1 : 1)}
         onPress={() => navigation.navigate('MetricDetail', {type, day: selectedDay})}
         onLongPress={liftCard}
-        style={hasFailed ? styles.failedSummary : styles.summary}>
+        style={isStacked ? styles.stackedSummary : styles.summary}>
         <CardTitle type={type} isRefreshing={isFetching && data !== undefined} />
         {text && <CardValue text={text} variant="headlineSmall" isStale={error !== null} testID={valueTestId} />}
         {!data && !hasFailed && (
@@ -99,10 +101,10 @@ const useStyles = createStyles(({colors}) => ({
     borderWidth: 1,
     borderColor: colors.surface
   },
-  failedCard: {flexDirection: 'column'},
+  stackedCard: {flexDirection: 'column'},
   draggedCard: {borderColor: colors.accent},
   summary: {flex: 1, gap: SPACING.xxs, paddingVertical: 13, paddingLeft: 15, paddingRight: SPACING.sm},
-  failedSummary: {paddingTop: 13, paddingHorizontal: 15},
+  stackedSummary: {paddingTop: 13, paddingHorizontal: 15},
   skeleton: {gap: SPACING.sm, paddingTop: SPACING.xs},
   error: {marginTop: -SPACING.xs, paddingHorizontal: 15, paddingBottom: SPACING.sm}
 }))

@@ -9,6 +9,7 @@ import {ACTIVITIES} from '@data/models/activityTable'
 import type {Period} from '@domain/ranges/periods'
 import {getActivityShares, getZoneShares} from '@domain/trainingLoad/loadShares'
 import type {ScoredWorkout} from '@domain/trainingLoad/trainingLoad'
+import {useIsLargeText} from '@hooks/useIsLargeText'
 import {useLocalization} from '@i18n/localization'
 import {RADIUS, SPACING} from '@styles/layout'
 import {useTheme, ZONE_COLORS} from '@styles/theme'
@@ -22,6 +23,7 @@ interface Share {
 function ShareBars({title, shares}: {title: string; shares: Share[]}): ReactElement {
   const {format} = useLocalization()
   const {colors} = useTheme()
+  const isLargeText = useIsLargeText()
   return (
     <View style={styles.group}>
       <Text role="heading" variant="overline">
@@ -29,7 +31,7 @@ function ShareBars({title, shares}: {title: string; shares: Share[]}): ReactElem
       </Text>
       {shares.map(({label, color, percent}) => (
         <View key={label} accessible testID="load-share" style={styles.row}>
-          <Text variant="bodyMedium" style={styles.label}>
+          <Text variant="bodyMedium" style={isLargeText ? styles.labelAbove : styles.label}>
             {label}
           </Text>
           <View style={[styles.track, {backgroundColor: colors.surfaceRaised}]}>
@@ -76,8 +78,9 @@ const BAR_HEIGHT = 8
 const styles = StyleSheet.create({
   card: {gap: SPACING.lg},
   group: {gap: SPACING.sm},
-  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
+  row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm},
   label: {flex: 6},
+  labelAbove: {width: '100%'},
   track: {flex: 5, height: BAR_HEIGHT, borderRadius: RADIUS.full},
   bar: {minWidth: BAR_HEIGHT, height: BAR_HEIGHT, borderRadius: RADIUS.full},
   percent: {minWidth: 42}

@@ -6,6 +6,7 @@ export const useStyles = createStyles(({colors}) => ({
   bar: {flexDirection: 'row', gap: SPACING.xxs, height: 14, marginBottom: SPACING.xxs},
   barPart: {flexBasis: 0, minWidth: 3, borderRadius: SPACING.xs},
   row: {flexDirection: 'row', alignItems: 'center', columnGap: SPACING.sm},
+  wideTrack: {flex: 0, flexBasis: 'auto', width: '100%'},
   wrappingRow: {flexWrap: 'wrap'},
   name: {minWidth: 56},
   range: {minWidth: 54},

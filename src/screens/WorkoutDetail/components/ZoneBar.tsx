@@ -53,15 +53,11 @@ export function ZoneBar({zoneDurations, maxHR}: Props): ReactElement {
           <Text variant="bodySmall" color="textMuted" isTabular style={styles.range}>
             {formatRange(row)}
           </Text>
-          {!isLargeText && (
-            <View style={styles.track}>
-              {row.durationS > 0 && (
-                <View
-                  style={[styles.fill, {width: `${(100 * row.durationS) / longestS}%`, backgroundColor: row.fill}]}
-                />
-              )}
-            </View>
-          )}
+          <View style={[styles.track, isLargeText && styles.wideTrack]}>
+            {row.durationS > 0 && (
+              <View style={[styles.fill, {width: `${(100 * row.durationS) / longestS}%`, backgroundColor: row.fill}]} />
+            )}
+          </View>
           <Text
             testID={`zone-duration-${row.zone}`}
             variant="labelLarge"

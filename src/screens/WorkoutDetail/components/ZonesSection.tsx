@@ -10,6 +10,7 @@ import {SectionHeader} from '@components/SectionHeader'
 import {Skeleton} from '@components/Skeleton'
 import {Text} from '@components/Text'
 import type {WorkoutAnalysis} from '@domain/workouts/analyzeWorkout'
+import {useIsLargeText} from '@hooks/useIsLargeText'
 import {useOpenAccessSettings} from '@hooks/useOpenAccessSettings'
 import {useWorkoutZones} from '@hooks/useWorkoutZones'
 import {useLocalization} from '@i18n/localization'
@@ -36,6 +37,7 @@ function MissingHeartRate(): ReactElement {
 function TimeInZones({analysis}: {analysis: WorkoutAnalysis}): ReactElement {
   const {t} = useLocalization()
   const navigation = useNavigation()
+  const isLargeText = useIsLargeText()
   const query = useMaxHeartRate()
   const zoneDurations = useWorkoutZones(analysis, query.data?.bpm)
   const openZoneSettings = (): void => navigation.navigate('HeartRateZones')
@@ -48,8 +50,8 @@ function TimeInZones({analysis}: {analysis: WorkoutAnalysis}): ReactElement {
         maxHeartRate && zoneDurations ? (
           <>
             <ZoneBar zoneDurations={zoneDurations} maxHR={maxHeartRate.bpm} />
-            <View style={styles.footer}>
-              <Text variant="bodySmall" color="textMuted" style={styles.origin}>
+            <View style={!isLargeText && styles.footer}>
+              <Text variant="bodySmall" color="textMuted" style={!isLargeText && styles.origin}>
                 {t(`workoutDetail.zones.origin.${maxHeartRate.origin}`, {bpm: maxHeartRate.bpm})}
               </Text>
               <InlineAction label={t('workoutDetail.zones.change')} onPress={openZoneSettings} />
