@@ -18,3 +18,8 @@ export async function createLoaderApp({config = {}, ...fakeOptions} = {}) {
     createContext: () => createHealthContext(healthStore, store, clock.now())
   }
 }
+
+/** One loader context on fakes, for a test that needs neither the services nor the store. */
+export async function createLoaderContext(options = {}) {
+  return (await createLoaderApp(options)).createContext()
+}

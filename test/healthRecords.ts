@@ -1,4 +1,6 @@
-import {shiftDay} from '@domain/time/days'
+import {MINUTE_MS} from '@data/models/time'
+import {range} from 'd3-array'
+import {getTrailingRange, listDays, shiftDay} from '@domain/time/days'
 
 /** The day of the fake clock's default time, a Sunday. */
 export const TODAY = '2027-01-10'
@@ -8,12 +10,22 @@ export function parseTime(text) {
   return new Date(text.replace(' ', 'T')).getTime()
 }
 
-export function createSample(type, value, time = `${TODAY} 07:00`, sourceId = 'watch') {
-  return {type, value, start: parseTime(time), end: parseTime(time), sourceId, sourceName: sourceId}
+/** The local time `timeOfDay`, `daysAgo` days before `TODAY`. */
+export function getTime(daysAgo, timeOfDay = '07:00') {
+  return parseTime(`${shiftDay(TODAY, -daysAgo)} ${timeOfDay}`)
+}
+
+/** The builders take a time as epoch milliseconds, or as text for `parseTime`. */
+function toEpochMs(time) {
+  return typeof time === 'string' ? parseTime(time) : time
+}
+
+export function createSample(type, value, time = getTime(0), sourceId = 'watch') {
+  return {type, value, start: toEpochMs(time), end: toEpochMs(time), sourceId, sourceName: sourceId}
 }
 
 export function createSleepInterval(stage, start, end, sourceId = 'watch') {
-  return {stage, start: parseTime(start), end: parseTime(end), sourceId, sourceName: sourceId}
+  return {stage, start: toEpochMs(start), end: toEpochMs(end), sourceId, sourceName: sourceId}
 }
 
 /** Core sleep that starts on the evening before `day`. */
@@ -22,9 +34,15 @@ export function createNight(day, {bedtime = '23:00', wakeTime = '06:00', stage =
   return createSleepInterval(stage, `${bedDay} ${bedtime}`, `${day} ${wakeTime}`, sourceId)
 }
 
+/** `asleepMin` minutes of sleep without stages that end at 07:00. */
+export function createUnstagedSleep(daysAgo, asleepMin = 480) {
+  const end = getTime(daysAgo, '07:00')
+  return createSleepInterval('asleep', end - asleepMin * MINUTE_MS, end)
+}
+
 /** The `dayCount` days that end on `lastDay`, ascending. */
 export function listTrailingDays(dayCount, lastDay = TODAY) {
-  return Array.from({length: dayCount}, (_, index) => shiftDay(lastDay, index + 1 - dayCount))
+  return listDays(getTrailingRange(lastDay, dayCount))
 }
 
 /** One sample a day, of which the last is today's. A null value leaves its day out. */
@@ -32,4 +50,9 @@ export function createDailySamples(type, values) {
   return listTrailingDays(values.length).flatMap((day, index) =>
     values[index] === null ? [] : createSample(type, values[index], `${day} 07:00`)
   )
+}
+
+/** One sample on each of the `dayCount` days before today. */
+export function createBaseline(type, value, dayCount = 10, timeOfDay = '03:00') {
+  return range(1, dayCount + 1).map(daysAgo => createSample(type, value, getTime(daysAgo, timeOfDay)))
 }

@@ -2,13 +2,13 @@ import {DAY_MS, HOUR_MS, MINUTE_MS} from '@data/models/time'
 import {updateConfig} from '@store/configSlice'
 import {loadStore} from '@store/loadStore'
 import {updateProfile} from '@store/profileSlice'
-import {addHrvDrop, createBaselineSamples} from '@test/stressData'
+import {addHrvDrop, createStressBaseline} from '@test/stressData'
 
 import {createFakeServices, REFERENCE_TIME} from '../../../dev/fakes/createFakeServices'
 import {refreshInBackground} from '../refreshInBackground'
 
 async function createServices({config = {stressAlerts: true}, ...options} = {}) {
-  const services = createFakeServices({data: {samples: createBaselineSamples()}, ...options})
+  const services = createFakeServices({data: {samples: createStressBaseline()}, ...options})
   const store = await loadStore(services)
   store.dispatch(updateProfile({hasCompletedOnboarding: true}))
   store.dispatch(updateConfig(config))

@@ -1,3 +1,4 @@
+import {createSample} from '@test/healthRecords'
 import {act, screen} from '@testing-library/react-native'
 
 import {HOUR_MS} from '@data/models/time'
@@ -5,7 +6,7 @@ import {decodeOutline} from '@domain/workouts/outline'
 import {updateConfig} from '@store/configSlice'
 import {setEntitlement} from '@store/entitlementSlice'
 import {advanceTime, relaunchApp, renderApp, returnToForeground} from '@test/renderApp'
-import {createBaselineSamples, createSample} from '@test/stressData'
+import {createStressBaseline} from '@test/stressData'
 
 import {REFERENCE_TIME} from '../../../dev/fakes/createFakeServices'
 import {LIFETIME_ENTITLEMENT} from '../../../dev/fakes/FakeBilling'
@@ -14,7 +15,7 @@ import {GeneratedHistory} from '../../../dev/generator/GeneratedHistory'
 const config = {starMetric: 'hrv'}
 
 function createData() {
-  return {samples: [...createBaselineSamples(), createSample('hrv', REFERENCE_TIME - HOUR_MS, 62)]}
+  return {samples: [...createStressBaseline(), createSample('hrv', 62, REFERENCE_TIME - HOUR_MS)]}
 }
 
 function getSnapshot(services) {
@@ -33,7 +34,7 @@ it('publishes nothing before onboarding', async () => {
 
 it('publishes new values after a refresh', async () => {
   const {services} = await renderApp({config, data: createData()})
-  services.healthStore.addData({samples: [createSample('hrv', REFERENCE_TIME - 1000, 70)]})
+  services.healthStore.addData({samples: [createSample('hrv', 70, REFERENCE_TIME - 1000)]})
   await returnToForeground()
   expect(getSnapshot(services).star.value).toBe(66)
 })

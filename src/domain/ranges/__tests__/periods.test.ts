@@ -1,3 +1,4 @@
+import {TODAY} from '@test/healthRecords'
 import fc from 'fast-check'
 
 import {CHART_RANGES} from '@data/models/time'
@@ -5,7 +6,6 @@ import {isDayInRange, listDays, shiftDay} from '@domain/time/days'
 
 import {findBucketIndex, getPeriod, getPeriodOffset} from '../periods'
 
-const TODAY = '2027-01-10'
 const rangeArbitrary = fc.constantFrom(...CHART_RANGES)
 const dayArbitrary = fc.integer({min: -1500, max: 0}).map(dayCount => shiftDay(TODAY, dayCount))
 

@@ -1,7 +1,7 @@
+import {TODAY} from '@test/healthRecords'
 import {getPeriod} from '../periods'
 import {getRangeStatistics} from '../rangeStatistics'
 
-const TODAY = '2027-01-10'
 const week = getPeriod('week', TODAY)
 const values = [
   {day: '2027-01-01', value: 50_000},

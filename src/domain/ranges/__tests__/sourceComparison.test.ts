@@ -1,7 +1,7 @@
+import {TODAY} from '@test/healthRecords'
 import {getPeriod} from '../periods'
 import {compareSources} from '../sourceComparison'
 
-const TODAY = '2027-01-10'
 const week = getPeriod('week', TODAY)
 const watchValues = [
   {day: '2027-01-07', value: 20_000},

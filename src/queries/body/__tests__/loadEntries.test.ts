@@ -1,7 +1,7 @@
 import {createHealthContext} from '@queries/core/healthContext'
 import {updateConfig} from '@store/configSlice'
 import {loadStore} from '@store/loadStore'
-import {createBodyServices, createSample} from '@test/bodyData'
+import {createBodyServices, createMeasurement} from '@test/bodyData'
 
 import {loadEntries} from '../loadEntries'
 
@@ -15,7 +15,7 @@ async function createContext(storeOptions, config = {}) {
 
 const listValues = ({entries}) => entries.map(({sample}) => sample.value)
 const createDailySamples = dayCount =>
-  Array.from({length: dayCount}, (_, daysAgo) => createSample('weight', 70 + daysAgo / 100, daysAgo))
+  Array.from({length: dayCount}, (_, daysAgo) => createMeasurement('weight', 70 + daysAgo / 100, daysAgo))
 
 test('every entry is listed once, newest first, across windows', async () => {
   const samples = createDailySamples(900)
@@ -31,7 +31,7 @@ test('the last entry of a page has the value before it', async () => {
 
 test('a gap of years costs one more read', async () => {
   const {context, healthStore} = await createContext({
-    samples: [createSample('weight', 80, 3000), createSample('weight', 70, 0)]
+    samples: [createMeasurement('weight', 80, 3000), createMeasurement('weight', 70, 0)]
   })
   const query = jest.spyOn(healthStore, 'query')
 
@@ -48,15 +48,15 @@ test('the first entries cost one read, however long the history', async () => {
 })
 
 test('a source that is turned off does not end the paging', async () => {
-  const samples = [createSample('weight', 80, 2000), createSample('weight', 75, 500, {sourceId: 'phone'})]
+  const samples = [createMeasurement('weight', 80, 2000), createMeasurement('weight', 75, 500, {sourceId: 'phone'})]
   const {context} = await createContext({samples}, {disabledSources: {weight: ['phone']}})
   expect(listValues(await loadEntries(context, 'weight', 100))).toEqual([80])
 })
 
 describe('within 5 minutes of a preferred source’s sample', () => {
   const CONFIG = {sourcePriority: {weight: ['scale']}}
-  const preferredSample = createSample('weight', 70, 0)
-  const duplicate = createSample('weight', 70.1, 0, {timeOfDay: '07:02', sourceId: 'phone'})
+  const preferredSample = createMeasurement('weight', 70, 0)
+  const duplicate = createMeasurement('weight', 70.1, 0, {timeOfDay: '07:02', sourceId: 'phone'})
 
   test('another app’s sample is merged', async () => {
     const {context} = await createContext({samples: [preferredSample, duplicate]}, CONFIG)

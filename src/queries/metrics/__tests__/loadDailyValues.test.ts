@@ -1,5 +1,5 @@
+import {createLoaderContext} from '@test/createLoaderApp'
 import {getTrailingRange} from '@domain/time/days'
-import {createTestContext} from '@test/createTestContext'
 import {createNight, createSample, listTrailingDays, parseTime, TODAY} from '@test/healthRecords'
 
 import {loadDailyValues} from '../loadDailyValues'
@@ -11,7 +11,7 @@ async function loadValues(
   samples,
   {dayCount = 1, lastDay = TODAY, sourceId, sleepIntervals = [], ...options} = {}
 ) {
-  const context = await createTestContext({data: {sources: SOURCES, samples, sleepIntervals}, ...options})
+  const context = await createLoaderContext({data: {sources: SOURCES, samples, sleepIntervals}, ...options})
   const values = await loadDailyValues(context, type, getTrailingRange(lastDay, dayCount), sourceId)
   return values.map(({value}) => value)
 }

@@ -1,4 +1,4 @@
-import {createTestContext} from '@test/createTestContext'
+import {createLoaderContext} from '@test/createLoaderApp'
 import {createNight, createSample, listTrailingDays, TODAY} from '@test/healthRecords'
 
 import {loadActivityRings} from '../loadActivityRings'
@@ -7,7 +7,7 @@ import {loadRecentChanges} from '../loadRecentChanges'
 
 describe('the reading of a card', () => {
   async function loadReading(type, data, config) {
-    return (await loadMetricOverview(await createTestContext({data, config}), type, TODAY)).reading
+    return (await loadMetricOverview(await createLoaderContext({data, config}), type, TODAY)).reading
   }
 
   it('is never the total of an earlier day', async () => {
@@ -58,12 +58,12 @@ describe('loadRecentChanges', () => {
   })
 
   it('ranks the readable metrics when others are denied', async () => {
-    const context = await createTestContext({data: createData(), behavior: {deniedReadTypes: ['steps']}})
+    const context = await createLoaderContext({data: createData(), behavior: {deniedReadTypes: ['steps']}})
     expect(await loadRecentChanges(context, TODAY)).toMatchObject([{type: 'hrv', deltaPct: 20}])
   })
 
   it('gives no ranking when a metric fails', async () => {
-    const context = await createTestContext({
+    const context = await createLoaderContext({
       data: createData(),
       behavior: {readError: 'failed', failingTypes: ['steps']}
     })
@@ -72,7 +72,7 @@ describe('loadRecentChanges', () => {
 })
 
 describe('loadActivityRings', () => {
-  const loadRings = async options => loadActivityRings(await createTestContext(options), TODAY)
+  const loadRings = async options => loadActivityRings(await createLoaderContext(options), TODAY)
 
   it('takes each goal from the store, else from the settings', async () => {
     const rings = await loadRings({data: {ringGoals: {activeEnergy: 720}}})
@@ -98,6 +98,6 @@ it('bases the trend of an old weight on the entries before it', async () => {
     ...listTrailingDays(20, '2026-10-12').map(day => createSample('weight', 80, `${day} 07:00`)),
     createSample('weight', 70, '2026-10-13 07:00')
   ]
-  const {summary} = await loadMetricOverview(await createTestContext({data: {samples}}), 'weight', TODAY)
+  const {summary} = await loadMetricOverview(await createLoaderContext({data: {samples}}), 'weight', TODAY)
   expect(summary.trend).toBeCloseTo(78.67)
 })

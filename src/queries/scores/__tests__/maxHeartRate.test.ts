@@ -1,6 +1,7 @@
+import {createSample, getTime} from '@test/healthRecords'
 import {updateProfile} from '@store/profileSlice'
 import {createLoaderApp} from '@test/createLoaderApp'
-import {createHeartRate, createRun, createRunData, createSample, getTime} from '@test/scoreData'
+import {createHeartRate, createRun, createRunData} from '@test/runRecords'
 
 import {loadMaxHeartRate} from '../maxHeartRate'
 
@@ -19,7 +20,7 @@ describe('loadMaxHeartRate', () => {
 
   it('ignores a higher heart rate outside workouts', async () => {
     const app = await createLoaderApp({data: createDataWithPeak(186)})
-    app.healthStore.addData({samples: [createSample('heartRate', 210, getTime(1, 15))]})
+    app.healthStore.addData({samples: [createSample('heartRate', 210, getTime(1, '15:00'))]})
     expect(await loadMaxHeartRate(app.createContext())).toEqual({bpm: 186, origin: 'recorded'})
   })
 

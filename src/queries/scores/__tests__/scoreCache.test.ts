@@ -1,3 +1,4 @@
+import {createBaseline, createSample, createUnstagedSleep, getTime, TODAY} from '@test/healthRecords'
 import fc from 'fast-check'
 
 import {HOUR_MS} from '@data/models/time'
@@ -7,16 +8,7 @@ import {updateConfig} from '@store/configSlice'
 import {setEffortRating} from '@store/effortRatingsSlice'
 import {loadStore} from '@store/loadStore'
 import {createLoaderApp} from '@test/createLoaderApp'
-import {
-  createBaseline,
-  createHeartRate,
-  createNight,
-  createRun,
-  createRunData,
-  createSample,
-  getTime,
-  TODAY
-} from '@test/scoreData'
+import {createHeartRate, createRun, createRunData} from '@test/runRecords'
 
 import {loadDailyScores} from '../dailyScores'
 import {loadTrainingLoad} from '../trainingLoad'
@@ -26,10 +18,10 @@ const EMPTY_CACHE = {getEntries: () => ({}), saveEntries: () => {}, deleteEntrie
 const VITAL_SAMPLES = [
   ...createBaseline('hrv', 60),
   ...createBaseline('restingHR', 50),
-  createSample('hrv', 62, getTime(0, 3)),
-  createSample('restingHR', 50, getTime(0, 7))
+  createSample('hrv', 62, getTime(0, '03:00')),
+  createSample('restingHR', 50, getTime(0, '07:00'))
 ]
-const STRESS_SAMPLES = [createSample('hrv', 30, getTime(0, 14)), createSample('heartRate', 95, getTime(0, 14, 2))]
+const STRESS_SAMPLES = [createSample('hrv', 30, getTime(0, '14:00')), createSample('heartRate', 95, getTime(0, '14:02'))]
 
 async function loadAcuteLoad(app) {
   return (await loadTrainingLoad(app.createContext(), TODAY)).acuteLoad
@@ -56,7 +48,7 @@ describe('cached workout loads', () => {
   it("keeps today's workout cached while later samples of the day arrive", async () => {
     const app = await createAppWithCachedLoads()
     const getWorkoutSeries = jest.spyOn(app.healthStore, 'getWorkoutSeries')
-    app.healthStore.addData({samples: [createSample('heartRate', 70, getTime(0, 17))]})
+    app.healthStore.addData({samples: [createSample('heartRate', 70, getTime(0, '17:00'))]})
     await loadAcuteLoad(app)
     expect(getWorkoutSeries).not.toHaveBeenCalled()
   })
@@ -121,7 +113,7 @@ describe('daily scores', () => {
     const data = {
       workouts,
       samples: [...samples, ...VITAL_SAMPLES, ...STRESS_SAMPLES],
-      sleepIntervals: [createNight(0, 432)]
+      sleepIntervals: [createUnstagedSleep(0, 432)]
     }
     const app = await createLoaderApp({data, config: {maxHR: 200}})
     expect(await loadDailyScores(app.createContext(), TODAY)).toEqual({
@@ -171,13 +163,13 @@ describe('any sequence of changes', () => {
     fc
       .integer({min: 20, max: 90})
       .map(
-        value => app => app.healthStore.addData({samples: [createSample('hrv', value, getTime(0, 14, value % 10))]})
+        value => app => app.healthStore.addData({samples: [createSample('hrv', value, getTime(0, `14:0${value % 10}`))]})
       ),
     bpm.map(
       value => app =>
-        app.healthStore.addData({samples: [createSample('heartRate', value / 2, getTime(0, 14, value % 10))]})
+        app.healthStore.addData({samples: [createSample('heartRate', value / 2, getTime(0, `14:0${value % 10}`))]})
     ),
-    daysAgo.map(days => app => app.healthStore.addData({sleepIntervals: [createNight(days, 400)]})),
+    daysAgo.map(days => app => app.healthStore.addData({sleepIntervals: [createUnstagedSleep(days, 400)]})),
     fc.constantFrom(undefined, 175, 205).map(maxHR => app => app.store.dispatch(updateConfig({maxHR}))),
     fc
       .constantFrom({}, {hrv: ['watch']}, {heartRate: ['watch']})

@@ -1,5 +1,5 @@
 import {createLoaderApp} from '@test/createLoaderApp'
-import {createRun} from '@test/scoreData'
+import {createRun} from '@test/runRecords'
 
 import {loadSuggestedEffort} from '../suggestedEffort'
 

@@ -1,10 +1,10 @@
-import {createTestContext} from '@test/createTestContext'
+import {createLoaderContext} from '@test/createLoaderApp'
 import {createNight, createSample, listTrailingDays, parseTime, TODAY} from '@test/healthRecords'
 
 import {loadOvernightVital, loadOvernightVitals} from '../loadOvernightVitals'
 
 function createContext(samples, behavior) {
-  return createTestContext({
+  return createLoaderContext({
     data: {samples, sleepIntervals: listTrailingDays(31).map(day => createNight(day))},
     behavior
   })

@@ -1,9 +1,10 @@
+import {getTime, TODAY} from '@test/healthRecords'
 import {range} from 'd3-array'
 
 import {getTrailingRange} from '@domain/time/days'
 import {setEffortRating} from '@store/effortRatingsSlice'
 import {createLoaderApp} from '@test/createLoaderApp'
-import {createHeartRate, createRun, getTime, TODAY} from '@test/scoreData'
+import {createHeartRate, createRun} from '@test/runRecords'
 
 import {loadDuplicateSourceNames, loadWorkouts} from '../loadWorkouts'
 
@@ -83,8 +84,8 @@ describe('loadWorkouts', () => {
   })
 
   it('drops a copy that starts after midnight when the kept workout starts before it', async () => {
-    const lateRun = createRun(1, {start: getTime(1, 23, 59)})
-    const app = await createLoaderApp({data: {workouts: [lateRun, createCopy(lateRun, {start: getTime(0, 0, 1)})]}})
+    const lateRun = createRun(1, {start: getTime(1, '23:59')})
+    const app = await createLoaderApp({data: {workouts: [lateRun, createCopy(lateRun, {start: getTime(0, '00:01')})]}})
     expect(await loadIds(app, getTrailingRange(TODAY, 1))).toEqual([])
   })
 

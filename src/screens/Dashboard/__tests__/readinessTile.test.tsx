@@ -1,9 +1,10 @@
+import {createBaseline, createSample, getTime} from '@test/healthRecords'
 import {fireEvent, screen} from '@testing-library/react-native'
 
 import {advanceTime, renderApp} from '@test/renderApp'
-import {createBaseline, createRunData, createSample, getTime} from '@test/scoreData'
+import {createRunData} from '@test/runRecords'
 
-const TODAYS_HRV = createSample('hrv', 62, getTime(0, 3))
+const TODAYS_HRV = createSample('hrv', 62, getTime(0, '03:00'))
 const SCORED_DATA = {samples: [...createBaseline('hrv', 60), TODAYS_HRV]}
 
 describe('ReadinessTile', () => {

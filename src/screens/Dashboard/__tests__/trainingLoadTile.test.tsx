@@ -1,7 +1,8 @@
+import {createBaseline} from '@test/healthRecords'
 import {fireEvent, screen} from '@testing-library/react-native'
 
 import {advanceTime, renderApp} from '@test/renderApp'
-import {createBaseline, createRunData} from '@test/scoreData'
+import {createRunData} from '@test/runRecords'
 
 /** Two of the five runs in the 28 days fall in the last 7. */
 const RUN_OPTIONS = {data: createRunData([1, 4, 10, 15, 20, 40]), config: {maxHR: 200}}

@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native'
 
-import {createBodyServices, createSample, enterText, listStoredSamples, pressButton, pressElement} from '@test/bodyData'
+import {createBodyServices, createMeasurement, enterText, listStoredSamples, pressButton, pressElement} from '@test/bodyData'
 import {advanceTime, renderApp, returnToForeground} from '@test/renderApp'
 
 async function renderForm({path = '/log/weight', config, ...storeOptions} = {}) {
@@ -9,7 +9,7 @@ async function renderForm({path = '/log/weight', config, ...storeOptions} = {}) 
 
 const getInput = () => screen.getByTestId('measurement-input')
 const selectUnit = name => pressElement(screen.getByRole('radio', {name}))
-const LAST_WEIGHT = {samples: [createSample('weight', 72.94, 400)]}
+const LAST_WEIGHT = {samples: [createMeasurement('weight', 72.94, 400)]}
 
 describe('validation', () => {
   test('acceptance 6: 900 kg disables Save and shows the range', async () => {

@@ -1,15 +1,8 @@
+import {getTime} from '@test/healthRecords'
 import {fireEvent, screen} from '@testing-library/react-native'
 
 import {HealthStoreError} from '@service/healthStore/HealthStoreError'
-import {
-  createBodyServices,
-  createSample,
-  enterText,
-  getTime,
-  listStoredSamples,
-  pressButton,
-  pressElement
-} from '@test/bodyData'
+import {createBodyServices, createMeasurement, enterText, listStoredSamples, pressButton, pressElement} from '@test/bodyData'
 import {advanceTime, renderApp, returnToForeground} from '@test/renderApp'
 
 async function renderPath(path, {config, ...storeOptions} = {}) {
@@ -39,7 +32,7 @@ test('a save from a deep link ends on the metric’s detail', async () => {
 })
 
 test('a saved weight updates the dashboard’s weight and BMI', async () => {
-  await renderPath('/log/weight', {samples: [createSample('weight', 90, 1), createSample('height', 2, 900)]})
+  await renderPath('/log/weight', {samples: [createMeasurement('weight', 90, 1), createMeasurement('height', 2, 900)]})
   await saveText('88')
   await pressButton('Back')
 
@@ -48,7 +41,7 @@ test('a saved weight updates the dashboard’s weight and BMI', async () => {
 })
 
 test('a height in feet and inches ends on BMI', async () => {
-  await renderPath('/log/height', {samples: [createSample('weight', 72.5, 1)], config: {units: 'imperial'}})
+  await renderPath('/log/height', {samples: [createMeasurement('weight', 72.5, 1)], config: {units: 'imperial'}})
   await enterText('10', 'measurement-inches-input')
   await saveText('5')
 
@@ -68,7 +61,7 @@ test('a backdated entry is saved at the picked time and shown on the detail', as
 })
 
 test('a save returns the detail from an earlier period to the new entry', async () => {
-  await renderPath('/metrics/weight', {samples: [createSample('weight', 80, 40)]})
+  await renderPath('/metrics/weight', {samples: [createMeasurement('weight', 80, 40)]})
   await pressButton(/Previous/)
   await pressButton('Log weight')
   await saveText('72.5')
@@ -150,7 +143,7 @@ describe('denied write access', () => {
 })
 
 describe('editing', () => {
-  const ownSamples = [createSample('weight', 72.5748, 2)]
+  const ownSamples = [createMeasurement('weight', 72.5748, 2)]
   const EDIT_PATH = `/log/weight?clientId=own-0&time=${getTime(2)}`
 
   test('replaces the entry and keeps its time', async () => {

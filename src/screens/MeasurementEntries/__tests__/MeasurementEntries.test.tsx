@@ -1,14 +1,14 @@
 import {fireEvent, screen} from '@testing-library/react-native'
 
-import {createBodyServices, createSample, enterText, listStoredSamples, pressButton} from '@test/bodyData'
+import {createBodyServices, createMeasurement, enterText, listStoredSamples, pressButton} from '@test/bodyData'
 import {advanceTime, renderApp} from '@test/renderApp'
 
 async function renderEntries(storeOptions) {
   return renderApp({path: '/entries/weight', services: await createBodyServices(storeOptions)})
 }
 
-const ENTRIES = {samples: [createSample('weight', 72.94, 1)], ownSamples: [createSample('weight', 72.46, 0)]}
-const DAILY_SAMPLES = Array.from({length: 150}, (_, daysAgo) => createSample('weight', 70, daysAgo))
+const ENTRIES = {samples: [createMeasurement('weight', 72.94, 1)], ownSamples: [createMeasurement('weight', 72.46, 0)]}
+const DAILY_SAMPLES = Array.from({length: 150}, (_, daysAgo) => createMeasurement('weight', 70, daysAgo))
 
 async function reachListEnd() {
   fireEvent(screen.getByTestId('entry-list'), 'endReached')

@@ -1,16 +1,16 @@
+import {createBaseline, createSample, createUnstagedSleep, getTime} from '@test/healthRecords'
 import {fireEvent, screen, within} from '@testing-library/react-native'
 import {range} from 'd3-array'
 
 import {advanceTime, renderApp, returnToForeground} from '@test/renderApp'
-import {createBaseline, createNight, createSample, getTime} from '@test/scoreData'
 
 const HRV_BASELINE = createBaseline('hrv', 60)
 const RESTING_HR_BASELINE = createBaseline('restingHR', 55)
-const TODAYS_HRV = createSample('hrv', 62, getTime(0, 3))
-const TODAYS_RESTING_HR = createSample('restingHR', 54, getTime(0, 8))
+const TODAYS_HRV = createSample('hrv', 62, getTime(0, '03:00'))
+const TODAYS_RESTING_HR = createSample('restingHR', 54, getTime(0, '08:00'))
 const COMPLETE_DATA = {
   samples: [...HRV_BASELINE, ...RESTING_HR_BASELINE, TODAYS_HRV, TODAYS_RESTING_HR],
-  sleepIntervals: [createNight(0, 432), ...range(1, 11).map(daysAgo => createNight(daysAgo))]
+  sleepIntervals: [createUnstagedSleep(0, 432), ...range(1, 11).map(daysAgo => createUnstagedSleep(daysAgo))]
 }
 
 function renderReadiness(options = {}) {

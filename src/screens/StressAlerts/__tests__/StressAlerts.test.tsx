@@ -2,12 +2,12 @@ import {fireEvent, screen} from '@testing-library/react-native'
 
 import {HOUR_MS} from '@data/models/time'
 import {advanceTime, renderApp, returnToForeground} from '@test/renderApp'
-import {addHrvDrop, createBaselineSamples} from '@test/stressData'
+import {addHrvDrop, createStressBaseline} from '@test/stressData'
 
 import {FakeNotifications} from '../../../../dev/fakes/FakeNotifications'
 
 function renderScreen(options) {
-  return renderApp({path: '/settings/stress-alerts', data: {samples: createBaselineSamples()}, ...options})
+  return renderApp({path: '/settings/stress-alerts', data: {samples: createStressBaseline()}, ...options})
 }
 
 function createNotifications(permission) {

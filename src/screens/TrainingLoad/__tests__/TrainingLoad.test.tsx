@@ -1,7 +1,8 @@
+import {getTime} from '@test/healthRecords'
 import {fireEvent, screen, within} from '@testing-library/react-native'
 
 import {advanceTime, renderApp} from '@test/renderApp'
-import {createRun, createRunData, getTime} from '@test/scoreData'
+import {createRun, createRunData} from '@test/runRecords'
 
 /** Two of the seven runs in the 28 days fall in the last 7. */
 const RUN_DATA = createRunData([0, 3, 8, 12, 16, 20, 24, 60])
@@ -131,7 +132,7 @@ describe('without data', () => {
   })
 
   it('says when earlier workouts cannot be read', async () => {
-    await renderTrainingLoad({behavior: {platform: 'healthConnect', historyStart: getTime(30, 0)}})
+    await renderTrainingLoad({behavior: {platform: 'healthConnect', historyStart: getTime(30, '00:00')}})
     expect(screen.getByText('Earlier data can’t be read')).toBeVisible()
   })
 

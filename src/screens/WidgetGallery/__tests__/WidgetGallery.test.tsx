@@ -1,8 +1,8 @@
+import {createSample} from '@test/healthRecords'
 import {fireEvent, screen} from '@testing-library/react-native'
 
 import {DAY_MS, HOUR_MS} from '@data/models/time'
 import {advanceTime, renderApp} from '@test/renderApp'
-import {createSample} from '@test/stressData'
 
 import {REFERENCE_TIME} from '../../../../dev/fakes/createFakeServices'
 
@@ -11,10 +11,10 @@ const START = REFERENCE_TIME - 2 * HOUR_MS
 /** HRV rose from 50 to 60 ms a week ago. */
 function createData() {
   const hrvSamples = Array.from({length: 35}, (_, index) =>
-    createSample('hrv', START - index * DAY_MS, index < 7 ? 60 : 50)
+    createSample('hrv', index < 7 ? 60 : 50, START - index * DAY_MS)
   )
   return {
-    samples: [...hrvSamples, createSample('spo2', START, 97)],
+    samples: [...hrvSamples, createSample('spo2', 97, START)],
     workouts: [
       {id: 'run', activityType: 'running', start: START, end: START + 2_838_000, distanceM: 9240, sourceId: 'watch'}
     ]

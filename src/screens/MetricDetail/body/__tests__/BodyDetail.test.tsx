@@ -1,21 +1,21 @@
 import {fireEvent, screen} from '@testing-library/react-native'
 
-import {createBodyServices, createSample, pressButton, pressElement} from '@test/bodyData'
+import {createBodyServices, createMeasurement, pressButton, pressElement} from '@test/bodyData'
 import {renderApp} from '@test/renderApp'
 
 async function renderDetail(type, samples, {behavior, ...options} = {}) {
   return renderApp({path: `/metrics/${type}`, services: await createBodyServices({samples, behavior}), ...options})
 }
 
-const WEEKLY_WEIGHTS = [81.5, 81, 80.5, 80].map((value, index) => createSample('weight', value, 21 - 7 * index))
-const HEIGHT = createSample('height', 2, 1500, {sourceId: 'phone'})
+const WEEKLY_WEIGHTS = [81.5, 81, 80.5, 80].map((value, index) => createMeasurement('weight', value, 21 - 7 * index))
+const HEIGHT = createMeasurement('height', 2, 1500, {sourceId: 'phone'})
 
 describe('weight', () => {
   test('the trend weights each entry by the time since the previous one', async () => {
     await renderDetail('weight', [
-      createSample('weight', 84, 50),
-      createSample('weight', 80, 1),
-      createSample('weight', 77, 0)
+      createMeasurement('weight', 84, 50),
+      createMeasurement('weight', 80, 1),
+      createMeasurement('weight', 77, 0)
     ])
     expect(screen.getByTestId('weight-trend')).toHaveTextContent('79.6 kg')
   })
@@ -38,15 +38,15 @@ describe('weight', () => {
 
   test('the day’s value is its latest entry, whatever the source priority', async () => {
     const samples = [
-      createSample('weight', 81, 0),
-      createSample('weight', 80.2, 0, {timeOfDay: '12:00', sourceId: 'phone'})
+      createMeasurement('weight', 81, 0),
+      createMeasurement('weight', 80.2, 0, {timeOfDay: '12:00', sourceId: 'phone'})
     ]
     await renderDetail('weight', samples, {config: {sourcePriority: {weight: ['scale', 'phone']}}})
     expect(screen.getByTestId('latest-value')).toHaveTextContent('80.2 kg')
   })
 
   test('an entry from before the range is shown with its date', async () => {
-    await renderDetail('weight', [createSample('weight', 81, 400)])
+    await renderDetail('weight', [createMeasurement('weight', 81, 400)])
     expect(screen.getByTestId('latest-value')).toHaveTextContent('81.0 kg')
     expect(screen.getByText('6 Dec 2025, 07:00')).toBeOnTheScreen()
   })
@@ -54,7 +54,7 @@ describe('weight', () => {
   test.each(['week', 'month', 'sixMonths', 'year'])('a scrub on %s reads the same entry and trend', async range => {
     await renderDetail(
       'weight',
-      [createSample('weight', 84, 8), createSample('weight', 80, 1), createSample('weight', 77, 0)],
+      [createMeasurement('weight', 84, 8), createMeasurement('weight', 80, 1), createMeasurement('weight', 77, 0)],
       {isPro: true}
     )
     await pressElement(screen.getByTestId(`segment-${range}`))
@@ -90,13 +90,13 @@ describe('weight', () => {
 
 describe('body fat', () => {
   test('fat mass and lean mass come from the latest day with both values', async () => {
-    await renderDetail('bodyFat', [...WEEKLY_WEIGHTS, createSample('bodyFat', 20, 7), createSample('bodyFat', 19, 1)])
+    await renderDetail('bodyFat', [...WEEKLY_WEIGHTS, createMeasurement('bodyFat', 20, 7), createMeasurement('bodyFat', 19, 1)])
     expect(screen.getByTestId('fat-mass')).toHaveTextContent('16.1 kg')
     expect(screen.getByTestId('lean-mass')).toHaveTextContent('64.4 kg')
   })
 
   test('without such a day, the composition says what to log', async () => {
-    await renderDetail('bodyFat', [...WEEKLY_WEIGHTS, createSample('bodyFat', 19, 1)])
+    await renderDetail('bodyFat', [...WEEKLY_WEIGHTS, createMeasurement('bodyFat', 19, 1)])
     expect(screen.getByText(/on the same day/)).toBeOnTheScreen()
   })
 })
@@ -108,7 +108,7 @@ describe('BMI', () => {
   })
 
   test('explains that a height newer than the weight is not used yet', async () => {
-    await renderDetail('bmi', [...WEEKLY_WEIGHTS, HEIGHT, createSample('height', 1.905, 0, {timeOfDay: '12:00'})])
+    await renderDetail('bmi', [...WEEKLY_WEIGHTS, HEIGHT, createMeasurement('height', 1.905, 0, {timeOfDay: '12:00'})])
     expect(screen.getByTestId('bmi-height')).toHaveTextContent(/190\.5 cm applies from your next weight200 cm/)
   })
 

@@ -1,10 +1,10 @@
 import {screen} from '@testing-library/react-native'
 
-import {createBodyServices, createSample, enterText, pressButton, pressElement} from '@test/bodyData'
+import {createBodyServices, createMeasurement, enterText, pressButton, pressElement} from '@test/bodyData'
 import {relaunchApp, renderApp} from '@test/renderApp'
 
 // The trend is 80.28 kg and falls by 0.5 kg a week.
-const samples = [81.5, 81, 80.5, 80].map((value, index) => createSample('weight', value, 21 - 7 * index))
+const samples = [81.5, 81, 80.5, 80].map((value, index) => createMeasurement('weight', value, 21 - 7 * index))
 const GOAL = {targetKg: 78, startKg: 82}
 
 async function renderWeight(weightGoal) {

@@ -1,24 +1,18 @@
+import {createSample, getTime} from './healthRecords'
 import {fireEvent, screen} from '@testing-library/react-native'
 
-import {shiftDay} from '@domain/time/days'
 
 import {createFakeServices} from '../dev/fakes/createFakeServices'
 import {advanceTime} from './renderApp'
 
-const TODAY = '2027-01-10'
 const SOURCES = [
   {id: 'scale', name: 'Smart Scale'},
   {id: 'phone', name: 'Phone'}
 ]
 
-/** The local time `timeOfDay`, `daysAgo` days before the fake clock's date. */
-export function getTime(daysAgo, timeOfDay = '07:00') {
-  return new Date(`${shiftDay(TODAY, -daysAgo)}T${timeOfDay}`).getTime()
-}
-
-export function createSample(type, value, daysAgo, {timeOfDay, sourceId = 'scale'} = {}) {
-  const time = getTime(daysAgo, timeOfDay)
-  return {type, value, start: time, end: time, sourceId}
+/** A sample of the scale, unless `sourceId` says otherwise. */
+export function createMeasurement(type, value, daysAgo, {timeOfDay, sourceId = 'scale'} = {}) {
+  return createSample(type, value, getTime(daysAgo, timeOfDay), sourceId)
 }
 
 /** Fakes whose store holds `samples` of other apps and `ownSamples` that Tidemark wrote. */
