@@ -1,8 +1,7 @@
-import {createSample, getTime} from './healthRecords'
 import {fireEvent, screen} from '@testing-library/react-native'
 
-
 import {createFakeServices} from '../dev/fakes/createFakeServices'
+import {createSample, getTime} from './healthRecords'
 import {advanceTime} from './renderApp'
 
 const SOURCES = [

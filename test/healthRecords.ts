@@ -1,5 +1,6 @@
-import {MINUTE_MS} from '@data/models/time'
 import {range} from 'd3-array'
+
+import {MINUTE_MS} from '@data/models/time'
 import {getTrailingRange, listDays, shiftDay} from '@domain/time/days'
 
 /** The day of the fake clock's default time, a Sunday. */

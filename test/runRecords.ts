@@ -1,7 +1,8 @@
-import {createSample, getTime} from './healthRecords'
 import {range} from 'd3-array'
 
 import {MINUTE_MS} from '@data/models/time'
+
+import {createSample, getTime} from './healthRecords'
 
 /** A 40-minute run at 09:00. */
 export function createRun(daysAgo, fields = {}) {

@@ -1,6 +1,6 @@
-import {createBaseline, createSample} from './healthRecords'
 import {MINUTE_MS} from '@data/models/time'
 
+import {createBaseline, createSample} from './healthRecords'
 
 /** Ten earlier days with an HRV of 60 ms and a resting heart rate of 55 bpm: the thresholds are 45 ms and 75 bpm. */
 export function createStressBaseline() {

@@ -3,7 +3,7 @@ import type {DayKey} from '@data/models/time'
 import type {Readiness, UnscoredReadiness} from '@domain/readiness/readiness'
 import {getReadinessLevel, MAX_SCORE, type ReadinessLevel} from '@domain/readiness/readinessScore'
 import {MORNING_CUTOFF_HOUR} from '@domain/readiness/readinessSeries'
-import {MIN_BASELINE_DAY_COUNT} from '@domain/statistics/ranges'
+import {MIN_BASELINE_DAY_COUNT} from '@domain/statistics/baseline'
 import type {Localization} from '@i18n/localization'
 
 const LEVEL_COLORS: Record<ReadinessLevel, AccentColor> = {high: 'accent', typical: 'body', low: 'warning'}

@@ -1,9 +1,9 @@
 import {calculateWorkoutLoad, isLoadEstimated} from '@domain/trainingLoad/workoutLoad'
 import {listWorkoutMetrics, type WorkoutMetric} from '@i18n/format/workoutMetrics'
 import {useLocalization} from '@i18n/localization'
-import {useMaxHeartRate} from '@queries/scores/maxHeartRate'
-import {useSavedEffort} from '@queries/workoutDetail/effortRating'
+import {useMaxHeartRate} from '@queries/scores/useMaxHeartRate'
 import type {WorkoutDetails} from '@queries/workoutDetail/loadWorkoutDetails'
+import {useSavedEffort} from '@queries/workoutDetail/useEffortRating'
 
 import {useWorkoutZones} from './useWorkoutZones'
 

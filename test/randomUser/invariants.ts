@@ -7,7 +7,7 @@ import {toDayKey} from '@domain/time/days'
 import {resolveLocaleSettings} from '@i18n/localeSettings'
 import {createLocalization} from '@i18n/localization'
 import {createHealthContext} from '@queries/core/healthContext'
-import {loadTrainingLoad} from '@queries/scores/trainingLoad'
+import {loadTrainingLoad} from '@queries/scores/loadTrainingLoad'
 import {loadStore} from '@store/loadStore'
 
 import {getText} from '../focusedScreen'

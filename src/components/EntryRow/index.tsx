@@ -7,7 +7,7 @@ import type {WritableType} from '@data/models/metric'
 import type {HealthSample} from '@data/models/sample'
 import type {DayKey} from '@data/models/time'
 import type {MeasurementEntry} from '@domain/body/entries'
-import {computeDisplayedChange, UNITS_BY_TYPE} from '@domain/body/measurementUnits'
+import {calculateDisplayedChange, UNITS_BY_TYPE} from '@domain/body/measurementUnits'
 import {formatDayAndTime, formatMeasurement} from '@i18n/format/measurementFormat'
 import {joinQuantity} from '@i18n/format/quantity'
 import {useLocalization} from '@i18n/localization'
@@ -26,7 +26,7 @@ export function EntryRow({type, entry: {sample, previousValue}, today, onPress}:
   const change =
     previousValue === undefined || type === 'height'
       ? null
-      : format.signedNumber(computeDisplayedChange(sample.value, previousValue, UNITS_BY_TYPE[type][units]), 1)
+      : format.signedNumber(calculateDisplayedChange(sample.value, previousValue, UNITS_BY_TYPE[type][units]), 1)
 
   return (
     <ListRow

@@ -11,7 +11,7 @@ import type {WritableType} from '@data/models/metric'
 import type {HealthSample} from '@data/models/sample'
 import {useHealthStoreName} from '@hooks/useHealthStoreName'
 import {useLocalization} from '@i18n/localization'
-import {useDeleteSample} from '@queries/body/sampleMutations'
+import {useDeleteSample} from '@queries/body/useSampleMutations'
 import {getHealthErrorCode} from '@service/healthStore/HealthStoreError'
 
 import {EntrySummary} from './EntrySummary'

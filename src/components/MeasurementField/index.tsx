@@ -10,7 +10,7 @@ import {
   parseMeasurementInput,
   stepMeasurementInput
 } from '@domain/body/measurementInput'
-import {computeDisplayedChange, UNITS_BY_TYPE} from '@domain/body/measurementUnits'
+import {calculateDisplayedChange, UNITS_BY_TYPE} from '@domain/body/measurementUnits'
 import {getDecimalSeparator} from '@i18n/format/measurementFormat'
 import {joinQuantity} from '@i18n/format/quantity'
 import {useLocalization} from '@i18n/localization'
@@ -54,7 +54,7 @@ export function MeasurementField({type, label, input, reference, onChange, onSub
 
   function getMessage(): string {
     if (error) return formatInputError(type, error, unit, localization)
-    const difference = reference && value !== undefined ? computeDisplayedChange(value, reference.value, unit) : 0
+    const difference = reference && value !== undefined ? calculateDisplayedChange(value, reference.value, unit) : 0
     if (!reference || difference === 0) return t('body.field.editHint')
     return reference.formatHint(joinQuantity([{value: format.signedNumber(difference, 1), unit: unitLabel}]))
   }

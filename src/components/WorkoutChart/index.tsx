@@ -8,7 +8,7 @@ import type {ActivityType} from '@data/models/activityTable'
 import {SECOND_MS} from '@data/models/time'
 import type {Split} from '@domain/workouts/splits'
 import {useLocalization} from '@i18n/localization'
-import {useMaxHeartRate} from '@queries/scores/maxHeartRate'
+import {useMaxHeartRate} from '@queries/scores/useMaxHeartRate'
 import {SPACING} from '@styles/layout'
 import {useTheme} from '@styles/theme'
 

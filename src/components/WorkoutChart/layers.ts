@@ -2,7 +2,7 @@ import type {ChartLayer, Series} from '@components/charts/types'
 import {getZoneFill} from '@components/zoneAppearance'
 import {SECOND_MS} from '@data/models/time'
 import {getZoneLowerBounds} from '@domain/trainingLoad/zones'
-import {interpolate} from '@domain/workouts/curve'
+import {interpolate} from '@domain/workouts/interpolate'
 import type {Split} from '@domain/workouts/splits'
 import type {Theme} from '@styles/theme'
 

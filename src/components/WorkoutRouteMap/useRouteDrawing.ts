@@ -6,7 +6,7 @@ import type {WorkoutAnalysis} from '@domain/workouts/analyzeWorkout'
 import {sliceRoute} from '@domain/workouts/routeSegments'
 import type {Split} from '@domain/workouts/splits'
 import {useLocalization} from '@i18n/localization'
-import {useMaxHeartRate} from '@queries/scores/maxHeartRate'
+import {useMaxHeartRate} from '@queries/scores/useMaxHeartRate'
 import {useTheme} from '@styles/theme'
 
 import {createRouteLines, listDistanceMarkers, type RouteColoring} from './index.util'

@@ -5,7 +5,7 @@ export const BMI_BOUNDARIES = [18.5, 25, 30]
 
 type HeightSample = Pick<HealthSample, 'end' | 'value'>
 
-function computeBmi(weightKg: number, heightM: number): number {
+function calculateBmi(weightKg: number, heightM: number): number {
   return weightKg / heightM ** 2
 }
 
@@ -18,10 +18,10 @@ export function findHeightAt<Height extends HeightSample>(
 }
 
 /** A BMI for each weight, with that weight's day, time and source. Empty when `heights` is empty. */
-export function computeBmiSeries(weights: readonly DailyValue[], heights: readonly HeightSample[]): DailyValue[] {
+export function calculateBmiSeries(weights: readonly DailyValue[], heights: readonly HeightSample[]): DailyValue[] {
   return weights.flatMap(weight => {
     const height = findHeightAt(heights, weight.time ?? getDayEnd(weight.day) - 1)
-    return height ? [{...weight, value: computeBmi(weight.value, height.value)}] : []
+    return height ? [{...weight, value: calculateBmi(weight.value, height.value)}] : []
   })
 }
 
@@ -31,6 +31,6 @@ export function getBmiBandIndex(bmi: number): number {
 }
 
 /** The weight in kg at which a person of `heightM` has `bmi`. */
-export function computeWeightAtBmi(bmi: number, heightM: number): number {
+export function calculateWeightAtBmi(bmi: number, heightM: number): number {
   return bmi * heightM ** 2
 }

@@ -8,7 +8,7 @@ export interface BodyComposition {
 }
 
 /** Fat and lean mass on the days that have both a weight and a body fat percentage. */
-export function computeComposition(
+export function calculateComposition(
   weights: readonly DailyValue[],
   bodyFatValues: readonly DailyValue[]
 ): BodyComposition[] {

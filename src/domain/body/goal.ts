@@ -31,7 +31,7 @@ function isGoalReached({targetKg, startKg}: WeightGoal, trendKg: number): boolea
 }
 
 /** The fraction of the distance from `startKg` to `targetKg` that the trend has covered, from 0 to 1. */
-export function computeGoalProgress(goal: WeightGoal, trendKg: number): number {
+export function calculateGoalProgress(goal: WeightGoal, trendKg: number): number {
   if (isGoalReached(goal, trendKg)) return 1
   if (goal.targetKg === goal.startKg) return 0
   return Math.max(0, (trendKg - goal.startKg) / (goal.targetKg - goal.startKg))

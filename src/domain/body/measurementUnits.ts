@@ -65,6 +65,6 @@ export function stepAmount(type: WritableType, amount: number, unit: Measurement
 }
 
 /** `value` minus `previousValue` in `unit`, each rounded to one decimal first, so that it matches the displayed values. */
-export function computeDisplayedChange(value: number, previousValue: number, unit: MeasurementUnit): number {
+export function calculateDisplayedChange(value: number, previousValue: number, unit: MeasurementUnit): number {
   return (Math.round(toUnitAmount(value, unit) * 10) - Math.round(toUnitAmount(previousValue, unit) * 10)) / 10
 }

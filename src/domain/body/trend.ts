@@ -13,7 +13,7 @@ const RATE_MIN_VALUE_COUNT = 4
 const RATE_MIN_SPAN_DAYS = 7
 
 /** The time-weighted exponential moving average on each day of `values`, which must be in ascending day order. */
-export function computeTrend(values: readonly DailyValue[]): DailyValue[] {
+export function calculateTrend(values: readonly DailyValue[]): DailyValue[] {
   const trend: DailyValue[] = []
   for (const {day, value} of values) {
     const previous = trend.at(-1) ?? {day, value}
@@ -27,7 +27,7 @@ export function computeTrend(values: readonly DailyValue[]): DailyValue[] {
  * The least-squares slope per week over the 28 days that end on `lastDay`. `values` must be in ascending day order.
  * Null with fewer than 4 values, or when the first and the last are less than 7 days apart.
  */
-export function computeWeeklyRate(values: readonly DailyValue[], lastDay: DayKey): number | null {
+export function calculateWeeklyRate(values: readonly DailyValue[], lastDay: DayKey): number | null {
   const rateRange = getTrailingRange(lastDay, RATE_WINDOW_DAYS)
   const points = values
     .filter(({day}) => isDayInRange(day, rateRange))
@@ -43,7 +43,7 @@ export function computeWeeklyRate(values: readonly DailyValue[], lastDay: DayKey
 }
 
 /** The last value of `trend` in `range` minus the first. Null when they are less than `minSpanDays` apart. */
-export function computeTrendChange(trend: readonly DailyValue[], range: DayRange, minSpanDays = 1): number | null {
+export function calculateTrendChange(trend: readonly DailyValue[], range: DayRange, minSpanDays = 1): number | null {
   const values = trend.filter(({day}) => isDayInRange(day, range))
   const [first, last] = [values.at(0), values.at(-1)]
   return first && last && countDaysBetween(first.day, last.day) >= minSpanDays ? last.value - first.value : null

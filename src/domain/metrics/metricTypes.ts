@@ -17,6 +17,11 @@ export function isVitalType(type: MetricType): type is VitalType {
   return METRICS[type].aggregation === 'vital'
 }
 
+/** True for the metrics whose summary is their trend, unless they changed by 5% or more. */
+export function hasTrendSummary(type: MetricType): boolean {
+  return type === 'weight' || type === 'bodyFat'
+}
+
 /** BMI is computed from weight, so it follows weight's sources and access. */
 export function toStoredType(type: MetricType): StoredMetricType {
   return type === 'bmi' ? 'weight' : type

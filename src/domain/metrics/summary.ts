@@ -5,9 +5,10 @@ import {METRICS} from '@data/models/metricTable'
 import type {DailyValue} from '@data/models/sample'
 import type {DayKey, DayRange} from '@data/models/time'
 
-import {computeTrend, computeWeeklyRate} from '../body/trend'
-import {COMPARISON_TOLERANCE} from '../statistics/ranges'
+import {calculateTrend, calculateWeeklyRate} from '../body/trend'
+import {COMPARISON_TOLERANCE} from '../statistics/tolerance'
 import {getTrailingRange, isDayInRange, shiftDay} from '../time/days'
+import {hasTrendSummary} from './metricTypes'
 
 const RECENT_DAY_COUNT = 7
 const NORM_DAY_COUNT = 28
@@ -71,10 +72,10 @@ export function summarizeMetric(
 ): MetricSummary {
   const isDayIncomplete = METRICS[type].isTodayIncomplete && day === today
   const comparison = compareWithNorm(type, values, isDayIncomplete ? shiftDay(day, -1) : day)
-  if ((type !== 'weight' && type !== 'bodyFat') || comparison.kind === 'percentChange') return comparison
+  if (!hasTrendSummary(type) || comparison.kind === 'percentChange') return comparison
 
-  const trend = computeTrend(values).at(-1)
-  return trend ? {kind: 'trend', trend: trend.value, weeklyRate: computeWeeklyRate(values, day)} : comparison
+  const trend = calculateTrend(values).at(-1)
+  return trend ? {kind: 'trend', trend: trend.value, weeklyRate: calculateWeeklyRate(values, day)} : comparison
 }
 
 /** The three largest percentage changes, largest first. BMI stays out, because it repeats weight. */

@@ -2,7 +2,7 @@ import {deviation, greatest, mean} from 'd3-array'
 
 import type {DailyValue} from '@data/models/sample'
 import type {DayKey} from '@data/models/time'
-import {MIN_BASELINE_DAY_COUNT, selectBaseline} from '@domain/statistics/ranges'
+import {MIN_BASELINE_DAY_COUNT, selectBaseline} from '@domain/statistics/baseline'
 
 import {calculateReadinessScore, type ReadinessScore} from './readinessScore'
 import type {HrvSource, HrvWindow, ReadinessSeries, SourceSeries} from './readinessSeries'

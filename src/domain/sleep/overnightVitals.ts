@@ -4,7 +4,7 @@ import type {DailyValue, ValueRange} from '@data/models/sample'
 import type {SleepSession} from '@data/models/sleep'
 import type {DayKey, TimeInterval} from '@data/models/time'
 
-import {calculateTypicalRange, getRangePosition, type RangePosition, selectBaseline} from '../statistics/ranges'
+import {calculateTypicalRange, getRangePosition, type RangePosition, selectBaseline} from '../statistics/baseline'
 
 /** A sample or a statistics bucket. */
 interface Reading extends TimeInterval {

@@ -1,6 +1,6 @@
 import {mean} from 'd3-array'
 
-import {COMPARISON_TOLERANCE} from './ranges'
+import {COMPARISON_TOLERANCE} from './tolerance'
 
 const MINUTES_PER_DAY = 24 * 60
 const RADIANS_PER_MINUTE = (2 * Math.PI) / MINUTES_PER_DAY

@@ -1,7 +1,7 @@
 import {METRES_PER_MILE} from '@domain/units/conversions'
 
-import {interpolateStep} from './curve'
 import {type DistanceCurve, getTotalDistanceM} from './distanceCurve'
+import {interpolateStep} from './interpolate'
 
 const BEST_EFFORT_DISTANCES = [
   {name: 'kilometre', distanceM: 1000},

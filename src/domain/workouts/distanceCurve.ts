@@ -1,6 +1,6 @@
 import type {SeriesPoint, Workout} from '@data/models/workout'
 
-import {interpolate} from './curve'
+import {interpolate} from './interpolate'
 import {sortSamples} from './ordering'
 import {type ActiveInterval, getActiveIntervals, getActiveMs, getTotalActiveMs, type PausableWorkout} from './pauses'
 import type {IndexRange, Track} from './track'

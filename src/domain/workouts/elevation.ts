@@ -1,6 +1,6 @@
 import {SECOND_MS} from '@data/models/time'
 
-import {interpolate} from './curve'
+import {interpolate} from './interpolate'
 import type {IndexRange, Track} from './track'
 
 const SMOOTHING_WINDOW_MS = 11 * SECOND_MS

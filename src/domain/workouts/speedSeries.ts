@@ -1,7 +1,7 @@
 import {SECOND_MS} from '@data/models/time'
 
-import {interpolateStep} from './curve'
 import type {DistanceCurve} from './distanceCurve'
+import {interpolateStep} from './interpolate'
 import type {StepSeries} from './stepSeries'
 
 const STEP_MS = 10 * SECOND_MS

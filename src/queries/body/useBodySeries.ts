@@ -3,7 +3,7 @@ import type {UseQueryResult} from '@tanstack/react-query'
 import type {MetricType} from '@data/models/metric'
 import type {DailyValue} from '@data/models/sample'
 import type {DayKey, DayRange} from '@data/models/time'
-import {computeTrend, TREND_LOOKBACK_DAYS} from '@domain/body/trend'
+import {calculateTrend, TREND_LOOKBACK_DAYS} from '@domain/body/trend'
 import {shiftDay} from '@domain/time/days'
 import {useHealthQuery} from '@queries/core/useHealthQuery'
 import {loadDailyValues} from '@queries/metrics/loadDailyValues'
@@ -29,6 +29,6 @@ export function useBodySeries(
       loadMetricOverview(context, type, day, sourceId)
     ])
     const isVisible = (value: DailyValue): boolean => value.day >= firstDay
-    return {values: values.filter(isVisible), trend: computeTrend(values).filter(isVisible), reading}
+    return {values: values.filter(isVisible), trend: calculateTrend(values).filter(isVisible), reading}
   })
 }

@@ -1,7 +1,7 @@
 import type {UseQueryResult} from '@tanstack/react-query'
 
 import type {DayRange} from '@data/models/time'
-import {type BodyComposition, computeComposition} from '@domain/body/composition'
+import {type BodyComposition, calculateComposition} from '@domain/body/composition'
 import {useHealthQuery} from '@queries/core/useHealthQuery'
 import {loadDailyValues} from '@queries/metrics/loadDailyValues'
 
@@ -12,6 +12,6 @@ export function useComposition(range: DayRange, sourceId?: string): UseQueryResu
       loadDailyValues(context, 'weight', range),
       loadDailyValues(context, 'bodyFat', range, sourceId)
     ])
-    return computeComposition(weights, bodyFatValues)
+    return calculateComposition(weights, bodyFatValues)
   })
 }

@@ -3,7 +3,7 @@ import type {UseQueryResult} from '@tanstack/react-query'
 import type {MetricType} from '@data/models/metric'
 import type {DailyValue} from '@data/models/sample'
 import type {DayKey} from '@data/models/time'
-import {computeTrend, computeTrendChange, computeWeeklyRate, TREND_LOOKBACK_DAYS} from '@domain/body/trend'
+import {calculateTrend, calculateTrendChange, calculateWeeklyRate, TREND_LOOKBACK_DAYS} from '@domain/body/trend'
 import {getTrailingRange} from '@domain/time/days'
 import {useHealthQuery} from '@queries/core/useHealthQuery'
 import {loadTrendValues} from '@queries/metrics/loadTrendValues'
@@ -29,13 +29,13 @@ export function useTrendOverview(
     const values = await loadTrendValues(context, type, range, sourceId)
     if (values.length === 0) return null
 
-    const trend = computeTrend(values)
+    const trend = calculateTrend(values)
     return {
       trend: trend[trend.length - 1],
-      weeklyRate: computeWeeklyRate(values, day),
+      weeklyRate: calculateWeeklyRate(values, day),
       changes: CHANGE_DAY_COUNTS.map(dayCount => ({
         dayCount,
-        change: computeTrendChange(trend, getTrailingRange(day, dayCount), dayCount / 2)
+        change: calculateTrendChange(trend, getTrailingRange(day, dayCount), dayCount / 2)
       }))
     }
   })

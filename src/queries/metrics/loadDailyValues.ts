@@ -1,7 +1,7 @@
 import type {MetricType} from '@data/models/metric'
 import type {DailyValue} from '@data/models/sample'
 import type {DayRange} from '@data/models/time'
-import {computeBmiSeries} from '@domain/body/bmi'
+import {calculateBmiSeries} from '@domain/body/bmi'
 import {selectLatestByDay, sumBucketsByDay, toDailyValue} from '@domain/metrics/dailyValues'
 import {type CumulativeType, isCumulativeType, isVitalType, type VitalType} from '@domain/metrics/metricTypes'
 import {bucketSamples} from '@domain/samples/bucketSamples'
@@ -63,7 +63,7 @@ export async function loadDailyValues(
       loadDailyValues(context, 'weight', range, sourceId),
       loadHeights(context)
     ])
-    return computeBmiSeries(weights, heights)
+    return calculateBmiSeries(weights, heights)
   }
   return selectLatestByDay(await loadMeasurements(context, type, range, sourceId))
 }

@@ -1,14 +1,14 @@
 import type {MetricType} from '@data/models/metric'
 import type {DailyValue, ValueRange} from '@data/models/sample'
 import type {DayKey} from '@data/models/time'
-import {computeBmiSeries} from '@domain/body/bmi'
+import {calculateBmiSeries} from '@domain/body/bmi'
 import {TREND_LOOKBACK_DAYS} from '@domain/body/trend'
 import {selectLatestByDay} from '@domain/metrics/dailyValues'
-import {isCumulativeType, isVitalType} from '@domain/metrics/metricTypes'
+import {hasTrendSummary, isCumulativeType, isVitalType} from '@domain/metrics/metricTypes'
 import {type MetricSummary, summarizeMetric, SUMMARY_DAY_COUNT} from '@domain/metrics/summary'
 import {averageSleepDuration} from '@domain/sleep/sleepDurations'
-import {BASELINE_DAY_COUNT, calculateUsualRange, selectBaseline} from '@domain/statistics/ranges'
-import {getTrailingRange} from '@domain/time/days'
+import {BASELINE_DAY_COUNT, calculateUsualRange, selectBaseline} from '@domain/statistics/baseline'
+import {getTrailingRange, toDayRange} from '@domain/time/days'
 
 import type {HealthContext} from '../core/healthContext'
 import {loadSleepDays} from '../sleep/loadSleepDays'
@@ -37,7 +37,7 @@ export function loadMetricHistory(
   day: DayKey,
   sourceId?: string
 ): Promise<DailyValue[]> {
-  return type === 'weight' || type === 'bodyFat'
+  return hasTrendSummary(type)
     ? loadTrendValues(context, type, getTrailingRange(day, BASELINE_DAY_COUNT + TREND_LOOKBACK_DAYS), sourceId)
     : loadDailyValues(context, type, getTrailingRange(day, SUMMARY_DAY_COUNT), sourceId)
 }
@@ -52,7 +52,7 @@ async function loadReadingWithoutValue(
   if (isCumulativeType(type) || isVitalType(type)) return {kind: 'noData'}
 
   if (type === 'sleep') {
-    const duration = averageSleepDuration(await loadSleepDays(context, {firstDay: day, lastDay: day}, sourceId))
+    const duration = averageSleepDuration(await loadSleepDays(context, toDayRange(day), sourceId))
     return duration && duration.kind !== 'asleep' ? {kind: duration.kind, minutes: duration.minutes} : {kind: 'noData'}
   }
 
@@ -60,7 +60,7 @@ async function loadReadingWithoutValue(
   if (!sample) return {kind: 'noData'}
 
   const values = selectLatestByDay([sample])
-  const value = (type === 'bmi' ? computeBmiSeries(values, await loadHeights(context)) : values).at(0)
+  const value = (type === 'bmi' ? calculateBmiSeries(values, await loadHeights(context)) : values).at(0)
   return value ? {kind: 'value', value} : {kind: 'noHeight'}
 }
 

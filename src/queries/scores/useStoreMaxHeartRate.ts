@@ -3,7 +3,7 @@ import type {UseQueryResult} from '@tanstack/react-query'
 import type {MaxHeartRate} from '@domain/trainingLoad/maxHeartRate'
 import {useHealthQuery} from '@queries/core/useHealthQuery'
 
-import {loadMaxHeartRate} from './maxHeartRate'
+import {loadMaxHeartRate} from './loadMaxHeartRate'
 
 /** The max heart rate that applies without the `maxHR` and `birthYear` settings. */
 export function useStoreMaxHeartRate(): UseQueryResult<MaxHeartRate | null> {

@@ -2,7 +2,7 @@ import type {DayKey} from '@data/models/time'
 import type {VitalType} from '@domain/metrics/metricTypes'
 import {calculateOvernightValue, type OvernightValue, selectHoursAsleep} from '@domain/sleep/overnightVitals'
 import {listMainSleeps} from '@domain/sleep/sleepDays'
-import {BASELINE_DAY_COUNT} from '@domain/statistics/ranges'
+import {BASELINE_DAY_COUNT} from '@domain/statistics/baseline'
 import {getTrailingRange} from '@domain/time/days'
 
 import type {HealthContext} from '../core/healthContext'

@@ -1,10 +1,12 @@
 import {MINUTE_MS} from '@data/models/time'
-import type {RoutePoint, RouteResult, SeriesPoint, SeriesType, Workout} from '@data/models/workout'
+import type {RoutePoint, RouteResult, Workout} from '@data/models/workout'
 import {toDayKey} from '@domain/time/days'
 import {analyzeWorkout, type WorkoutAnalysis} from '@domain/workouts/analyzeWorkout'
 import type {HealthContext} from '@queries/core/healthContext'
 import {loadIfGranted} from '@queries/core/loadIfGranted'
 import {loadMeasurements} from '@queries/metrics/loadMeasurements'
+
+import {loadWorkoutSeries} from './loadWorkoutSeries'
 
 /** Watches write a workout's cardio fitness estimate shortly after it ends. */
 const CARDIO_FITNESS_DELAY_MS = 15 * MINUTE_MS
@@ -34,18 +36,16 @@ export async function loadWorkoutDetails(
   const workout = await reader.getWorkout(workoutId)
   if (!workout) return null
 
-  const loadSeries = async (type: SeriesType): Promise<SeriesPoint[]> =>
-    (await loadIfGranted(reader.getWorkoutSeries(workoutId, type))) ?? []
   const loadRoute = async (): Promise<RouteResult | null> =>
     consentedRoute ? {status: 'available', points: consentedRoute} : loadIfGranted(reader.getRoute(workoutId))
 
   const [route, heartRate, distance, speed, cadence, power, vo2max] = await Promise.all([
     loadRoute(),
-    loadSeries('heartRate'),
-    loadSeries('distance'),
-    loadSeries('speed'),
-    loadSeries('cadence'),
-    loadSeries('power'),
+    loadWorkoutSeries(context, workoutId, 'heartRate'),
+    loadWorkoutSeries(context, workoutId, 'distance'),
+    loadWorkoutSeries(context, workoutId, 'speed'),
+    loadWorkoutSeries(context, workoutId, 'cadence'),
+    loadWorkoutSeries(context, workoutId, 'power'),
     loadCardioFitness(context, workout)
   ])
   const points = route?.status === 'available' ? route.points : []

@@ -1,6 +1,6 @@
 import type {DayRange} from '@data/models/time'
 import type {Workout} from '@data/models/workout'
-import {getTrailingRange, isDayInRange, shiftDay, toDayKey, toTimeInterval} from '@domain/time/days'
+import {getTrailingRange, isDayInRange, padDayRange, toDayKey, toDayRange, toTimeInterval} from '@domain/time/days'
 import {
   findDuplicatePairs,
   listSourceNames,
@@ -10,9 +10,9 @@ import {
   type WorkoutPair
 } from '@domain/workouts/duplicates'
 import type {HealthContext} from '@queries/core/healthContext'
-import {loadHeartRateBuckets} from '@queries/scores/heartRateBuckets'
+import {loadHeartRateBuckets} from '@queries/scores/loadHeartRateBuckets'
+import {loadRouteFlags, loadWorkoutHeartRates} from '@queries/scores/loadWorkoutContents'
 import {deleteUnlistedWorkouts} from '@queries/scores/scoreCache'
-import {loadRouteFlags, loadWorkoutHeartRates} from '@queries/scores/workoutContents'
 
 /** Every range inside these days makes the same call, so that the dashboard's loaders share one read. */
 const RECENT_DAY_COUNT = 32
@@ -73,8 +73,7 @@ async function loadDuplicateContents(context: HealthContext, workouts: Workout[]
 /** The workouts that start in `range`, oldest first, each counted once. */
 export async function loadWorkouts(context: HealthContext, range: DayRange): Promise<MergedWorkout[]> {
   // Two copies of a workout can start on either side of midnight.
-  const paddedRange = {firstDay: shiftDay(range.firstDay, -1), lastDay: shiftDay(range.lastDay, 1)}
-  const workouts = await loadUnmergedWorkouts(context, paddedRange)
+  const workouts = await loadUnmergedWorkouts(context, padDayRange(range))
   return selectByDay(mergeDuplicates(workouts, await loadDuplicateContents(context, workouts)), range)
 }
 
@@ -84,7 +83,7 @@ export async function loadDuplicateSourceNames(
   workout: Pick<Workout, 'id' | 'start'>
 ): Promise<string[]> {
   const day = toDayKey(workout.start)
-  const workouts = await loadWorkouts(context, {firstDay: shiftDay(day, -1), lastDay: shiftDay(day, 1)})
+  const workouts = await loadWorkouts(context, padDayRange(toDayRange(day)))
   const copies =
     workouts.map(kept => [kept, ...kept.duplicates]).find(group => group.some(({id}) => id === workout.id)) ?? []
   return listSourceNames(copies.filter(({id}) => id !== workout.id))

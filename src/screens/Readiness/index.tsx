@@ -11,7 +11,7 @@ import {useRouteDay} from '@hooks/useRouteDay'
 import {useLocalization} from '@i18n/localization'
 import type {ScreenProps} from '@navigation/types'
 import {useToday} from '@queries/core/useToday'
-import {useReadiness} from '@queries/scores/readiness'
+import {useReadiness} from '@queries/scores/useReadiness'
 import {SPACING} from '@styles/layout'
 
 import {Breakdown} from './components/Breakdown'

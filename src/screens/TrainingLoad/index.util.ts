@@ -3,7 +3,7 @@ import {getBucketMeans} from '@domain/ranges/buckets'
 import type {Period} from '@domain/ranges/periods'
 import type {DailyLoad} from '@domain/trainingLoad/trainingLoad'
 import type {Localization} from '@i18n/localization'
-import type {LoadHistory, TrainingLoadDetails} from '@queries/scores/trainingLoad'
+import type {TrainingHistory, TrainingLoadDetails} from '@queries/scores/loadTrainingLoad'
 
 /** One sentence on what the ratio says, or on why it has no band yet. */
 export function describeLoad(load: TrainingLoadDetails, {t, format}: Localization): string {
@@ -20,7 +20,7 @@ export function describeLoad(load: TrainingLoadDetails, {t, format}: Localizatio
 
 /** The bucket means of one field. A rest day has a load of 0, but the days before the first workout ever are missing. */
 export function getLoadSeries(
-  {dailyLoads, hasEarlierWorkout}: LoadHistory,
+  {dailyLoads, hasEarlierWorkout}: TrainingHistory,
   period: Period,
   field: keyof Pick<DailyLoad, 'dayLoad' | 'acuteLoad' | 'chronicLoad'>
 ): Series {

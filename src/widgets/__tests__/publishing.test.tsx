@@ -1,10 +1,10 @@
-import {createSample} from '@test/healthRecords'
 import {act, screen} from '@testing-library/react-native'
 
 import {HOUR_MS} from '@data/models/time'
 import {decodeOutline} from '@domain/workouts/outline'
 import {updateConfig} from '@store/configSlice'
 import {setEntitlement} from '@store/entitlementSlice'
+import {createSample} from '@test/healthRecords'
 import {advanceTime, relaunchApp, renderApp, returnToForeground} from '@test/renderApp'
 import {createStressBaseline} from '@test/stressData'
 

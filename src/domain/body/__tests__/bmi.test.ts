@@ -1,6 +1,6 @@
 import {toDayKey} from '@domain/time/days'
 
-import {computeBmiSeries, getBmiBandIndex} from '../bmi'
+import {calculateBmiSeries, getBmiBandIndex} from '../bmi'
 
 const createWeight = (isoTime, value) => ({day: toDayKey(Date.parse(isoTime)), time: Date.parse(isoTime), value})
 const HEIGHTS = [
@@ -13,11 +13,11 @@ test.each([
   ['a height recorded at the same time', '2026-05-01T10:00:00Z', 16],
   ['the earliest height when none precedes it', '2018-01-01T10:00:00Z', 25]
 ])('a weight uses %s', (_description, isoTime, expectedBmi) => {
-  expect(computeBmiSeries([createWeight(isoTime, 64)], HEIGHTS)[0].value).toBeCloseTo(expectedBmi, 9)
+  expect(calculateBmiSeries([createWeight(isoTime, 64)], HEIGHTS)[0].value).toBeCloseTo(expectedBmi, 9)
 })
 
 test('there is no BMI without a height', () => {
-  expect(computeBmiSeries([createWeight('2026-05-01T10:00:00Z', 64)], [])).toEqual([])
+  expect(calculateBmiSeries([createWeight('2026-05-01T10:00:00Z', 64)], [])).toEqual([])
 })
 
 test.each([

@@ -1,4 +1,4 @@
-import {computeGoalProgress, createGoal, projectGoal} from '../goal'
+import {calculateGoalProgress, createGoal, projectGoal} from '../goal'
 
 const TODAY = '2026-06-01'
 const LOSS_GOAL = {startKg: 80, targetKg: 70}
@@ -28,17 +28,17 @@ describe('projectGoal', () => {
   })
 })
 
-describe('computeGoalProgress', () => {
+describe('calculateGoalProgress', () => {
   test.each([
     [82, 0],
     [77.5, 0.25],
     [68, 1]
   ])('a trend of %d kg is %d of the way from 80 to 70 kg', (trendKg, expected) => {
-    expect(computeGoalProgress(LOSS_GOAL, trendKg)).toBe(expected)
+    expect(calculateGoalProgress(LOSS_GOAL, trendKg)).toBe(expected)
   })
 
   test('a goal that equals its start has no progress away from the target', () => {
-    expect(computeGoalProgress({startKg: 70, targetKg: 70}, 71)).toBe(0)
+    expect(calculateGoalProgress({startKg: 70, targetKg: 70}, 71)).toBe(0)
   })
 })
 

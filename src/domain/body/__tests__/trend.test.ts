@@ -2,7 +2,7 @@ import fc from 'fast-check'
 
 import {shiftDay} from '@domain/time/days'
 
-import {computeTrend, computeTrendChange, computeWeeklyRate, TREND_LOOKBACK_DAYS} from '../trend'
+import {calculateTrend, calculateTrendChange, calculateWeeklyRate, TREND_LOOKBACK_DAYS} from '../trend'
 
 const FIRST_DAY = '2026-03-01'
 const createValues = pairs => pairs.map(([dayOffset, value]) => ({day: shiftDay(FIRST_DAY, dayOffset), value}))
@@ -14,13 +14,13 @@ const weightSeries = fc
   })
   .map(pairs => createValues(pairs.sort(([left], [right]) => left - right)))
 
-describe('computeTrend', () => {
+describe('calculateTrend', () => {
   test('is empty without values', () => {
-    expect(computeTrend([])).toEqual([])
+    expect(calculateTrend([])).toEqual([])
   })
 
   test('starts at the first value', () => {
-    expect(computeTrend(createValues([[0, 80]]))).toEqual([{day: FIRST_DAY, value: 80}])
+    expect(calculateTrend(createValues([[0, 80]]))).toEqual([{day: FIRST_DAY, value: 80}])
   })
 
   test.each([
@@ -32,14 +32,14 @@ describe('computeTrend', () => {
       [0, 80],
       [dayOffset, 78]
     ])
-    expect(computeTrend(values)[1].value).toBeCloseTo(expected, 3)
+    expect(calculateTrend(values)[1].value).toBeCloseTo(expected, 3)
   })
 
   test('stays between the lowest and the highest value', () => {
     fc.assert(
       fc.property(weightSeries, values => {
         const weights = values.map(({value}) => value)
-        for (const {value} of computeTrend(values)) {
+        for (const {value} of calculateTrend(values)) {
           expect(value).toBeGreaterThanOrEqual(Math.min(...weights) - 1e-9)
           expect(value).toBeLessThanOrEqual(Math.max(...weights) + 1e-9)
         }
@@ -51,14 +51,14 @@ describe('computeTrend', () => {
     fc.assert(
       fc.property(weightSeries, values => {
         const lookbackStart = shiftDay(values.at(-1).day, -TREND_LOOKBACK_DAYS)
-        const recentTrend = computeTrend(values.filter(({day}) => day >= lookbackStart))
-        expect(Math.abs(recentTrend.at(-1).value - computeTrend(values).at(-1).value)).toBeLessThan(0.1)
+        const recentTrend = calculateTrend(values.filter(({day}) => day >= lookbackStart))
+        expect(Math.abs(recentTrend.at(-1).value - calculateTrend(values).at(-1).value)).toBeLessThan(0.1)
       })
     )
   })
 })
 
-describe('computeWeeklyRate', () => {
+describe('calculateWeeklyRate', () => {
   const LAST_DAY = shiftDay(FIRST_DAY, 30)
   const createLine = (dayOffsets, dailySlope) =>
     createValues(dayOffsets.map(offset => [offset, 80 + offset * dailySlope]))
@@ -66,7 +66,7 @@ describe('computeWeeklyRate', () => {
   test('recovers the slope of any straight line, across a clock change', () => {
     fc.assert(
       fc.property(fc.double({min: -0.5, max: 0.5, noNaN: true}), dailySlope => {
-        expect(computeWeeklyRate(createLine([3, 11, 12, 30], dailySlope), LAST_DAY)).toBeCloseTo(dailySlope * 7, 9)
+        expect(calculateWeeklyRate(createLine([3, 11, 12, 30], dailySlope), LAST_DAY)).toBeCloseTo(dailySlope * 7, 9)
       })
     )
   })
@@ -78,25 +78,25 @@ describe('computeWeeklyRate', () => {
       [23, 78],
       [30, 79]
     ])
-    expect(computeWeeklyRate(values, LAST_DAY)).toBeCloseTo(-0.6, 9)
+    expect(calculateWeeklyRate(values, LAST_DAY)).toBeCloseTo(-0.6, 9)
   })
 
   test('ignores values outside the 28 days that end on lastDay', () => {
     const values = [...createValues([[2, 120]]), ...createLine([3, 10, 20, 30], 0), ...createValues([[31, 40]])]
-    expect(computeWeeklyRate(values, LAST_DAY)).toBe(0)
+    expect(calculateWeeklyRate(values, LAST_DAY)).toBe(0)
   })
 
   test('needs 4 values', () => {
-    expect(computeWeeklyRate(createLine([10, 20, 30], 0.1), LAST_DAY)).toBeNull()
+    expect(calculateWeeklyRate(createLine([10, 20, 30], 0.1), LAST_DAY)).toBeNull()
   })
 
   test('needs 7 days between the first and the last value', () => {
-    expect(computeWeeklyRate(createLine([24, 26, 28, 30], 0.1), LAST_DAY)).toBeNull()
-    expect(computeWeeklyRate(createLine([23, 26, 28, 30], 0.1), LAST_DAY)).toBeCloseTo(0.7)
+    expect(calculateWeeklyRate(createLine([24, 26, 28, 30], 0.1), LAST_DAY)).toBeNull()
+    expect(calculateWeeklyRate(createLine([23, 26, 28, 30], 0.1), LAST_DAY)).toBeCloseTo(0.7)
   })
 })
 
-describe('computeTrendChange', () => {
+describe('calculateTrendChange', () => {
   const trend = createValues([
     [0, 90],
     [10, 80],
@@ -104,10 +104,10 @@ describe('computeTrendChange', () => {
   ])
 
   test('uses only the values in the range', () => {
-    expect(computeTrendChange(trend, {firstDay: trend[1].day, lastDay: trend[2].day})).toBe(-1.5)
+    expect(calculateTrendChange(trend, {firstDay: trend[1].day, lastDay: trend[2].day})).toBe(-1.5)
   })
 
   test('needs two values', () => {
-    expect(computeTrendChange(trend, {firstDay: trend[2].day, lastDay: trend[2].day})).toBeNull()
+    expect(calculateTrendChange(trend, {firstDay: trend[2].day, lastDay: trend[2].day})).toBeNull()
   })
 })

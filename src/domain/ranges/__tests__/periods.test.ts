@@ -1,8 +1,8 @@
-import {TODAY} from '@test/healthRecords'
 import fc from 'fast-check'
 
 import {CHART_RANGES} from '@data/models/time'
 import {isDayInRange, listDays, shiftDay} from '@domain/time/days'
+import {TODAY} from '@test/healthRecords'
 
 import {findBucketIndex, getPeriod, getPeriodOffset} from '../periods'
 

@@ -1,4 +1,5 @@
 import {TODAY} from '@test/healthRecords'
+
 import {getPeriod} from '../periods'
 import {getRangeStatistics} from '../rangeStatistics'
 

@@ -1,5 +1,5 @@
-import {createLoaderContext} from '@test/createLoaderApp'
 import {getTrailingRange} from '@domain/time/days'
+import {createLoaderContext} from '@test/createLoaderApp'
 import {createNight, createSample, listTrailingDays, parseTime, TODAY} from '@test/healthRecords'
 
 import {loadDailyValues} from '../loadDailyValues'

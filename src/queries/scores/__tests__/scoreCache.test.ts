@@ -1,4 +1,3 @@
-import {createBaseline, createSample, createUnstagedSleep, getTime, TODAY} from '@test/healthRecords'
 import fc from 'fast-check'
 
 import {HOUR_MS} from '@data/models/time'
@@ -8,10 +7,11 @@ import {updateConfig} from '@store/configSlice'
 import {setEffortRating} from '@store/effortRatingsSlice'
 import {loadStore} from '@store/loadStore'
 import {createLoaderApp} from '@test/createLoaderApp'
+import {createBaseline, createSample, createUnstagedSleep, getTime, TODAY} from '@test/healthRecords'
 import {createHeartRate, createRun, createRunData} from '@test/runRecords'
 
-import {loadDailyScores} from '../dailyScores'
-import {loadTrainingLoad} from '../trainingLoad'
+import {loadDailyScores} from '../loadDailyScores'
+import {loadTrainingLoad} from '../loadTrainingLoad'
 
 const EMPTY_CACHE = {getEntries: () => ({}), saveEntries: () => {}, deleteEntries: () => {}}
 
@@ -21,7 +21,10 @@ const VITAL_SAMPLES = [
   createSample('hrv', 62, getTime(0, '03:00')),
   createSample('restingHR', 50, getTime(0, '07:00'))
 ]
-const STRESS_SAMPLES = [createSample('hrv', 30, getTime(0, '14:00')), createSample('heartRate', 95, getTime(0, '14:02'))]
+const STRESS_SAMPLES = [
+  createSample('hrv', 30, getTime(0, '14:00')),
+  createSample('heartRate', 95, getTime(0, '14:02'))
+]
 
 async function loadAcuteLoad(app) {
   return (await loadTrainingLoad(app.createContext(), TODAY)).acuteLoad
@@ -163,7 +166,8 @@ describe('any sequence of changes', () => {
     fc
       .integer({min: 20, max: 90})
       .map(
-        value => app => app.healthStore.addData({samples: [createSample('hrv', value, getTime(0, `14:0${value % 10}`))]})
+        value => app =>
+          app.healthStore.addData({samples: [createSample('hrv', value, getTime(0, `14:0${value % 10}`))]})
       ),
     bpm.map(
       value => app =>

@@ -1,9 +1,9 @@
-import {getTime, TODAY} from '@test/healthRecords'
 import {range} from 'd3-array'
 
 import {getTrailingRange} from '@domain/time/days'
 import {setEffortRating} from '@store/effortRatingsSlice'
 import {createLoaderApp} from '@test/createLoaderApp'
+import {getTime, TODAY} from '@test/healthRecords'
 import {createHeartRate, createRun} from '@test/runRecords'
 
 import {loadDuplicateSourceNames, loadWorkouts} from '../loadWorkouts'

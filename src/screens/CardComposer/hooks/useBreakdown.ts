@@ -4,7 +4,7 @@ import {calculateCardSplits} from '@domain/workouts/cardSplits'
 import {getSplitLengthM} from '@domain/workouts/distanceUnit'
 import {useWorkoutZones} from '@hooks/useWorkoutZones'
 import {useLocalization} from '@i18n/localization'
-import {useMaxHeartRate} from '@queries/scores/maxHeartRate'
+import {useMaxHeartRate} from '@queries/scores/useMaxHeartRate'
 import type {WorkoutDetails} from '@queries/workoutDetail/loadWorkoutDetails'
 
 import {createSplitsBreakdown, createZonesBreakdown} from '../breakdown'

@@ -1,6 +1,6 @@
-import {createBaseline} from '@test/healthRecords'
 import {fireEvent, screen} from '@testing-library/react-native'
 
+import {createBaseline} from '@test/healthRecords'
 import {advanceTime, renderApp} from '@test/renderApp'
 import {createRunData} from '@test/runRecords'
 

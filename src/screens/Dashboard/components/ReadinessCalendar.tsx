@@ -10,7 +10,7 @@ import type {DayKey} from '@data/models/time'
 import {listReadinessScores} from '@domain/readiness/readiness'
 import {getMonthRange} from '@domain/time/months'
 import {useLocalization} from '@i18n/localization'
-import {useReadinessHistory} from '@queries/scores/readiness'
+import {useReadinessHistory} from '@queries/scores/useReadiness'
 import {SPACING} from '@styles/layout'
 import {useTheme} from '@styles/theme'
 

@@ -16,7 +16,7 @@ import type {DayKey} from '@data/models/time'
 import type {ScoredReadiness, UnscoredReadiness} from '@domain/readiness/readiness'
 import {useLocalization} from '@i18n/localization'
 import {useToday} from '@queries/core/useToday'
-import {useReadiness} from '@queries/scores/readiness'
+import {useReadiness} from '@queries/scores/useReadiness'
 import {RADIUS, SPACING} from '@styles/layout'
 
 import {ScoreTile} from './ScoreTile'

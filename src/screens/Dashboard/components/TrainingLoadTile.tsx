@@ -9,7 +9,7 @@ import type {DayKey} from '@data/models/time'
 import type {TrainingLoad} from '@domain/trainingLoad/trainingLoad'
 import {useLocalization} from '@i18n/localization'
 import {useToday} from '@queries/core/useToday'
-import {useTrainingLoad} from '@queries/scores/trainingLoad'
+import {useTrainingLoad} from '@queries/scores/useTrainingLoad'
 import {RADIUS} from '@styles/layout'
 
 import {ScoreTile} from './ScoreTile'

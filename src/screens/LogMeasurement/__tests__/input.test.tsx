@@ -1,6 +1,13 @@
 import {fireEvent, screen} from '@testing-library/react-native'
 
-import {createBodyServices, createMeasurement, enterText, listStoredSamples, pressButton, pressElement} from '@test/bodyData'
+import {
+  createBodyServices,
+  createMeasurement,
+  enterText,
+  listStoredSamples,
+  pressButton,
+  pressElement
+} from '@test/bodyData'
 import {advanceTime, renderApp, returnToForeground} from '@test/renderApp'
 
 async function renderForm({path = '/log/weight', config, ...storeOptions} = {}) {

@@ -1,8 +1,15 @@
-import {getTime} from '@test/healthRecords'
 import {fireEvent, screen} from '@testing-library/react-native'
 
 import {HealthStoreError} from '@service/healthStore/HealthStoreError'
-import {createBodyServices, createMeasurement, enterText, listStoredSamples, pressButton, pressElement} from '@test/bodyData'
+import {
+  createBodyServices,
+  createMeasurement,
+  enterText,
+  listStoredSamples,
+  pressButton,
+  pressElement
+} from '@test/bodyData'
+import {getTime} from '@test/healthRecords'
 import {advanceTime, renderApp, returnToForeground} from '@test/renderApp'
 
 async function renderPath(path, {config, ...storeOptions} = {}) {

@@ -7,7 +7,7 @@ import type {HealthSample, NewSample} from '@data/models/sample'
 import {type MeasurementInput, parseMeasurementInput} from '@domain/body/measurementInput'
 import {createInitialInput} from '@i18n/format/measurementFormat'
 import {useLocalization} from '@i18n/localization'
-import {useSaveSample} from '@queries/body/sampleMutations'
+import {useSaveSample} from '@queries/body/useSampleMutations'
 import {useServices} from '@service/services'
 
 interface FormValues {

@@ -9,7 +9,7 @@ import {Skeleton} from '@components/Skeleton'
 import {StatRow} from '@components/StatRow'
 import {Text} from '@components/Text'
 import type {HealthSample} from '@data/models/sample'
-import {BMI_BOUNDARIES, computeWeightAtBmi} from '@domain/body/bmi'
+import {BMI_BOUNDARIES, calculateWeightAtBmi} from '@domain/body/bmi'
 import {toDayKey} from '@domain/time/days'
 import {formatMeasurement} from '@i18n/format/measurementFormat'
 import {joinQuantity} from '@i18n/format/quantity'
@@ -36,7 +36,7 @@ function ScaleCard({bmi, height}: {bmi: number; height: HealthSample}): ReactEle
       <StatRow
         stats={BMI_BOUNDARIES.map(boundary => ({
           label: t('body.bmi.boundary', {value: formatBmiBoundary(boundary, localization)}),
-          quantity: format.metric('weight', computeWeightAtBmi(boundary, height.value))
+          quantity: format.metric('weight', calculateWeightAtBmi(boundary, height.value))
         }))}
       />
     </Card>

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react'
 
 import {Badge} from '@components/Badge'
 import {type ChartSelection, useSelectedIndex} from '@components/charts/selection'
-import {computeTrendChange} from '@domain/body/trend'
+import {calculateTrendChange} from '@domain/body/trend'
 import {shiftDay} from '@domain/time/days'
 import {formatDayAndTime} from '@i18n/format/measurementFormat'
 import {joinQuantity} from '@i18n/format/quantity'
@@ -41,7 +41,7 @@ export function BodyReadout({
         />
       )
     }
-    const change = computeTrendChange(trend, period)
+    const change = calculateTrendChange(trend, period)
     if (change === null) return null
     const label = t('body.trend.changeSince', {
       change: joinQuantity(format.metricChange(type, change)),

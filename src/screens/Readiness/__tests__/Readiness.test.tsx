@@ -1,7 +1,7 @@
-import {createBaseline, createSample, createUnstagedSleep, getTime} from '@test/healthRecords'
 import {fireEvent, screen, within} from '@testing-library/react-native'
 import {range} from 'd3-array'
 
+import {createBaseline, createSample, createUnstagedSleep, getTime} from '@test/healthRecords'
 import {advanceTime, renderApp, returnToForeground} from '@test/renderApp'
 
 const HRV_BASELINE = createBaseline('hrv', 60)

@@ -13,7 +13,7 @@ import type {DailyScores} from '@data/models/scores'
 import type {DayKey} from '@data/models/time'
 import {joinQuantity} from '@i18n/format/quantity'
 import {useLocalization} from '@i18n/localization'
-import {useDailyScores} from '@queries/scores/dailyScores'
+import {useDailyScores} from '@queries/scores/useDailyScores'
 
 /** A value of 0 also stands for missing data, so only the values that are present get a row. */
 function ContextRows({

@@ -8,7 +8,7 @@ import type {DayKey} from '@data/models/time'
 import {getPeriod, hasDailyBuckets} from '@domain/ranges/periods'
 import {useChartRange} from '@hooks/useChartRange'
 import {useLocalization} from '@i18n/localization'
-import {useReadinessHistory} from '@queries/scores/readiness'
+import {useReadinessHistory} from '@queries/scores/useReadiness'
 
 import {HistoryCard, HistorySkeleton} from './HistoryCard'
 

@@ -6,7 +6,7 @@ import {ListRow} from '@components/ListRow'
 import {getAccessLevel} from '@domain/access/accessLevel'
 import {useLocalization} from '@i18n/localization'
 import {useAccessStatus} from '@queries/core/useAccessStatus'
-import {useMaxHeartRate} from '@queries/scores/maxHeartRate'
+import {useMaxHeartRate} from '@queries/scores/useMaxHeartRate'
 import {useAppSelector} from '@store/hooks'
 
 export function HealthSection(): ReactElement {

@@ -1,6 +1,6 @@
-import {getTime} from '@test/healthRecords'
 import {fireEvent, screen, within} from '@testing-library/react-native'
 
+import {getTime} from '@test/healthRecords'
 import {advanceTime, renderApp} from '@test/renderApp'
 import {createRun, createRunData} from '@test/runRecords'
 

@@ -8,7 +8,7 @@ import {SectionHeader} from '@components/SectionHeader'
 import {hasDailyBuckets, type Period} from '@domain/ranges/periods'
 import {useLocalization} from '@i18n/localization'
 import {useToday} from '@queries/core/useToday'
-import type {LoadHistory} from '@queries/scores/trainingLoad'
+import type {TrainingHistory} from '@queries/scores/loadTrainingLoad'
 import {useTheme} from '@styles/theme'
 
 import {getLoadSeries} from '../index.util'
@@ -16,7 +16,7 @@ import {LoadReadout} from './LoadReadout'
 
 const CHART_HEIGHT = 130
 
-export function DailyLoadSection({period, history}: {period: Period; history: LoadHistory}): ReactElement {
+export function DailyLoadSection({period, history}: {period: Period; history: TrainingHistory}): ReactElement {
   const localization = useLocalization()
   const {t, format} = localization
   const {fills} = useTheme()

@@ -7,7 +7,7 @@ import {getPeriod} from '@domain/ranges/periods'
 import {isDayInRange, toDayKey} from '@domain/time/days'
 import {getLoadInputRange, type TrainingLoad} from '@domain/trainingLoad/trainingLoad'
 import {useChartRange} from '@hooks/useChartRange'
-import {useLoadHistory} from '@queries/scores/trainingLoad'
+import {useTrainingHistory} from '@queries/scores/useTrainingLoad'
 
 import {DailyLoadSection} from './DailyLoadSection'
 import {SharesSection} from './SharesSection'
@@ -17,7 +17,7 @@ import {TrendCard, TrendSkeleton} from './TrendCard'
 export function History({load}: {load: TrainingLoad}): ReactElement {
   const [range, setRange] = useChartRange('month')
   const period = getPeriod(range, load.day)
-  const query = useLoadHistory(period)
+  const query = useTrainingHistory(period)
   return (
     <>
       <RangeSelector value={range} onChange={setRange} />

@@ -7,7 +7,7 @@ import {ListRow} from '@components/ListRow'
 import {StateView} from '@components/StateView'
 import {joinQuantity} from '@i18n/format/quantity'
 import {useLocalization} from '@i18n/localization'
-import {useMaxHeartRate} from '@queries/scores/maxHeartRate'
+import {useMaxHeartRate} from '@queries/scores/useMaxHeartRate'
 
 /** Asks for the setting when no max heart rate is known. */
 export function MissingMaxHeartRateCard(): ReactElement | null {

@@ -6,7 +6,7 @@ import {getRatioColor, LoadBandBadge, LoadBandScale} from '@components/LoadBand'
 import {Skeleton} from '@components/Skeleton'
 import {Text} from '@components/Text'
 import {useLocalization} from '@i18n/localization'
-import type {TrainingLoadDetails} from '@queries/scores/trainingLoad'
+import type {TrainingLoadDetails} from '@queries/scores/loadTrainingLoad'
 import {SPACING} from '@styles/layout'
 
 import {describeLoad} from '../index.util'

@@ -12,7 +12,7 @@ import {hasDailyBuckets, type Period} from '@domain/ranges/periods'
 import {getOptimalLoadRange, type TrainingLoad} from '@domain/trainingLoad/trainingLoad'
 import {useLocalization} from '@i18n/localization'
 import {useToday} from '@queries/core/useToday'
-import type {LoadHistory} from '@queries/scores/trainingLoad'
+import type {TrainingHistory} from '@queries/scores/loadTrainingLoad'
 import {useTheme} from '@styles/theme'
 
 import {getLoadSeries} from '../index.util'
@@ -22,7 +22,7 @@ const CHART_HEIGHT = 180
 
 interface Props {
   period: Period
-  history: LoadHistory
+  history: TrainingHistory
   load: TrainingLoad
 }
 

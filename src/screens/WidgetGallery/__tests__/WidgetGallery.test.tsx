@@ -1,7 +1,7 @@
-import {createSample} from '@test/healthRecords'
 import {fireEvent, screen} from '@testing-library/react-native'
 
 import {DAY_MS, HOUR_MS} from '@data/models/time'
+import {createSample} from '@test/healthRecords'
 import {advanceTime, renderApp} from '@test/renderApp'
 
 import {REFERENCE_TIME} from '../../../../dev/fakes/createFakeServices'

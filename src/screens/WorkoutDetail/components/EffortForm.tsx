@@ -6,7 +6,7 @@ import {Text} from '@components/Text'
 import {useOpenAccessSettings} from '@hooks/useOpenAccessSettings'
 import {useLocalization} from '@i18n/localization'
 import {useAccessStatus} from '@queries/core/useAccessStatus'
-import {useSaveEffort} from '@queries/workoutDetail/effortRating'
+import {useSaveEffort} from '@queries/workoutDetail/useEffortRating'
 import {getHealthErrorCode} from '@service/healthStore/HealthStoreError'
 
 import {EffortPicker} from './EffortPicker'

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react'
 import {Button} from '@components/Button'
 import {StateView} from '@components/StateView'
 import {useLocalization} from '@i18n/localization'
-import {useRequestRoute} from '@queries/workoutDetail/routeConsent'
+import {useRequestRoute} from '@queries/workoutDetail/useRouteConsent'
 
 const MESSAGE_KEYS = {
   idle: 'workoutDetail.route.consentMessage',

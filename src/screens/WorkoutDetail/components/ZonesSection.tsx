@@ -15,7 +15,7 @@ import {useOpenAccessSettings} from '@hooks/useOpenAccessSettings'
 import {useWorkoutZones} from '@hooks/useWorkoutZones'
 import {useLocalization} from '@i18n/localization'
 import {useAccessStatus} from '@queries/core/useAccessStatus'
-import {useMaxHeartRate} from '@queries/scores/maxHeartRate'
+import {useMaxHeartRate} from '@queries/scores/useMaxHeartRate'
 import {SPACING} from '@styles/layout'
 
 import {ZoneBar} from './ZoneBar'

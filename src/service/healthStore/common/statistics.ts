@@ -36,7 +36,7 @@ function orderSourcesByTotal(samples: HealthSample[]): string[] {
 }
 
 /** Statistics for a type that the platform cannot aggregate. */
-export function computeStatistics(
+export function calculateStatistics(
   request: StatisticsRequest,
   samples: HealthSample[],
   now: number

@@ -5,7 +5,7 @@ import {HOUR_MS, type TimeInterval} from '@data/models/time'
 import {getBucketInterval} from '@domain/samples/bucketSamples'
 import {getDayStart} from '@domain/time/days'
 
-import {computeStatistics, getSampleRange, selectNativeBuckets, type StatisticsRequest} from '../common/statistics'
+import {calculateStatistics, getSampleRange, selectNativeBuckets, type StatisticsRequest} from '../common/statistics'
 import type {SourceSelection} from '../HealthStore'
 import {AGGREGATE_VALUES, type AggregatedType, isAggregatedType} from './aggregates'
 import type {HealthConnectClient} from './HealthConnectClient'
@@ -109,5 +109,5 @@ export async function queryStatistics(
     const buckets = selectNativeBuckets(request, await readNativeBuckets(client, {...request, type}), client.getTime())
     if (buckets.length > 0 || !(await hasUnaggregatedRecords(client, {...request, type}))) return buckets
   }
-  return computeStatistics(request, await readSamples(client, type, getSampleRange(request)), client.getTime())
+  return calculateStatistics(request, await readSamples(client, type, getSampleRange(request)), client.getTime())
 }

@@ -3,7 +3,7 @@ import type {QueryStatisticsResponse, StatisticsOptions} from '@kingstinct/react
 import type {StatisticsBucket} from '@data/models/sample'
 import {isCumulativeType} from '@domain/metrics/metricTypes'
 
-import {computeStatistics, getSampleRange, selectNativeBuckets, type StatisticsRequest} from '../common/statistics'
+import {calculateStatistics, getSampleRange, selectNativeBuckets, type StatisticsRequest} from '../common/statistics'
 import {toDateFilter} from './dateFilter'
 import type {HealthKitClient} from './HealthKitClient'
 import {QUANTITIES, type QuantitySampleType} from './identifiers'
@@ -61,7 +61,7 @@ export async function queryStatistics(
   // Stand hours are a category type, and temperatures need their baseline. A resting heart rate sample can span
   // midnight, and HealthKit would count it on both days.
   if (type === 'standHours' || type === 'skinTempDelta' || type === 'restingHR') {
-    return computeStatistics(request, await readSamples(client, type, getSampleRange(request)), client.getTime())
+    return calculateStatistics(request, await readSamples(client, type, getSampleRange(request)), client.getTime())
   }
   return selectNativeBuckets(request, await readNativeBuckets(client, type, request), client.getTime())
 }

@@ -90,7 +90,11 @@ describe('weight', () => {
 
 describe('body fat', () => {
   test('fat mass and lean mass come from the latest day with both values', async () => {
-    await renderDetail('bodyFat', [...WEEKLY_WEIGHTS, createMeasurement('bodyFat', 20, 7), createMeasurement('bodyFat', 19, 1)])
+    await renderDetail('bodyFat', [
+      ...WEEKLY_WEIGHTS,
+      createMeasurement('bodyFat', 20, 7),
+      createMeasurement('bodyFat', 19, 1)
+    ])
     expect(screen.getByTestId('fat-mass')).toHaveTextContent('16.1 kg')
     expect(screen.getByTestId('lean-mass')).toHaveTextContent('64.4 kg')
   })

@@ -5,8 +5,8 @@ import {Card} from '@components/Card'
 import {Icon} from '@components/Icon'
 import {Text} from '@components/Text'
 import type {DayKey} from '@data/models/time'
-import {computeGoalProgress, projectGoal, type WeightGoal} from '@domain/body/goal'
-import {computeDisplayedChange, UNITS_BY_TYPE} from '@domain/body/measurementUnits'
+import {calculateGoalProgress, projectGoal, type WeightGoal} from '@domain/body/goal'
+import {calculateDisplayedChange, UNITS_BY_TYPE} from '@domain/body/measurementUnits'
 import {joinQuantity} from '@i18n/format/quantity'
 import {useLocalization} from '@i18n/localization'
 import type {TrendOverview} from '@queries/body/useTrendOverview'
@@ -36,14 +36,14 @@ function GoalProgress({
   const {t, format, units} = useLocalization()
   const trendKg = overview.trend.value
   const projection = projectGoal(goal, trendKg, overview.weeklyRate, today)
-  const remainingAmount = Math.abs(computeDisplayedChange(goal.targetKg, trendKg, UNITS_BY_TYPE.weight[units]))
+  const remainingAmount = Math.abs(calculateDisplayedChange(goal.targetKg, trendKg, UNITS_BY_TYPE.weight[units]))
   const remaining = joinQuantity([{value: format.number(remainingAmount, 1), unit: format.metricUnit('weight')}])
 
   return (
     <>
       <View style={styles.progress}>
         <View style={styles.track}>
-          <View style={[styles.fill, {width: `${computeGoalProgress(goal, trendKg) * 100}%`}]} />
+          <View style={[styles.fill, {width: `${calculateGoalProgress(goal, trendKg) * 100}%`}]} />
         </View>
         <View style={styles.labels}>
           <Text variant="bodySmall" color="textMuted">

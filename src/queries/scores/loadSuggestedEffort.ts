@@ -1,5 +1,3 @@
-import type {UseQueryResult} from '@tanstack/react-query'
-
 import type {Workout} from '@data/models/workout'
 import {getTrailingRange, toDayKey} from '@domain/time/days'
 import {
@@ -8,11 +6,10 @@ import {
   type SuggestedEffort
 } from '@domain/trainingLoad/suggestedEffort'
 import type {HealthContext} from '@queries/core/healthContext'
-import {useHealthQuery} from '@queries/core/useHealthQuery'
 
-import {loadScoredWorkouts} from './scoredWorkouts'
+import {loadScoredWorkouts} from './loadScoredWorkouts'
 
-type WorkoutReference = Pick<Workout, 'id' | 'start'>
+export type WorkoutReference = Pick<Workout, 'id' | 'start'>
 
 /** A dropped copy gets the suggestion of the workout that was kept. Null when the store no longer lists the workout. */
 export async function loadSuggestedEffort(
@@ -27,8 +24,4 @@ export async function loadSuggestedEffort(
         workouts.map(({load}) => load)
       )
     : null
-}
-
-export function useSuggestedEffort({id, start}: WorkoutReference): UseQueryResult<SuggestedEffort | null> {
-  return useHealthQuery(['suggestedEffort', id, start], context => loadSuggestedEffort(context, {id, start}))
 }

@@ -1,6 +1,6 @@
 import {listTrailingDays, TODAY} from '@test/healthRecords'
 
-import {calculateTypicalRange, calculateUsualRange, getRangePosition, selectBaseline} from '../ranges'
+import {calculateTypicalRange, calculateUsualRange, getRangePosition, selectBaseline} from '../baseline'
 
 // The mean is 50 and the sample standard deviation is 2.
 const BASELINE = [48, 48, 48, 50, 52, 52, 52]

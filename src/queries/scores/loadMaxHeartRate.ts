@@ -1,4 +1,3 @@
-import type {UseQueryResult} from '@tanstack/react-query'
 import {max, sort} from 'd3-array'
 
 import type {Workout} from '@data/models/workout'
@@ -6,11 +5,10 @@ import {getTrailingRange} from '@domain/time/days'
 import {getAge, type MaxHeartRate, resolveMaxHeartRate} from '@domain/trainingLoad/maxHeartRate'
 import type {HealthContext} from '@queries/core/healthContext'
 import {loadIfGranted} from '@queries/core/loadIfGranted'
-import {useHealthQuery} from '@queries/core/useHealthQuery'
 import {loadUnmergedWorkouts} from '@queries/workoutList/loadWorkouts'
 
-import {loadHeartRateBuckets} from './heartRateBuckets'
-import {loadHasStoredStatistics, loadWorkoutHeartRates} from './workoutContents'
+import {loadHeartRateBuckets} from './loadHeartRateBuckets'
+import {loadHasStoredStatistics, loadWorkoutHeartRates} from './loadWorkoutContents'
 
 const RECORDED_DAY_COUNT = 365
 
@@ -45,8 +43,4 @@ export async function loadMaxHeartRate(context: HealthContext): Promise<MaxHeart
     resolveMaxHeartRate({settingBpm: settings.maxHR, age}) ??
     resolveMaxHeartRate({highestRecordedBpm: await loadHighestWorkoutHeartRate(context)})
   )
-}
-
-export function useMaxHeartRate(): UseQueryResult<MaxHeartRate | null> {
-  return useHealthQuery(['maxHeartRate'], loadMaxHeartRate)
 }

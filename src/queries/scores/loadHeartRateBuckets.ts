@@ -2,7 +2,7 @@ import {extent, group} from 'd3-array'
 
 import type {StatisticsBucket} from '@data/models/sample'
 import type {TimeInterval} from '@data/models/time'
-import {listDays, toDayKey, toTimeInterval} from '@domain/time/days'
+import {listDays, toDayKey, toDayRange, toTimeInterval} from '@domain/time/days'
 import type {HealthContext} from '@queries/core/healthContext'
 import {loadIfGranted} from '@queries/core/loadIfGranted'
 import {readSourceBuckets} from '@queries/sources/storeReads'
@@ -22,7 +22,7 @@ export async function loadHeartRateBuckets(
   const [firstDay, lastDay] = extent(intervals.flatMap(({start, end}) => [toDayKey(start), toDayKey(end)]))
   if (firstDay === undefined || lastDay === undefined) return () => []
 
-  const {start: todayStart, end: todayEnd} = toTimeInterval({firstDay: today, lastDay: today})
+  const {start: todayStart, end: todayEnd} = toTimeInterval(toDayRange(today))
   const [dayRead, hourBuckets] = await Promise.all([
     loadIfGranted(readSourceBuckets(context, 'heartRate', {firstDay, lastDay}, 'day')),
     lastDay >= today ? loadIfGranted(reader.queryStatistics('heartRate', todayStart, todayEnd, 'hour', 'all')) : null

@@ -1,9 +1,9 @@
-import {createSample, getTime} from '@test/healthRecords'
 import {updateProfile} from '@store/profileSlice'
 import {createLoaderApp} from '@test/createLoaderApp'
+import {createSample, getTime} from '@test/healthRecords'
 import {createHeartRate, createRun, createRunData} from '@test/runRecords'
 
-import {loadMaxHeartRate} from '../maxHeartRate'
+import {loadMaxHeartRate} from '../loadMaxHeartRate'
 
 function createDataWithPeak(peakBpm) {
   const {workouts, samples} = createRunData([1, 20, 50])

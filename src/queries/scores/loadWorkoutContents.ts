@@ -2,25 +2,20 @@ import {max} from 'd3-array'
 
 import type {WorkoutHeartRate} from '@data/models/scores'
 import {DAY_MS} from '@data/models/time'
-import type {SeriesPoint, Workout} from '@data/models/workout'
+import type {Workout} from '@data/models/workout'
 import {toDayKey} from '@domain/time/days'
 import type {HealthContext} from '@queries/core/healthContext'
 import type {HealthReader} from '@queries/core/healthReader'
-import {loadIfGranted} from '@queries/core/loadIfGranted'
 import {createReadCache, type ReadCache} from '@queries/core/readCache'
+import {loadWorkoutSeries} from '@queries/workoutDetail/loadWorkoutSeries'
 
-import type {HeartRateBucketLookup} from './heartRateBuckets'
+import type {HeartRateBucketLookup} from './loadHeartRateBuckets'
 import {loadThroughCache} from './scoreCache'
 
 /** A route is saved after its workout, and no cheap read reveals its arrival. */
 const ROUTE_SYNC_WINDOW_MS = 2 * DAY_MS
 
 const routeFlagReadsByReader = new WeakMap<HealthReader, ReadCache>()
-
-/** Without access to heart rate, a workout has none. */
-export async function loadHeartRatePoints({reader}: HealthContext, workoutId: string): Promise<SeriesPoint[]> {
-  return (await loadIfGranted(reader.getWorkoutSeries(workoutId, 'heartRate'))) ?? []
-}
 
 /**
  * HealthKit stores heart rate statistics with a workout, and they outlast its samples, which get condensed or deleted.
@@ -31,7 +26,7 @@ export async function loadHasStoredStatistics({reader}: HealthContext): Promise<
 }
 
 async function computeWorkoutHeartRate(context: HealthContext, workoutId: string): Promise<WorkoutHeartRate> {
-  const points = await loadHeartRatePoints(context, workoutId)
+  const points = await loadWorkoutSeries(context, workoutId, 'heartRate')
   const workout = (await loadHasStoredStatistics(context)) ? await context.reader.getWorkout(workoutId) : null
   const peakBpm = workout?.maxHR || max(points, point => point.value) || null
   return {isRecorded: peakBpm !== null || Boolean(workout?.avgHR), peakBpm}

@@ -1,19 +1,16 @@
-import type {UseQueryResult} from '@tanstack/react-query'
-
 import type {DayKey, DayRange} from '@data/models/time'
 import {calculateReadiness, type Readiness} from '@domain/readiness/readiness'
 import {buildReadinessSeries} from '@domain/readiness/readinessSeries'
 import {listMainSleeps} from '@domain/sleep/sleepDays'
-import {BASELINE_DAY_COUNT} from '@domain/statistics/ranges'
-import {listDays, shiftDay} from '@domain/time/days'
+import {BASELINE_DAY_COUNT} from '@domain/statistics/baseline'
+import {listDays, shiftDay, toDayRange} from '@domain/time/days'
 import type {HealthContext} from '@queries/core/healthContext'
 import {loadIfGranted} from '@queries/core/loadIfGranted'
-import {useHealthQuery} from '@queries/core/useHealthQuery'
 import {loadSamples} from '@queries/metrics/loadSamples'
 import {loadSleepDays} from '@queries/sleep/loadSleepDays'
 
 /** One entry per day of `range` up to today. Only HRV needs access: a denied resting heart rate or sleep is missing. */
-async function loadReadinessHistory(context: HealthContext, range: DayRange): Promise<Readiness[]> {
+export async function loadReadinessHistory(context: HealthContext, range: DayRange): Promise<Readiness[]> {
   // The HRV windows of the first baseline day begin on the day before it.
   const inputRange = {firstDay: shiftDay(range.firstDay, -BASELINE_DAY_COUNT - 1), lastDay: range.lastDay}
   const [hrv, restingHR, sleepDays] = await Promise.all([
@@ -32,16 +29,6 @@ async function loadReadinessHistory(context: HealthContext, range: DayRange): Pr
 }
 
 export async function loadReadiness(context: HealthContext, day: DayKey): Promise<Readiness> {
-  const [readiness] = await loadReadinessHistory(context, {firstDay: day, lastDay: day})
+  const [readiness] = await loadReadinessHistory(context, toDayRange(day))
   return readiness ?? {status: 'noHrvOnDay', day}
-}
-
-export function useReadiness(day: DayKey): UseQueryResult<Readiness> {
-  return useHealthQuery(['readiness', day], context => loadReadiness(context, day))
-}
-
-export function useReadinessHistory({firstDay, lastDay}: DayRange): UseQueryResult<Readiness[]> {
-  return useHealthQuery(['readinessHistory', firstDay, lastDay], context =>
-    loadReadinessHistory(context, {firstDay, lastDay})
-  )
 }

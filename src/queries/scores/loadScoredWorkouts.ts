@@ -6,12 +6,12 @@ import type {ScoredWorkout} from '@domain/trainingLoad/trainingLoad'
 import {calculateWorkoutLoad, hasHeartRateCoverage} from '@domain/trainingLoad/workoutLoad'
 import {calculateZoneDurations} from '@domain/trainingLoad/zones'
 import type {HealthContext} from '@queries/core/healthContext'
+import {loadWorkoutSeries} from '@queries/workoutDetail/loadWorkoutSeries'
 import {loadWorkouts} from '@queries/workoutList/loadWorkouts'
 
-import {loadHeartRateBuckets} from './heartRateBuckets'
-import {loadMaxHeartRate} from './maxHeartRate'
+import {loadHeartRateBuckets} from './loadHeartRateBuckets'
+import {loadMaxHeartRate} from './loadMaxHeartRate'
 import {loadThroughCache} from './scoreCache'
-import {loadHeartRatePoints} from './workoutContents'
 
 async function computeWorkoutLoad(
   context: HealthContext,
@@ -20,7 +20,11 @@ async function computeWorkoutLoad(
 ): Promise<WorkoutLoad> {
   if (maxHR === null) return calculateWorkoutLoad(workout, null, null)
 
-  const zoneDurations = calculateZoneDurations(workout, await loadHeartRatePoints(context, workout.id), maxHR)
+  const zoneDurations = calculateZoneDurations(
+    workout,
+    await loadWorkoutSeries(context, workout.id, 'heartRate'),
+    maxHR
+  )
   if (workout.avgHR !== undefined || hasHeartRateCoverage(workout.durationS, zoneDurations)) {
     return calculateWorkoutLoad(workout, zoneDurations, maxHR)
   }

@@ -1,7 +1,5 @@
-import type {UseQueryResult} from '@tanstack/react-query'
-
 import type {DayKey, DayRange} from '@data/models/time'
-import {getDayStart} from '@domain/time/days'
+import {getDayStart, toDayRange} from '@domain/time/days'
 import {
   calculateDailyLoads,
   calculateTrainingLoad,
@@ -11,11 +9,10 @@ import {
   type TrainingLoad
 } from '@domain/trainingLoad/trainingLoad'
 import type {HealthContext} from '@queries/core/healthContext'
-import {useHealthQuery} from '@queries/core/useHealthQuery'
 
-import {loadScoredWorkouts} from './scoredWorkouts'
+import {loadScoredWorkouts} from './loadScoredWorkouts'
 
-export interface LoadHistory {
+export interface TrainingHistory {
   /** One entry per day of the range. */
   dailyLoads: DailyLoad[]
   /** The workouts of the range and of the 27 days before it, oldest first. */
@@ -24,9 +21,9 @@ export interface LoadHistory {
   hasEarlierWorkout: boolean
 }
 
-export interface TrainingLoadDetails extends TrainingLoad, Omit<LoadHistory, 'dailyLoads'> {}
+export interface TrainingLoadDetails extends TrainingLoad, Omit<TrainingHistory, 'dailyLoads'> {}
 
-async function loadLoadHistory(context: HealthContext, range: DayRange): Promise<LoadHistory> {
+export async function loadTrainingHistory(context: HealthContext, range: DayRange): Promise<TrainingHistory> {
   const inputRange = getLoadInputRange(range)
   const [workouts, hasEarlierWorkout] = await Promise.all([
     loadScoredWorkouts(context, inputRange),
@@ -36,14 +33,6 @@ async function loadLoadHistory(context: HealthContext, range: DayRange): Promise
 }
 
 export async function loadTrainingLoad(context: HealthContext, day: DayKey): Promise<TrainingLoadDetails> {
-  const {dailyLoads, workouts, hasEarlierWorkout} = await loadLoadHistory(context, {firstDay: day, lastDay: day})
+  const {dailyLoads, workouts, hasEarlierWorkout} = await loadTrainingHistory(context, toDayRange(day))
   return {...calculateTrainingLoad(dailyLoads[0], hasEarlierWorkout), workouts, hasEarlierWorkout}
-}
-
-export function useTrainingLoad(day: DayKey): UseQueryResult<TrainingLoadDetails> {
-  return useHealthQuery(['trainingLoad', day], context => loadTrainingLoad(context, day))
-}
-
-export function useLoadHistory({firstDay, lastDay}: DayRange): UseQueryResult<LoadHistory> {
-  return useHealthQuery(['loadHistory', firstDay, lastDay], context => loadLoadHistory(context, {firstDay, lastDay}))
 }

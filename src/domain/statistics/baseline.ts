@@ -4,6 +4,7 @@ import type {DailyValue, ValueRange} from '@data/models/sample'
 import type {DayKey} from '@data/models/time'
 
 import {getPrecedingRange, sliceByDay} from '../time/days'
+import {COMPARISON_TOLERANCE} from './tolerance'
 
 export const BASELINE_DAY_COUNT = 30
 export const MIN_BASELINE_DAY_COUNT = 7
@@ -32,9 +33,6 @@ export function calculateTypicalRange(baseline: readonly number[]): ValueRange |
 }
 
 export type RangePosition = 'below' | 'within' | 'above'
-
-/** Absorbs floating-point error, so that a value on a limit counts as reaching it. */
-export const COMPARISON_TOLERANCE = 1e-9
 
 export function getRangePosition(value: number, {low, high}: ValueRange): RangePosition {
   if (value < low - COMPARISON_TOLERANCE) return 'below'

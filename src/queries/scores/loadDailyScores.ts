@@ -1,22 +1,19 @@
-import type {UseQueryResult} from '@tanstack/react-query'
-
 import type {DailyScores} from '@data/models/scores'
 import type {DayKey} from '@data/models/time'
 import {calculateSleepDebt, SLEEP_DEBT_DAY_COUNT} from '@domain/sleep/sleepDebt'
 import {getStressFlag, STRESS_RULE} from '@domain/stress/stressRule'
-import {getDayEnd, getDayStart, getTrailingRange} from '@domain/time/days'
+import {getDayEnd, getDayStart, getTrailingRange, toDayRange} from '@domain/time/days'
 import type {HealthContext} from '@queries/core/healthContext'
 import {loadIfGranted} from '@queries/core/loadIfGranted'
-import {useHealthQuery} from '@queries/core/useHealthQuery'
 import {loadSamples} from '@queries/metrics/loadSamples'
 import {loadSleepDays} from '@queries/sleep/loadSleepDays'
 import {loadStressInputs, loadStressThresholds} from '@queries/stress/loadStressInputs'
 import {loadUnmergedWorkouts} from '@queries/workoutList/loadWorkouts'
 
-import {loadHeartRateBuckets} from './heartRateBuckets'
-import {loadReadiness} from './readiness'
+import {loadHeartRateBuckets} from './loadHeartRateBuckets'
+import {loadReadiness} from './loadReadiness'
+import {loadTrainingLoad} from './loadTrainingLoad'
 import {loadThroughCache} from './scoreCache'
-import {loadTrainingLoad} from './trainingLoad'
 
 /** Everything that a day's stress flag depends on, with heart rate statistics in place of the samples. */
 async function loadStressFlagInputs(context: HealthContext, day: DayKey): Promise<unknown> {
@@ -24,7 +21,7 @@ async function loadStressFlagInputs(context: HealthContext, day: DayKey): Promis
   const heartRateInterval = {start: getDayStart(day) - heartRateWindowMs, end: getDayEnd(day) + heartRateWindowMs}
   const [thresholds, hrv, workouts, getBuckets] = await Promise.all([
     loadStressThresholds(context, day),
-    loadSamples(context, 'hrv', {firstDay: day, lastDay: day}),
+    loadSamples(context, 'hrv', toDayRange(day)),
     loadIfGranted(loadUnmergedWorkouts(context, getTrailingRange(day, 2))),
     loadHeartRateBuckets(context, [heartRateInterval])
   ])
@@ -60,8 +57,4 @@ export async function loadDailyScores(context: HealthContext, day: DayKey): Prom
     }
   ])
   return dailyScores
-}
-
-export function useDailyScores(day: DayKey): UseQueryResult<DailyScores> {
-  return useHealthQuery(['dailyScores', day], context => loadDailyScores(context, day))
 }

@@ -1,7 +1,7 @@
 import {createLoaderApp} from '@test/createLoaderApp'
 import {createRun} from '@test/runRecords'
 
-import {loadSuggestedEffort} from '../suggestedEffort'
+import {loadSuggestedEffort} from '../loadSuggestedEffort'
 
 async function loadSuggestion(workouts, workout) {
   const app = await createLoaderApp({data: {workouts}, config: {maxHR: 200}})
