@@ -1,3 +1,4 @@
+import {createNumberFormat} from '../format/numberFormat'
 import {joinQuantity} from '../format/quantity'
 import {resolveLocaleSettings} from '../localeSettings'
 import {createLocalization} from '../localization'
@@ -77,4 +78,9 @@ describe('system choices', () => {
   ])('the region %s defaults to %s units', (regionCode, expected) => {
     expect(resolveLocaleSettings(system, [{languageCode: 'en', regionCode}], calendar).units).toBe(expected)
   })
+})
+
+it('rounds an exact half up despite floating-point error', () => {
+  const {percent, number} = createNumberFormat('en-GB')
+  expect([percent(0.145), number(1.005, 2)]).toEqual(['15%', '1.01'])
 })

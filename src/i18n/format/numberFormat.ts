@@ -1,3 +1,5 @@
+import {COMPARISON_TOLERANCE} from '@domain/statistics/ranges'
+
 const MINUS_SIGN = '−'
 
 export interface NumberFormat {
@@ -10,6 +12,11 @@ export interface NumberFormat {
   stopwatch(seconds: number): string
   /** `7:36` */
   hoursAndMinutes(minutes: number): string
+}
+
+/** The tolerance keeps an exact half from rounding down: 0.145 × 100 is 14.4999… in floating point. */
+function roundHalfUp(value: number, digitCount: number): number {
+  return Math.round(value * 10 ** digitCount + COMPARISON_TOLERANCE) / 10 ** digitCount
 }
 
 function padNumber(value: number): string {
@@ -34,7 +41,7 @@ export function createNumberFormat(locale: string): NumberFormat {
       maximumFractionDigits: digitCount
     })
     // Rounded here, because Hermes rounds halves to even where other engines round them up.
-    const magnitude = Math.round(Math.abs(value) * 10 ** digitCount) / 10 ** digitCount
+    const magnitude = roundHalfUp(Math.abs(value), digitCount)
     const text = formatsByDigitCount[digitCount].format(magnitude)
     if (magnitude === 0) return text
     return (value < 0 ? MINUS_SIGN : positiveSign) + text
@@ -43,7 +50,7 @@ export function createNumberFormat(locale: string): NumberFormat {
   return {
     number: (value, fractionDigits = 0) => formatWithSign(value, fractionDigits, ''),
     signedNumber: (value, fractionDigits = 0) => formatWithSign(value, fractionDigits, '+'),
-    percent: fraction => percentFormat.format(Math.round(fraction * 100) / 100),
+    percent: fraction => percentFormat.format(roundHalfUp(fraction, 2)),
     stopwatch: formatStopwatch,
     hoursAndMinutes: minutes => `${Math.floor(Math.round(minutes) / 60)}:${padNumber(Math.round(minutes) % 60)}`
   }
