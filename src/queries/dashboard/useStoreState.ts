@@ -3,17 +3,26 @@ import type {UseQueryResult} from '@tanstack/react-query'
 import type {AccessStatus} from '@data/models/access'
 import {METRIC_TYPES} from '@data/models/metric'
 import {getAccessLevel} from '@domain/access/accessLevel'
+import {getTrailingRange} from '@domain/time/days'
 
 import type {HealthContext} from '../core/healthContext'
 import {loadIfGranted} from '../core/loadIfGranted'
 import {useHealthQuery} from '../core/useHealthQuery'
 import {loadMetricOverview} from '../metrics/loadMetricOverview'
+import {loadUnmergedWorkouts} from '../workoutList/loadWorkouts'
 
 /** What keeps the whole dashboard from showing data, if anything. */
 export type StoreState = Exclude<AccessStatus['availability'], 'available'> | 'denied' | 'empty' | 'ready'
 
-/** Makes the same reads as today's cards, so it adds no store call. */
+const WORKOUT_DAY_COUNT = 28
+
+/** Makes the same reads as today's cards and Training Load, so it adds no store call. */
 async function loadIsStoreEmpty(context: HealthContext): Promise<boolean> {
+  const workouts = await loadIfGranted(
+    loadUnmergedWorkouts(context, getTrailingRange(context.today, WORKOUT_DAY_COUNT))
+  )
+  if (workouts?.length) return false
+
   const overviews = await Promise.all(
     METRIC_TYPES.map(type => loadIfGranted(loadMetricOverview(context, type, context.today)))
   )

@@ -87,3 +87,8 @@ describe('another day', () => {
     expect(await screen.findByLabelText(/10 January, Readiness 65, Well recovered/)).toBeOnTheScreen()
   })
 })
+
+test('a store with only workouts does not count as empty', async () => {
+  await renderApp({data: {workouts: [FRIDAY_RUN]}})
+  expect(screen.queryByText('No health data yet')).not.toBeOnTheScreen()
+})
