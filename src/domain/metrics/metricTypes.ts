@@ -1,4 +1,5 @@
 import type {ReadType} from '@data/models/access'
+import {DEFAULT_CONFIG} from '@data/models/config'
 import {METRIC_TYPES, type MetricType} from '@data/models/metric'
 import {METRICS} from '@data/models/metricTable'
 
@@ -29,4 +30,9 @@ export function toStoredType(type: MetricType): StoredMetricType {
 
 export function listSupportedMetrics(unsupportedTypes: readonly ReadType[]): MetricType[] {
   return METRIC_TYPES.filter(type => !unsupportedTypes.includes(toStoredType(type)))
+}
+
+/** An imported configuration can name a metric that this platform lacks. The default then applies. */
+export function resolveStarMetric(starMetric: MetricType, unsupportedTypes: readonly ReadType[]): MetricType {
+  return unsupportedTypes.includes(toStoredType(starMetric)) ? DEFAULT_CONFIG.starMetric : starMetric
 }

@@ -1,6 +1,7 @@
 import type {MetricType} from '@data/models/metric'
 import type {StressThresholds} from '@data/models/stress'
 import type {Workout} from '@data/models/workout'
+import {resolveStarMetric} from '@domain/metrics/metricTypes'
 import type {MetricChange} from '@domain/metrics/summary'
 import type {Readiness} from '@domain/readiness/readiness'
 import {getTrailingRange} from '@domain/time/days'
@@ -71,8 +72,9 @@ export async function loadSnapshotContent(
   starMetric: MetricType,
   isPro: boolean
 ): Promise<SnapshotContent> {
+  const {unsupportedTypes} = await context.reader.getAccessStatus()
   const [star, steps, vitals, rings, changes, readiness, workouts, stressThresholds] = await Promise.all([
-    loadMetric(context, starMetric),
+    loadMetric(context, resolveStarMetric(starMetric, unsupportedTypes)),
     loadMetric(context, 'steps'),
     Promise.all(VITAL_TYPES.map(type => loadMetric(context, type))),
     loadIfGranted(loadActivityRings(context, context.today)),

@@ -102,3 +102,17 @@ it('acceptance 3: with HRV as the Star Metric, the top tile and the Today widget
   expect(screen.getByTestId('star-metric-value')).toHaveTextContent('62 ms')
   expect(getSnapshot(services).star).toMatchObject({type: 'hrv', label: 'HRV', parts: [{value: '62', unit: 'ms'}]})
 })
+
+describe('a Star Metric that the platform lacks', () => {
+  const options = {config: {starMetric: 'standHours'}, behavior: {platform: 'healthConnect'}}
+
+  it('falls back to sleep on the top tile', async () => {
+    await renderApp({data: createData(), ...options})
+    expect(screen.getByTestId('star-tile')).toHaveTextContent(/Sleep/)
+  })
+
+  it('falls back to sleep in the snapshot', async () => {
+    const {services} = await renderApp({data: createData(), ...options})
+    expect(getSnapshot(services).star.type).toBe('sleep')
+  })
+})

@@ -5,14 +5,15 @@ import {ListRow} from '@components/ListRow'
 import {OptionsSheet} from '@components/OptionsSheet'
 import type {MetricType} from '@data/models/metric'
 import {METRICS} from '@data/models/metricTable'
+import {useStarMetric} from '@hooks/useStarMetric'
 import {useLocalization} from '@i18n/localization'
 import {updateConfig} from '@store/configSlice'
-import {useAppDispatch, useAppSelector} from '@store/hooks'
+import {useAppDispatch} from '@store/hooks'
 
 export function StarMetricRow({types}: {types: MetricType[]}): ReactElement {
   const {t} = useLocalization()
   const dispatch = useAppDispatch()
-  const starMetric = useAppSelector(state => state.config.starMetric)
+  const starMetric = useStarMetric()
   const [isSheetOpen, setIsSheetOpen] = useState(false)
   const options = types.map(type => ({
     value: type,

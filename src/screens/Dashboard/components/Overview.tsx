@@ -4,9 +4,9 @@ import {StyleSheet, View} from 'react-native'
 import {SectionHeader} from '@components/SectionHeader'
 import type {DayKey} from '@data/models/time'
 import {useIsLargeText} from '@hooks/useIsLargeText'
+import {useStarMetric} from '@hooks/useStarMetric'
 import {useLocalization} from '@i18n/localization'
 import {useStoreState} from '@queries/dashboard/useStoreState'
-import {useAppSelector} from '@store/hooks'
 import {SPACING} from '@styles/layout'
 
 import {DayWorkouts} from './DayWorkouts'
@@ -26,7 +26,7 @@ interface Props {
 export const Overview = memo(function Overview({day, today}: Props): ReactElement {
   const {t} = useLocalization()
   const isLargeText = useIsLargeText()
-  const starMetric = useAppSelector(state => state.config.starMetric)
+  const starMetric = useStarMetric()
   const storeState = useStoreState().data ?? 'ready'
   // The store counts as empty when its recent weeks are, so an earlier day can still have data.
   const isReady = storeState === 'ready' || (storeState === 'empty' && day !== today)

@@ -5,15 +5,16 @@ import {showNotice} from '@components/Notice/showNotice'
 import {DEFAULT_CONFIG} from '@data/models/config'
 import type {MetricType} from '@data/models/metric'
 import {METRICS} from '@data/models/metricTable'
+import {useStarMetric} from '@hooks/useStarMetric'
 import {useLocalization} from '@i18n/localization'
 import {updateConfig} from '@store/configSlice'
-import {useAppDispatch, useAppSelector} from '@store/hooks'
+import {useAppDispatch} from '@store/hooks'
 
 /** The dashboard always has a Star Metric, so turning this one off restores the previous one or the default. */
 export function StarButton({type}: {type: MetricType}): ReactElement {
   const {t} = useLocalization()
   const dispatch = useAppDispatch()
-  const starMetric = useAppSelector(state => state.config.starMetric)
+  const starMetric = useStarMetric()
   const [previousStarMetric, setPreviousStarMetric] = useState(DEFAULT_CONFIG.starMetric)
   const isStar = starMetric === type
 
