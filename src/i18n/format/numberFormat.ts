@@ -1,4 +1,4 @@
-import {COMPARISON_TOLERANCE} from '@domain/statistics/ranges'
+import {COMPARISON_TOLERANCE} from '@domain/statistics/tolerance'
 
 const MINUS_SIGN = '−'
 
