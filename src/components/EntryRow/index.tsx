@@ -8,7 +8,7 @@ import type {HealthSample} from '@data/models/sample'
 import type {DayKey} from '@data/models/time'
 import type {MeasurementEntry} from '@domain/body/entries'
 import {calculateDisplayedChange, UNITS_BY_TYPE} from '@domain/body/measurementUnits'
-import {formatDayAndTime, formatMeasurement} from '@i18n/format/measurementFormat'
+import {formatMeasurement} from '@i18n/format/measurementFormat'
 import {joinQuantity} from '@i18n/format/quantity'
 import {useLocalization} from '@i18n/localization'
 
@@ -34,7 +34,7 @@ export function EntryRow({type, entry: {sample, previousValue}, today, onPress}:
       isEmphasized
       title={joinQuantity(formatMeasurement(type, sample.value, localization))}
       subtitle={t('body.entries.timeAndSource', {
-        time: formatDayAndTime(sample.end, today, localization),
+        time: format.dayAndTime(sample.end, today),
         source: sample.sourceName
       })}
       trailing={

@@ -6,7 +6,7 @@ import {Skeleton} from '@components/Skeleton'
 import {Text} from '@components/Text'
 import {ValueText} from '@components/ValueText'
 import {useIsLargeText} from '@hooks/useIsLargeText'
-import {joinQuantity} from '@i18n/format/quantity'
+import {joinQuantity, MISSING_VALUE} from '@i18n/format/quantity'
 import {useLocalization} from '@i18n/localization'
 import type {ActivityRing} from '@queries/metrics/loadActivityRings'
 import {RADIUS, SPACING} from '@styles/layout'
@@ -36,7 +36,7 @@ export function RingSummary({rings}: {rings: ActivityRing[]}): ReactElement {
                 variant="titleMedium"
                 quantity={[
                   {
-                    value: value === null ? '–' : format.metricNumber(type, value),
+                    value: value === null ? MISSING_VALUE : format.metricNumber(type, value),
                     unit: t('dashboard.activity.goal', {goal: joinQuantity(format.metric(type, goal))})
                   }
                 ]}

@@ -20,7 +20,7 @@ interface Props {
   variant?: 'titleMedium' | 'headlineSmall'
 }
 
-const MISSING_QUANTITY: Quantity = [{value: '–'}]
+
 
 /** A card's footer: up to three labelled figures between vertical rules. */
 export function StatRow({stats, variant = 'titleMedium'}: Props): ReactElement {
@@ -31,7 +31,7 @@ export function StatRow({stats, variant = 'titleMedium'}: Props): ReactElement {
       {stats.map(({label, quantity, testID}, index) => (
         <View key={label} accessible style={!isStacked && [styles.cell, index > 0 && styles.laterCell]}>
           <Text variant="overline">{label}</Text>
-          <ValueText testID={testID} quantity={quantity ?? MISSING_QUANTITY} variant={variant} />
+          <ValueText testID={testID} quantity={quantity } variant={variant} />
         </View>
       ))}
     </View>

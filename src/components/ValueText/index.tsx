@@ -1,7 +1,7 @@
 import {Fragment, type ReactElement} from 'react'
 
 import {Text, type TextProps} from '@components/Text'
-import type {Quantity} from '@i18n/format/quantity'
+import {type Quantity, MISSING_VALUE} from '@i18n/format/quantity'
 
 const UNIT_VARIANTS = {
   display: 'titleMedium',
@@ -13,21 +13,23 @@ const UNIT_VARIANTS = {
 } as const
 
 interface Props extends Omit<TextProps, 'variant' | 'children'> {
-  quantity: Quantity
+  /** Null shows a dash. */
+quantity: Quantity | null
   variant?: keyof typeof UNIT_VARIANTS
 }
 
 /** A large figure with a small unit: **7** h **36** min. */
 export function ValueText({quantity, variant = 'headlineSmall', ...props}: Props): ReactElement {
-  return (
+const parts = quantity ?? [{value: MISSING_VALUE}]
+return (
     <Text variant={variant} {...props}>
-      {quantity.map(({value, unit}, index) => (
+      {parts.map(({value, unit}, index) => (
         <Fragment key={index}>
           {value}
           {unit && (
             // The nested text keeps the figure's line height, since Android applies the last one in a line.
             <Text variant={UNIT_VARIANTS[variant]} weight="regular" color="textMuted" style={{lineHeight: undefined}}>
-              {index < quantity.length - 1 ? ` ${unit} ` : ` ${unit}`}
+              {index < parts.length - 1 ? ` ${unit} ` : ` ${unit}`}
             </Text>
           )}
         </Fragment>

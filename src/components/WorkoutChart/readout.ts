@@ -4,7 +4,7 @@ import {SECOND_MS} from '@data/models/time'
 import {getZone, getZoneLowerBounds} from '@domain/trainingLoad/zones'
 import type {ChartType, WorkoutAnalysis} from '@domain/workouts/analyzeWorkout'
 import {getDistanceAtTime} from '@domain/workouts/distanceCurve'
-import {joinQuantity, type Quantity} from '@i18n/format/quantity'
+import {joinQuantity, type Quantity, MISSING_VALUE} from '@i18n/format/quantity'
 import {formatWorkoutMetric} from '@i18n/format/workoutMetrics'
 import type {Localization} from '@i18n/localization'
 
@@ -34,7 +34,7 @@ export function createReadout(entry: ChartEntry | undefined, context: ReadoutCon
   if (!entry || entry.value === null) {
     const value = analysis.summary[metricKey]
     return {
-      quantity: value === undefined ? [{value: '–'}] : formatValue(value),
+      quantity: value === undefined ? [{value: MISSING_VALUE}] : formatValue(value),
       caption: t(type === 'elevation' ? 'workoutDetail.metric.elevGainM' : 'common.average')
     }
   }

@@ -8,7 +8,6 @@ import {ValueText} from '@components/ValueText'
 import {ACTIVITIES} from '@data/models/activityTable'
 import type {DayKey} from '@data/models/time'
 import type {Workout} from '@data/models/workout'
-import {toDayKey} from '@domain/time/days'
 import {useIsLargeText} from '@hooks/useIsLargeText'
 import {joinQuantity, type Quantity} from '@i18n/format/quantity'
 import {type Localization, useLocalization} from '@i18n/localization'
@@ -56,10 +55,10 @@ function renderFigure({quantity, caption}: Figure): ReactNode {
 /** Opens the workout's detail. */
 export const WorkoutRow = memo(function WorkoutRow({workout, today, subtitle, figure}: Props): ReactElement {
   const localization = useLocalization()
-  const {t, format} = localization
+  const {format} = localization
   const navigation = useNavigation()
   const {icon, color} = ACTIVITIES[workout.activityType]
-  const day = format.relativeDay(toDayKey(workout.start), today)
+  
   const shownFigure = figure ?? getDefaultFigure(workout, localization)
   const figureProps = useIsLargeText() ? {value: joinFigure(shownFigure)} : {trailing: renderFigure(shownFigure)}
   return (
@@ -69,7 +68,7 @@ export const WorkoutRow = memo(function WorkoutRow({workout, today, subtitle, fi
       icon={icon}
       color={color}
       title={format.workoutTitle(workout)}
-      subtitle={subtitle ?? t('common.dayAndTime', {day, time: format.time(workout.start)})}
+      subtitle={subtitle ?? format.dayAndTime(workout.start, today)}
       {...figureProps}
       onPress={() => navigation.navigate('WorkoutDetail', {workoutId: workout.id})}
     />

@@ -1,5 +1,5 @@
-import {type DayKey, type DayRange, MINUTE_MS} from '@data/models/time'
-import {countDaysBetween} from '@domain/time/days'
+import {type DayKey, type DayRange, MINUTE_MS, type TimeInterval} from '@data/models/time'
+import {countDaysBetween, toDayKey} from '@domain/time/days'
 
 import type {Translate} from '../createTranslator'
 import type {LocaleSettings} from '../localeSettings'
@@ -7,8 +7,7 @@ import type {LocaleSettings} from '../localeSettings'
 const DATE_STYLES = {
   /** S */
   weekdayNarrow: {weekday: 'narrow'},
-  /** Sun */
-  weekdayShort: {weekday: 'short'},
+  
   /** Sunday */
   weekday: {weekday: 'long'},
   /** 10 Jan */
@@ -37,8 +36,12 @@ export interface DateFormat {
   dayRange(range: DayRange): string
   /** The local time of an instant: `07:12` or `7:12 AM`. */
   time(time: number): string
-  /** The same, for minutes since midnight. Values outside one day wrap round. */
-  timeOfDay(minutes: number): string
+  /** The same, for minutes since midnight. Values outside one day wrap around. */
+timeOfDay(minutes: number): string
+/** `23:04 – 06:58` */
+timeRange(interval: TimeInterval): string
+/** `Today, 07:12` */
+dayAndTime(time: number, today: DayKey): string
 }
 
 function isSameYear(firstDay: DayKey, secondDay: DayKey): boolean {
@@ -63,14 +66,20 @@ export function createDateFormat(settings: LocaleSettings, t: Translate): DateFo
     return dateFormatters[style].format(Date.parse(day))
   }
 
-  return {
-    date: formatDate,
-    relativeDay(day, today) {
-      const dayCount = countDaysBetween(day, today)
-      if (dayCount === 0) return t('common.today')
-      if (dayCount === 1) return t('common.yesterday')
-      return formatDate(day, isSameYear(day, today) ? 'short' : 'dayMonthYear')
-    },
+  function formatRelativeDay(day: DayKey, today: DayKey): string {
+const dayCount = countDaysBetween(day, today)
+if (dayCount === 0) return t('common.today')
+if (dayCount === 1) return t('common.yesterday')
+return formatDate(day, isSameYear(day, today) ? 'short' : 'dayMonthYear')
+}
+
+function formatTime(time: number): string {
+return timeFormatter.format(time - new Date(time).getTimezoneOffset() * MINUTE_MS)
+}
+
+return {
+date: formatDate,
+relativeDay: formatRelativeDay,
     dayRange({firstDay, lastDay}) {
       // Japanese writes the year first, so there it goes with the first day.
       const isYearFirst = settings.language === 'ja'
@@ -80,7 +89,9 @@ export function createDateFormat(settings: LocaleSettings, t: Translate): DateFo
         to: formatDate(lastDay, isOneYear && isYearFirst ? 'dayMonth' : 'dayMonthYear')
       })
     },
-    time: time => timeFormatter.format(time - new Date(time).getTimezoneOffset() * MINUTE_MS),
+    time: formatTime,
+timeRange: ({start, end}) => t('common.range', {from: formatTime(start), to: formatTime(end)}),
+dayAndTime: (time, today) => t('common.dayAndTime', {day: formatRelativeDay(toDayKey(time), today), time: formatTime(time)}),
     timeOfDay: minutes => timeFormatter.format(Math.round(minutes) * MINUTE_MS)
   }
 }

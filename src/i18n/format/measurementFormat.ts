@@ -1,8 +1,6 @@
 import type {WritableType} from '@data/models/metric'
-import type {DayKey} from '@data/models/time'
 import {createMeasurementInput, type MeasurementInput} from '@domain/body/measurementInput'
 import {UNITS_BY_TYPE} from '@domain/body/measurementUnits'
-import {toDayKey} from '@domain/time/days'
 
 import type {Localization} from '../localization'
 import type {Quantity} from './quantity'
@@ -33,7 +31,4 @@ export function formatMeasurement(type: WritableType, value: number, localizatio
   ]
 }
 
-/** `Today, 07:12` */
-export function formatDayAndTime(time: number, today: DayKey, {t, format}: Localization): string {
-  return t('common.dayAndTime', {day: format.relativeDay(toDayKey(time), today), time: format.time(time)})
-}
+

@@ -1,3 +1,4 @@
+import {MISSING_VALUE} from '@i18n/format/quantity'
 import {max} from 'd3-array'
 
 import {getZoneFill, getZoneName} from '@components/zoneAppearance'
@@ -36,7 +37,7 @@ export function createSplitsBreakdown(
     valueHeading: format.speed(1, activityType)[0].unit ?? '',
     bars: splits.map((split, index) => ({
       label: formatEndDistance(split, index),
-      value: split.speedMps ? format.speed(split.speedMps, activityType)[0].value : '–',
+      value: split.speedMps ? format.speed(split.speedMps, activityType)[0].value : MISSING_VALUE,
       lengthRatio: (split.speedMps ?? 0) / highestSpeedMps,
       fill: split === fastestSplit ? fill : applyOpacity(fill, MUTED_BAR_OPACITY)
     }))

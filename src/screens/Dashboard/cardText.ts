@@ -45,7 +45,7 @@ function getValueCaption(value: DailyValue, subject: CardSubject, localization: 
       return getMeasurementCaption(value, subject, localization)
     case 'sleep': {
       const sleep = data.sleepDays.find(sleepDay => sleepDay.day === day)?.main
-      return sleep && t('common.range', {from: format.time(sleep.start), to: format.time(sleep.end)})
+      return sleep && format.timeRange(sleep)
     }
     case 'cumulative':
       if (day === today) return t('dashboard.card.soFar')

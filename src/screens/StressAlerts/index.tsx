@@ -8,7 +8,6 @@ import {ScreenHeader} from '@components/ScreenHeader'
 import {SectionHeader} from '@components/SectionHeader'
 import {SwitchRow} from '@components/SwitchRow'
 import {Text} from '@components/Text'
-import {toDayKey} from '@domain/time/days'
 import {useLocalization} from '@i18n/localization'
 import {useToday} from '@queries/core/useToday'
 import {useServices} from '@service/services'
@@ -25,12 +24,7 @@ export function StressAlertsScreen(): ReactElement {
   const today = useToday()
   const {isOn, areNotificationsRefused, setIsOn} = useAlertToggle()
   const lastAlert = useAppSelector(state => state.stressAlerts.lastAlert)
-  const lastAlertTime =
-    lastAlert &&
-    t('common.dayAndTime', {
-      day: format.relativeDay(toDayKey(lastAlert.time), today),
-      time: format.time(lastAlert.time)
-    })
+  const lastAlertTime = lastAlert && format.dayAndTime(lastAlert.time, today)
 
   return (
     <Screen header={<ScreenHeader title={t('widgets.stress.title')} />}>

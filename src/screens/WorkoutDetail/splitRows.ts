@@ -5,10 +5,10 @@ import {SECOND_MS} from '@data/models/time'
 import {METRES_PER_FOOT} from '@domain/units/conversions'
 import {getSplitLengthM} from '@domain/workouts/distanceUnit'
 import {findFastestSplit, type Split} from '@domain/workouts/splits'
-import {joinQuantity} from '@i18n/format/quantity'
+import {joinQuantity, MISSING_VALUE} from '@i18n/format/quantity'
 import type {Localization} from '@i18n/localization'
 
-const MISSING_VALUE = '–'
+
 
 /** The texts of one line of the table. A column that the workout lacks is undefined in every line. */
 export interface SplitCells {

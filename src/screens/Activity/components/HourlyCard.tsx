@@ -40,8 +40,8 @@ interface ReadoutProps extends Omit<Props, 'day'> {
   selection: ChartSelection
 }
 
-function formatHour({start}: HourValue, {t, format}: Localization): string {
-  return t('common.range', {from: format.time(start), to: format.time(start + HOUR_MS)})
+function formatHour({start}: HourValue, {format}: Localization): string {
+return format.timeRange({start, end: start + HOUR_MS})
 }
 
 function Readout({type, color, goal, total, hours, selection}: ReadoutProps): ReactElement {
@@ -57,7 +57,7 @@ function Readout({type, color, goal, total, hours, selection}: ReadoutProps): Re
         <Text role="heading" variant="labelLarge" color={color}>
           {t(`common.ring.${type}`)}
         </Text>
-        <ValueText quantity={typeof value === 'number' ? format.metric(type, value) : [{value: '–'}]} />
+        <ValueText quantity={typeof value === 'number' ? format.metric(type, value) : null} />
       </View>
       <Text variant="bodySmall" color="textMuted">
         {hour ? formatHour(hour, localization) : goalText}

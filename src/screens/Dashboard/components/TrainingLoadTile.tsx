@@ -1,3 +1,4 @@
+import {MISSING_VALUE} from '@i18n/format/quantity'
 import {StyleSheet, View} from 'react-native'
 import {useNavigation} from '@react-navigation/native'
 import type {ReactElement} from 'react'
@@ -19,7 +20,7 @@ const RATIO_TEST_ID = 'training-load-ratio'
 function Ratio({load: {ratio, band, acuteLoad, workoutDayCount}}: {load: TrainingLoad}): ReactElement {
   const {t, format} = useLocalization()
   const hasWorkouts = workoutDayCount > 0
-  const ratioText = ratio === null ? '–' : format.number(ratio, 2)
+  const ratioText = ratio === null ? MISSING_VALUE : format.number(ratio, 2)
   return (
     <View>
       <Text testID={RATIO_TEST_ID} variant={hasWorkouts ? 'headlineLarge' : 'titleSmall'} color={getRatioColor(band)}>

@@ -5,14 +5,14 @@ import {Text} from '@components/Text'
 import type {WritableType} from '@data/models/metric'
 import type {HealthSample} from '@data/models/sample'
 import {useHealthStoreName} from '@hooks/useHealthStoreName'
-import {formatDayAndTime, formatMeasurement} from '@i18n/format/measurementFormat'
+import {formatMeasurement} from '@i18n/format/measurementFormat'
 import {joinQuantity} from '@i18n/format/quantity'
 import {useLocalization} from '@i18n/localization'
 import {useToday} from '@queries/core/useToday'
 
 export function FormCaption({type, latestSample}: {type: WritableType; latestSample?: HealthSample}): ReactElement {
   const localization = useLocalization()
-  const {t} = localization
+  const {t, format} = localization
   const today = useToday()
   const store = useHealthStoreName()
 
@@ -22,7 +22,7 @@ export function FormCaption({type, latestSample}: {type: WritableType; latestSam
         <Text variant="bodySmall" color="textMuted" align="center">
           {t('body.log.lastEntry', {
             value: joinQuantity(formatMeasurement(type, latestSample.value, localization)),
-            time: formatDayAndTime(latestSample.end, today, localization)
+            time: format.dayAndTime(latestSample.end, today)
           })}
         </Text>
       )}

@@ -4,7 +4,6 @@ import {Badge} from '@components/Badge'
 import {type ChartSelection, useSelectedIndex} from '@components/charts/selection'
 import {calculateTrendChange} from '@domain/body/trend'
 import {shiftDay} from '@domain/time/days'
-import {formatDayAndTime} from '@i18n/format/measurementFormat'
 import {joinQuantity} from '@i18n/format/quantity'
 import {useLocalization} from '@i18n/localization'
 import type {BodySeries} from '@queries/body/useBodySeries'
@@ -24,8 +23,7 @@ export function BodyReadout({
   series: {values, trend, reading},
   selection
 }: Props): ReactElement {
-  const localization = useLocalization()
-  const {t, format} = localization
+  const {t, format} = useLocalization()
   const index = useSelectedIndex(selection)
 
   const selectedDay = index === null ? undefined : shiftDay(period.firstDay, index)
@@ -52,7 +50,7 @@ export function BodyReadout({
 
   return (
     <Readout
-      label={entry?.time === undefined ? t(`common.metric.${type}`) : formatDayAndTime(entry.time, today, localization)}
+      label={entry?.time === undefined ? t(`common.metric.${type}`) : format.dayAndTime(entry.time, today)}
       quantity={entry ? format.metric(type, entry.value) : null}
       chip={renderBadge()}
     />

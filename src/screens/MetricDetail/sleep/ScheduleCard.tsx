@@ -10,7 +10,7 @@ import type {SleepSession} from '@data/models/sleep'
 import {groupByBucket} from '@domain/ranges/buckets'
 import {hasDailyBuckets} from '@domain/ranges/periods'
 import {calculateSleepSchedule, type SleepSchedule, toScheduleRange} from '@domain/sleep/sleepSchedule'
-import {joinQuantity} from '@i18n/format/quantity'
+import {joinQuantity, MISSING_VALUE} from '@i18n/format/quantity'
 import {type Localization, useLocalization} from '@i18n/localization'
 import {useTheme} from '@styles/theme'
 
@@ -19,7 +19,7 @@ import {CardHeader} from '../components/CardHeader'
 import type {MetricView} from '../metricView'
 
 function formatSchedule(schedule: SleepSchedule | null, {t, format}: Localization): string {
-  if (!schedule) return '–'
+  if (!schedule) return MISSING_VALUE
   return t('common.range', {from: format.timeOfDay(schedule.bedtime), to: format.timeOfDay(schedule.wakeTime)})
 }
 

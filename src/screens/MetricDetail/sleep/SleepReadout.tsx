@@ -10,7 +10,6 @@ import {joinQuantity} from '@i18n/format/quantity'
 import {useLocalization} from '@i18n/localization'
 
 import {Readout} from '../components/Readout'
-import {formatTimes} from '../formatTimes'
 import type {MetricView} from '../metricView'
 import {formatNight} from './sleepView'
 
@@ -31,7 +30,7 @@ export function SleepReadout({view: {period, day, today, selection}, daysByBucke
   const isOneNight = hasDailyBuckets(period)
   const {day: nightDay, main, naps, inBed} = daysByBucket[index][0]
   const interval = main ?? inBed ?? (naps.length === 1 ? naps[0] : undefined)
-  const nightCaption = interval ? formatTimes(interval, localization) : t('sleep.duration.naps')
+  const nightCaption = interval ? format.timeRange(interval) : t('sleep.duration.naps')
 
   function renderBadge({kind, napMin}: SleepDuration): ReactElement | undefined {
     if (kind !== 'asleep') return <Badge label={t(`sleep.duration.${kind}`)} />

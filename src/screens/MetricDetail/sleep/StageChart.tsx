@@ -7,7 +7,6 @@ import {type Localization, useLocalization} from '@i18n/localization'
 import {useTheme} from '@styles/theme'
 
 import {CardHeader} from '../components/CardHeader'
-import {formatTimes} from '../formatTimes'
 import {listStages, STAGE_COLORS} from './stages'
 
 const ROW_HEIGHT = 26
@@ -18,11 +17,10 @@ interface Props {
   nightLabel: string
 }
 
-function describeSegment(segment: SleepSegment, localization: Localization): string {
-  const {t} = localization
+function describeSegment(segment: SleepSegment, {t, format}: Localization): string {
   return t('sleep.labelledValue', {
     label: t(`sleep.stages.name.${segment.stage}`),
-    value: formatTimes(segment, localization)
+    value: format.timeRange(segment)
   })
 }
 
@@ -67,7 +65,7 @@ export function StageChart({session, nightLabel}: Props): ReactElement {
         }}
         layers={[{kind: 'spans', spans}]}
         selection={selection}
-        accessibilityLabel={t('sleep.stages.chartLabel', {times: formatTimes(session, localization)})}
+        accessibilityLabel={t('sleep.stages.chartLabel', {times: format.timeRange(session)})}
         describeIndex={index => describeSegment(segments[index], localization)}
       />
     </>

@@ -9,7 +9,6 @@ import {type Localization, useLocalization} from '@i18n/localization'
 import {useTheme} from '@styles/theme'
 
 import {CardHeader} from '../components/CardHeader'
-import {formatTimes} from '../formatTimes'
 import {DurationRow} from './DurationRow'
 import {formatNight, type SleepCardProps, useSelectedSleepDay} from './sleepView'
 import {StageChart} from './StageChart'
@@ -40,7 +39,7 @@ function StageTotals({session}: {session: SleepSession}): ReactElement[] {
 /** The selected night in detail: its stages and naps, or what was recorded instead. */
 export function StagesCard({view, sleepDays}: SleepCardProps): ReactElement | null {
   const localization = useLocalization()
-  const {t} = localization
+  const {t, format} = localization
   const {fills, colors} = useTheme()
   const sleepDay = useSelectedSleepDay({view, sleepDays})
   if (!sleepDay) return null
@@ -67,7 +66,7 @@ export function StagesCard({view, sleepDays}: SleepCardProps): ReactElement | nu
           testID="nap-duration"
           label={t(main ? 'sleep.stages.nap' : 'sleep.stages.name.asleep')}
           color={fills.body}
-          detail={formatTimes(nap, localization)}
+          detail={format.timeRange(nap)}
           minutes={nap.asleepMin}
         />
       ))}
@@ -75,7 +74,7 @@ export function StagesCard({view, sleepDays}: SleepCardProps): ReactElement | nu
         <DurationRow
           label={t('sleep.stages.inBedLabel')}
           color={colors.textMuted}
-          detail={formatTimes(inBed, localization)}
+          detail={format.timeRange(inBed)}
           minutes={inBed.inBedMin}
         />
       )}

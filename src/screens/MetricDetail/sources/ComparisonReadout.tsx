@@ -38,7 +38,7 @@ export function ComparisonReadout({view, series}: {view: MetricView; series: Com
             <View key={seriesIndex} accessible style={styles.column}>
               <ValueText
                 testID={`compared-value-${seriesIndex + 1}`}
-                quantity={value === null ? [{value: '–'}] : format.metric(view.type, value)}
+                quantity={value === null ? null : format.metric(view.type, value)}
                 isTabular
               />
               <Legend items={[{label: name, color, shape: isDashed ? 'dashedLine' : 'line'}]} />

@@ -16,7 +16,6 @@ import {type Localization, useLocalization} from '@i18n/localization'
 import {useTheme} from '@styles/theme'
 
 import {CardFigure} from '../components/CardFigure'
-import {formatTimes} from '../formatTimes'
 import {useShadedIntervals} from './useShadedIntervals'
 
 const TICK_HOURS = [0, 6, 12, 18]
@@ -38,8 +37,7 @@ function SlotReadout({slots, selection}: {slots: TimeSlot[]; selection: ChartSel
       testID="heart-rate-range"
       quantity={formatRange(range, localization)}
       caption={
-        index === null ? localization.t('sleep.heartRateDay.lowestToHighest') : formatTimes(slots[index], localization)
-      }
+        index === null ? localization.t('sleep.heartRateDay.lowestToHighest') : localization.format.timeRange(slots[index]) }
     />
   )
 }
@@ -77,7 +75,7 @@ export function HeartRateDayChart({day, slots}: {day: DayKey; slots: TimeSlot[]}
         accessibilityLabel={t('sleep.heartRateDay.chartLabel', {date: format.date(day, 'long')})}
         describeIndex={index =>
           t('sleep.labelledValue', {
-            label: formatTimes(slots[index], localization),
+            label: format.timeRange(slots[index]),
             value: joinQuantity(formatRange(slots[index].range, localization))
           })
         }

@@ -56,7 +56,7 @@ export function VitalRow({vital}: {vital: OvernightVital}): ReactElement {
           testID={`overnight-${type}`}
           variant="titleSmall"
           align={isLargeText ? 'left' : 'right'}
-          quantity={quantity ?? [{value: '–'}]}
+          quantity={quantity}
           style={styles.value}
         />
       </View>

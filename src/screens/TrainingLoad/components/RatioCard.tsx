@@ -1,3 +1,4 @@
+import {MISSING_VALUE} from '@i18n/format/quantity'
 import {StyleSheet, View} from 'react-native'
 import type {ReactElement} from 'react'
 
@@ -30,7 +31,7 @@ export function RatioCard({load}: {load: TrainingLoadDetails}): ReactElement {
       <Text variant="overline">{t('scores.load.ratioTitle')}</Text>
       <View accessible style={styles.ratio}>
         <Text testID="load-ratio" variant="display" color={getRatioColor(load.band)}>
-          {load.ratio === null ? '–' : format.number(load.ratio, 2)}
+          {load.ratio === null ? MISSING_VALUE : format.number(load.ratio, 2)}
         </Text>
         <LoadBandBadge testID="load-band" band={load.band} />
       </View>

@@ -12,8 +12,7 @@ import type {Quantity} from '@i18n/format/quantity'
 
 import {useStyles} from '../index.styled'
 
-export function toQuantity(parts: SnapshotMetric['parts']): Quantity {
-  return parts.length > 0 ? parts : [{value: '–'}]
+export function toQuantity(parts: SnapshotMetric['parts']): Quantity | null { return parts.length > 0 ? parts : null
 }
 
 /** Previews side by side at equal size, or stacked when text is large. */

@@ -1,3 +1,4 @@
+import {MISSING_VALUE} from '@i18n/format/quantity'
 import {View} from 'react-native'
 import type {ReactElement, ReactNode} from 'react'
 
@@ -53,7 +54,7 @@ function WatchPages({snapshot: {rings, readiness, recentWorkouts, vitals, texts}
               size={GRAPHIC_SIZE}
               fraction={(score ?? 0) / MAX_SCORE}
               color={score === undefined ? undefined : getReadinessColor(score)}>
-              <Text variant="headlineLarge">{score ?? '–'}</Text>
+              <Text variant="headlineLarge">{score ?? MISSING_VALUE}</Text>
             </Gauge>
             <Text variant="bodySmall" align="center" style={{color: readiness.color.dark}}>
               {readiness.label}

@@ -7,7 +7,7 @@ import {Sheet} from '@components/Sheet'
 import {StatRow} from '@components/StatRow'
 import {Text} from '@components/Text'
 import type {Workout} from '@data/models/workout'
-import type {Quantity} from '@i18n/format/quantity'
+import {type Quantity, MISSING_VALUE} from '@i18n/format/quantity'
 import {useLocalization} from '@i18n/localization'
 import {useSuggestedEffort} from '@queries/scores/useSuggestedEffort'
 import {useSavedEffort} from '@queries/workoutDetail/useEffortRating'
@@ -42,7 +42,7 @@ export function EffortCard({workout}: {workout: Workout}): ReactElement {
             label: t('workoutDetail.effort.saved'),
             quantity: savedEffort
               ? formatEffort(savedEffort)
-              : [{value: '–', unit: t('workoutDetail.effort.notRated')}],
+              : [{value: MISSING_VALUE, unit: t('workoutDetail.effort.notRated')}],
             testID: 'saved-effort'
           },
           {
