@@ -7,9 +7,9 @@ import {createStyles} from '@styles/theme'
 
 interface Props {
   children: ReactNode
-  /** Makes the whole card one control, whose label is its text unless `accessibilityLabel` is given. */
+  /** Makes the whole card one control, whose label is its text . */
   onPress?: () => void
-  accessibilityLabel?: string
+
   style?: StyleProp<ViewStyle>
   testID?: string
 }

@@ -3,20 +3,19 @@ import type {ReactElement} from 'react'
 
 import {Badge} from '@components/Badge'
 import {Touchable} from '@components/Touchable'
-import type {IconName} from '@data/models/appearance'
 
 interface Props {
   label: string
   onPress: () => void
-  icon?: IconName
+
   testID?: string
 }
 
 /** A small tinted button for an action inside a card. */
-export function InlineAction({label, onPress, icon, testID}: Props): ReactElement {
+export function InlineAction({label, onPress, testID}: Props): ReactElement {
   return (
     <Touchable testID={testID} aria-label={label} onPress={onPress} style={styles.target}>
-      <Badge label={label} icon={icon} color="accent" />
+      <Badge label={label} color="accent" />
     </Touchable>
   )
 }

@@ -1,8 +1,8 @@
-import {TextInput, type TextInputProps, View} from 'react-native'
+import {type TextInputProps, View} from 'react-native'
 import type {ReactElement} from 'react'
 
 import {Text} from '@components/Text'
-import {useTheme} from '@styles/theme'
+import {TextInput} from '@components/TextInput'
 import {TEXT_STYLES} from '@styles/typography'
 
 import {useStyles} from './index.styled'
@@ -23,7 +23,7 @@ interface Props extends Pick<
 /** A large number with its unit. The input covers both, and a hidden copy of its text sets the width. */
 export function AmountInput({label, value, unit, variant, ...inputProps}: Props): ReactElement {
   const styles = useStyles()
-  const {colors, isDark} = useTheme()
+
   const {fontFamily, fontSize, letterSpacing} = TEXT_STYLES[variant]
 
   return (
@@ -46,10 +46,9 @@ export function AmountInput({label, value, unit, variant, ...inputProps}: Props)
         aria-label={label}
         value={value}
         placeholder={PLACEHOLDER}
-        placeholderTextColor={colors.textMuted}
+
         selectTextOnFocus
-        selectionColor={colors.accent}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
+
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[styles.input, {fontFamily, fontSize, letterSpacing}]}
       />

@@ -20,13 +20,8 @@ export const useStyles = createStyles(({colors}) => ({
   input: {
     ...StyleSheet.absoluteFill,
     width: '100%',
-    minWidth: TOUCH_TARGET,
-    minHeight: TOUCH_TARGET,
     padding: 0,
-    color: colors.textPrimary,
-    fontVariant: ['tabular-nums'],
-    outlineWidth: 0,
-    outlineStyle: 'solid'
+    fontVariant: ['tabular-nums']
   },
   stepButton: {
     alignItems: 'center',

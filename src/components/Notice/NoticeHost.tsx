@@ -5,7 +5,7 @@ import Toast, {type ToastConfig} from 'react-native-toast-message'
 
 import {Icon} from '@components/Icon'
 import {InlineAction} from '@components/InlineAction'
-import {Text} from '@components/Text'
+import {MessageText} from '@components/MessageText'
 import {RADIUS, SCREEN_MARGIN, SPACING} from '@styles/layout'
 import {applyOpacity, createStyles} from '@styles/theme'
 
@@ -28,14 +28,7 @@ function NoticeCard({tone, title, detail, action}: Notice): ReactElement {
   return (
     <View role="alert" style={styles.card}>
       <Icon {...TONES[tone]} size={22} />
-      <View style={styles.text}>
-        <Text variant="titleSmall">{title}</Text>
-        {detail && (
-          <Text variant="bodyMedium" color="textSecondary">
-            {detail}
-          </Text>
-        )}
-      </View>
+      <MessageText title={title} message={detail} style={styles.text} />
       {action && <InlineAction label={action.label} onPress={runAction} />}
     </View>
   )
@@ -61,5 +54,5 @@ const useStyles = createStyles(({colors, isDark}) => ({
     borderColor: colors.border,
     boxShadow: `0 8px 24px ${applyOpacity(colors.backdrop, isDark ? 0.5 : 0.15)}`
   },
-  text: {flex: 1, paddingVertical: SPACING.lg}
+  text: {gap: 0, paddingVertical: SPACING.lg}
 }))

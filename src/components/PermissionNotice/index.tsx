@@ -4,7 +4,7 @@ import type {ReactElement} from 'react'
 import {Button} from '@components/Button'
 import {Card} from '@components/Card'
 import {IconTile} from '@components/IconTile'
-import {Text} from '@components/Text'
+import {MessageText} from '@components/MessageText'
 import type {IconName} from '@data/models/appearance'
 import {SPACING} from '@styles/layout'
 
@@ -22,16 +22,11 @@ export function PermissionNotice({icon, title, message, actionLabel, onPress}: P
     <Card>
       <View style={styles.row} aria-live="polite">
         <IconTile icon={icon} color="warning" />
-        <View style={styles.text}>
-          <Text variant="titleSmall">{title}</Text>
-          <Text variant="bodyMedium" color="textSecondary">
-            {message}
-          </Text>
-        </View>
+        <MessageText title={title} message={message} />
       </View>
       <Button variant="secondary" label={actionLabel} onPress={onPress} />
     </Card>
   )
 }
 
-const styles = StyleSheet.create({row: {flexDirection: 'row', gap: SPACING.md}, text: {flex: 1, gap: SPACING.xxs}})
+const styles = StyleSheet.create({row: {flexDirection: 'row', gap: SPACING.md}})

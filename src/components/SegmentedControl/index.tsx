@@ -1,4 +1,4 @@
-import {type StyleProp, View, type ViewStyle} from 'react-native'
+import {View} from 'react-native'
 import {selectionAsync} from 'expo-haptics'
 import type {ReactElement} from 'react'
 
@@ -13,10 +13,9 @@ interface Props<Value extends string> {
   options: readonly {value: Value; label: string; hasProMark?: boolean}[]
   value: Value
   onChange: (value: Value) => void
-  style?: StyleProp<ViewStyle>
 }
 
-export function SegmentedControl<Value extends string>({options, value, onChange, style}: Props<Value>): ReactElement {
+export function SegmentedControl<Value extends string>({options, value, onChange}: Props<Value>): ReactElement {
   const styles = useStyles()
   const {t} = useLocalization()
 
@@ -27,7 +26,7 @@ export function SegmentedControl<Value extends string>({options, value, onChange
   }
 
   return (
-    <View role="tablist" style={[styles.track, style]}>
+    <View role="tablist" style={styles.track}>
       {options.map(option => {
         const isSelected = option.value === value
         return (

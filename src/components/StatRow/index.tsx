@@ -20,8 +20,6 @@ interface Props {
   variant?: 'titleMedium' | 'headlineSmall'
 }
 
-
-
 /** A card's footer: up to three labelled figures between vertical rules. */
 export function StatRow({stats, variant = 'titleMedium'}: Props): ReactElement {
   const styles = useStyles()
@@ -31,7 +29,7 @@ export function StatRow({stats, variant = 'titleMedium'}: Props): ReactElement {
       {stats.map(({label, quantity, testID}, index) => (
         <View key={label} accessible style={!isStacked && [styles.cell, index > 0 && styles.laterCell]}>
           <Text variant="overline">{label}</Text>
-          <ValueText testID={testID} quantity={quantity } variant={variant} />
+          <ValueText testID={testID} quantity={quantity} variant={variant} />
         </View>
       ))}
     </View>

@@ -1,12 +1,13 @@
 import {type ReactElement, useState} from 'react'
-import {TextInput, type TextInputProps, View} from 'react-native'
+import {type TextInputProps, View} from 'react-native'
 
 import {Text} from '@components/Text'
-import {RADIUS, SPACING, TOUCH_TARGET} from '@styles/layout'
-import {createStyles, useTheme} from '@styles/theme'
+import {TextInput} from '@components/TextInput'
+import {RADIUS, SPACING} from '@styles/layout'
+import {createStyles} from '@styles/theme'
 import {TEXT_STYLES} from '@styles/typography'
 
-interface Props extends Omit<TextInputProps, 'style'> {
+interface Props extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string
   unit?: string
   hint?: string
@@ -14,9 +15,9 @@ interface Props extends Omit<TextInputProps, 'style'> {
   error?: string
 }
 
-export function TextField({label, unit, hint, error, onFocus, onBlur, ...inputProps}: Props): ReactElement {
+export function TextField({label, unit, hint, error, ...inputProps}: Props): ReactElement {
   const styles = useStyles()
-  const {colors, isDark} = useTheme()
+
   const [isFocused, setIsFocused] = useState(false)
   const message = error ?? hint
   return (
@@ -27,19 +28,10 @@ export function TextField({label, unit, hint, error, onFocus, onBlur, ...inputPr
       <View style={[styles.box, isFocused && styles.focused, error !== undefined && styles.invalid]}>
         <TextInput
           aria-label={label}
-          placeholderTextColor={colors.textMuted}
-          selectionColor={colors.accent}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={2}
+
           {...inputProps}
-          onFocus={event => {
-            setIsFocused(true)
-            onFocus?.(event)
-          }}
-          onBlur={event => {
-            setIsFocused(false)
-            onBlur?.(event)
-          }}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           style={styles.input}
         />
         {unit && <Text color="textMuted">{unit}</Text>}
@@ -69,12 +61,8 @@ const useStyles = createStyles(({colors}) => ({
   invalid: {borderColor: colors.danger},
   input: {
     flex: 1,
-    minWidth: TOUCH_TARGET,
     minHeight: 48,
-    color: colors.textPrimary,
     fontFamily: TEXT_STYLES.titleSmall.fontFamily,
-    fontSize: TEXT_STYLES.titleMedium.fontSize,
-    outlineWidth: 0,
-    outlineStyle: 'solid'
+    fontSize: TEXT_STYLES.titleMedium.fontSize
   }
 }))

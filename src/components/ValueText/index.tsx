@@ -1,7 +1,7 @@
 import {Fragment, type ReactElement} from 'react'
 
 import {Text, type TextProps} from '@components/Text'
-import {type Quantity, MISSING_VALUE} from '@i18n/format/quantity'
+import {MISSING_VALUE, type Quantity} from '@i18n/format/quantity'
 
 const UNIT_VARIANTS = {
   display: 'titleMedium',
@@ -14,14 +14,14 @@ const UNIT_VARIANTS = {
 
 interface Props extends Omit<TextProps, 'variant' | 'children'> {
   /** Null shows a dash. */
-quantity: Quantity | null
+  quantity: Quantity | null
   variant?: keyof typeof UNIT_VARIANTS
 }
 
 /** A large figure with a small unit: **7** h **36** min. */
 export function ValueText({quantity, variant = 'headlineSmall', ...props}: Props): ReactElement {
-const parts = quantity ?? [{value: MISSING_VALUE}]
-return (
+  const parts = quantity ?? [{value: MISSING_VALUE}]
+  return (
     <Text variant={variant} {...props}>
       {parts.map(({value, unit}, index) => (
         <Fragment key={index}>

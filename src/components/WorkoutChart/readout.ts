@@ -4,7 +4,7 @@ import {SECOND_MS} from '@data/models/time'
 import {getZone, getZoneLowerBounds} from '@domain/trainingLoad/zones'
 import type {ChartType, WorkoutAnalysis} from '@domain/workouts/analyzeWorkout'
 import {getDistanceAtTime} from '@domain/workouts/distanceCurve'
-import {joinQuantity, type Quantity, MISSING_VALUE} from '@i18n/format/quantity'
+import {joinQuantity, MISSING_VALUE, type Quantity} from '@i18n/format/quantity'
 import {formatWorkoutMetric} from '@i18n/format/workoutMetrics'
 import type {Localization} from '@i18n/localization'
 

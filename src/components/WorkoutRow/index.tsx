@@ -58,7 +58,7 @@ export const WorkoutRow = memo(function WorkoutRow({workout, today, subtitle, fi
   const {format} = localization
   const navigation = useNavigation()
   const {icon, color} = ACTIVITIES[workout.activityType]
-  
+
   const shownFigure = figure ?? getDefaultFigure(workout, localization)
   const figureProps = useIsLargeText() ? {value: joinFigure(shownFigure)} : {trailing: renderFigure(shownFigure)}
   return (

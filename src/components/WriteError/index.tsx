@@ -3,7 +3,7 @@ import {AccessibilityInfo, View} from 'react-native'
 
 import {Icon} from '@components/Icon'
 import {InlineAction} from '@components/InlineAction'
-import {Text} from '@components/Text'
+import {MessageText} from '@components/MessageText'
 import {useHealthStoreName} from '@hooks/useHealthStoreName'
 import {useOpenAccessSettings} from '@hooks/useOpenAccessSettings'
 import {useLocalization} from '@i18n/localization'
@@ -23,13 +23,9 @@ export function WriteError({title, code}: {title: string; code: HealthStoreError
   return (
     <View testID="write-error" style={styles.banner}>
       <Icon name={code === 'notGranted' ? 'lock-outline' : 'alert-circle-outline'} color="danger" />
-      <View style={styles.text}>
-        <Text variant="titleSmall">{title}</Text>
-        <Text variant="bodyMedium" color="textSecondary">
-          {cause}
-        </Text>
+      <MessageText title={title} message={cause}>
         {code === 'notGranted' && <InlineAction label={t('common.openSettings')} onPress={openAccessSettings} />}
-      </View>
+      </MessageText>
     </View>
   )
 }
@@ -41,6 +37,5 @@ const useStyles = createStyles(({colors}) => ({
     padding: SPACING.md,
     borderRadius: RADIUS.md,
     backgroundColor: colors.surface
-  },
-  text: {flex: 1, gap: SPACING.xxs}
+  }
 }))

@@ -7,7 +7,7 @@ import type {LocaleSettings} from '../localeSettings'
 const DATE_STYLES = {
   /** S */
   weekdayNarrow: {weekday: 'narrow'},
-  
+
   /** Sunday */
   weekday: {weekday: 'long'},
   /** 10 Jan */
@@ -37,11 +37,11 @@ export interface DateFormat {
   /** The local time of an instant: `07:12` or `7:12 AM`. */
   time(time: number): string
   /** The same, for minutes since midnight. Values outside one day wrap around. */
-timeOfDay(minutes: number): string
-/** `23:04 – 06:58` */
-timeRange(interval: TimeInterval): string
-/** `Today, 07:12` */
-dayAndTime(time: number, today: DayKey): string
+  timeOfDay(minutes: number): string
+  /** `23:04 – 06:58` */
+  timeRange(interval: TimeInterval): string
+  /** `Today, 07:12` */
+  dayAndTime(time: number, today: DayKey): string
 }
 
 function isSameYear(firstDay: DayKey, secondDay: DayKey): boolean {
@@ -67,19 +67,19 @@ export function createDateFormat(settings: LocaleSettings, t: Translate): DateFo
   }
 
   function formatRelativeDay(day: DayKey, today: DayKey): string {
-const dayCount = countDaysBetween(day, today)
-if (dayCount === 0) return t('common.today')
-if (dayCount === 1) return t('common.yesterday')
-return formatDate(day, isSameYear(day, today) ? 'short' : 'dayMonthYear')
-}
+    const dayCount = countDaysBetween(day, today)
+    if (dayCount === 0) return t('common.today')
+    if (dayCount === 1) return t('common.yesterday')
+    return formatDate(day, isSameYear(day, today) ? 'short' : 'dayMonthYear')
+  }
 
-function formatTime(time: number): string {
-return timeFormatter.format(time - new Date(time).getTimezoneOffset() * MINUTE_MS)
-}
+  function formatTime(time: number): string {
+    return timeFormatter.format(time - new Date(time).getTimezoneOffset() * MINUTE_MS)
+  }
 
-return {
-date: formatDate,
-relativeDay: formatRelativeDay,
+  return {
+    date: formatDate,
+    relativeDay: formatRelativeDay,
     dayRange({firstDay, lastDay}) {
       // Japanese writes the year first, so there it goes with the first day.
       const isYearFirst = settings.language === 'ja'
@@ -90,8 +90,9 @@ relativeDay: formatRelativeDay,
       })
     },
     time: formatTime,
-timeRange: ({start, end}) => t('common.range', {from: formatTime(start), to: formatTime(end)}),
-dayAndTime: (time, today) => t('common.dayAndTime', {day: formatRelativeDay(toDayKey(time), today), time: formatTime(time)}),
+    timeRange: ({start, end}) => t('common.range', {from: formatTime(start), to: formatTime(end)}),
+    dayAndTime: (time, today) =>
+      t('common.dayAndTime', {day: formatRelativeDay(toDayKey(time), today), time: formatTime(time)}),
     timeOfDay: minutes => timeFormatter.format(Math.round(minutes) * MINUTE_MS)
   }
 }

@@ -30,5 +30,3 @@ export function formatMeasurement(type: WritableType, value: number, localizatio
     {value: inchesText, unit: t('common.unit.in')}
   ]
 }
-
-

@@ -1,4 +1,3 @@
-import {MISSING_VALUE} from '@i18n/format/quantity'
 import {max} from 'd3-array'
 
 import {getZoneFill, getZoneName} from '@components/zoneAppearance'
@@ -6,6 +5,7 @@ import {ACTIVITIES, type ActivityType} from '@data/models/activityTable'
 import type {ZoneDurations} from '@data/models/scores'
 import {getDistanceUnitM} from '@domain/workouts/distanceUnit'
 import {findFastestSplit, type Split} from '@domain/workouts/splits'
+import {MISSING_VALUE} from '@i18n/format/quantity'
 import type {Localization} from '@i18n/localization'
 import {applyOpacity, LIGHT_THEME} from '@styles/theme'
 

@@ -1,10 +1,9 @@
-import {useEffect, useState} from 'react'
-
 import {type ChartSelection, useSelectedIndex} from '@components/charts/selection'
 import type {MetricType} from '@data/models/metric'
 import {METRICS} from '@data/models/metricTable'
 import type {DayKey} from '@data/models/time'
 import {hasDailyBuckets, type Period} from '@domain/ranges/periods'
+import {useDebouncedValue} from '@hooks/useDebouncedValue'
 
 const SCRUB_DEBOUNCE_MS = 200
 
@@ -28,14 +27,8 @@ function useSelectedDay({period, selection, day}: MetricView): DayKey {
 }
 
 /** The selected day once a scrub has paused, for a caller that reads the store for each day. */
-export function useSettledDay(view: MetricView): DayKey {
-  const selectedDay = useSelectedDay(view)
-  const [settledDay, setSettledDay] = useState(selectedDay)
-  useEffect(() => {
-    const timeout = setTimeout(() => setSettledDay(selectedDay), SCRUB_DEBOUNCE_MS)
-    return () => clearTimeout(timeout)
-  }, [selectedDay])
-  return settledDay
+export function useDebouncedDay(view: MetricView): DayKey {
+  return useDebouncedValue(useSelectedDay(view), SCRUB_DEBOUNCE_MS)
 }
 
 /** The day that statistics leave out, because its value still changes. */

@@ -13,5 +13,5 @@ export const styles = StyleSheet.create({
   logo: {...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center'},
   statements: {gap: SPACING.lg, paddingHorizontal: SPACING.xs, paddingBottom: SPACING.xl},
   statement: {flexDirection: 'row', alignItems: 'center', gap: SPACING.lg},
-  statementText: {flex: 1}
+  statementText: {gap: 0}
 })

@@ -6,6 +6,7 @@ import {Button} from '@components/Button'
 import {Glow} from '@components/Glow'
 import {IconTile} from '@components/IconTile'
 import {Logo} from '@components/Logo'
+import {MessageText} from '@components/MessageText'
 import {Screen} from '@components/Screen'
 import {StoreUnavailableView} from '@components/StoreUnavailableView'
 import {Text} from '@components/Text'
@@ -68,12 +69,11 @@ export function OnboardingScreen({navigation}: ScreenProps<'Onboarding'>): React
           {STATEMENTS.map(({name, icon, color}) => (
             <View key={name} accessible style={styles.statement}>
               <IconTile icon={icon} color={color} size={44} />
-              <View style={styles.statementText}>
-                <Text variant="titleSmall">{t(`onboarding.${name}.title`)}</Text>
-                <Text variant="bodyMedium" color="textSecondary">
-                  {t(`onboarding.${name}.message`)}
-                </Text>
-              </View>
+              <MessageText
+                title={t(`onboarding.${name}.title`)}
+                message={t(`onboarding.${name}.message`)}
+                style={styles.statementText}
+              />
             </View>
           ))}
         </View>

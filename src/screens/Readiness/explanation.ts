@@ -1,5 +1,5 @@
-import type {Explanation} from '@components/ExplanationSheet'
 import {getReadinessColor, getReadinessLabel} from '@components/readinessAppearance'
+import type {Explanation} from '@components/ScoreScreen/ExplanationSheet'
 import {METRICS} from '@data/models/metricTable'
 import {MAX_SCORE, READINESS_TERMS, READINESS_THRESHOLDS} from '@domain/readiness/readinessScore'
 import type {Localization} from '@i18n/localization'

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react'
 
 import {BackgroundAccessNotice} from '@components/BackgroundAccessNotice'
+import {Disclaimer} from '@components/Disclaimer'
 import {ListCard} from '@components/ListCard'
 import {PermissionNotice} from '@components/PermissionNotice'
 import {Screen} from '@components/Screen'
@@ -57,9 +58,7 @@ export function StressAlertsScreen(): ReactElement {
       <ConditionList />
       <SectionHeader variant="overline" title={t('widgets.stress.delivery')} />
       <DeliveryList />
-      <Text variant="bodySmall" color="textMuted" align="center">
-        {t('common.disclaimer')}
-      </Text>
+      <Disclaimer />
     </Screen>
   )
 }

@@ -1,5 +1,5 @@
-import type {Explanation} from '@components/ExplanationSheet'
 import {BAND_COLORS, SCALE_BANDS} from '@components/LoadBand'
+import type {Explanation} from '@components/ScoreScreen/ExplanationSheet'
 import {LOAD_BAND_LIMITS} from '@domain/trainingLoad/trainingLoad'
 import type {Localization} from '@i18n/localization'
 

@@ -1,15 +1,10 @@
 import type {ReactElement} from 'react'
 
-import {ExplanationSheet} from '@components/ExplanationSheet'
-import {HealthRefreshControl} from '@components/HealthRefreshControl'
 import {QueryBoundary} from '@components/QueryBoundary'
-import {Screen} from '@components/Screen'
-import {ScreenHeader} from '@components/ScreenHeader'
-import {Text} from '@components/Text'
+import {ScoreScreen} from '@components/ScoreScreen'
 import {useRouteDay} from '@hooks/useRouteDay'
 import {useLocalization} from '@i18n/localization'
 import type {ScreenProps} from '@navigation/types'
-import {useToday} from '@queries/core/useToday'
 import type {TrainingLoadDetails} from '@queries/scores/loadTrainingLoad'
 import {useTrainingLoad} from '@queries/scores/useTrainingLoad'
 
@@ -43,25 +38,12 @@ function Content({load}: {load: TrainingLoadDetails}): ReactElement {
 
 export function TrainingLoadScreen({route}: ScreenProps<'TrainingLoad'>): ReactElement {
   const localization = useLocalization()
-  const {t, format} = localization
-  const today = useToday()
+
   const day = useRouteDay(route.params?.day)
   const query = useTrainingLoad(day)
 
   return (
-    <Screen
-      refreshControl={<HealthRefreshControl />}
-      header={
-        <ScreenHeader
-          title={t('common.trainingLoad')}
-          action={<ExplanationSheet explanation={getLoadExplanation(localization)} />}
-        />
-      }>
-      {day !== today && (
-        <Text variant="overline" color="accent" align="center">
-          {format.date(day, 'full')}
-        </Text>
-      )}
+    <ScoreScreen title={localization.t('common.trainingLoad')} explanation={getLoadExplanation(localization)} day={day}>
       <QueryBoundary
         query={query}
         skeleton={
@@ -72,9 +54,6 @@ export function TrainingLoadScreen({route}: ScreenProps<'TrainingLoad'>): ReactE
         }>
         {load => <Content load={load} />}
       </QueryBoundary>
-      <Text variant="bodySmall" color="textMuted" align="center">
-        {t('common.disclaimer')}
-      </Text>
-    </Screen>
+    </ScoreScreen>
   )
 }

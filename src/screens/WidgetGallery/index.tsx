@@ -1,8 +1,9 @@
 import {Platform} from 'react-native'
 import type {ReactElement} from 'react'
 
+import {AccessDeniedView} from '@components/AccessDeniedView'
 import {BackgroundAccessNotice} from '@components/BackgroundAccessNotice'
-import {AccessDeniedView, HealthErrorView} from '@components/HealthErrorView'
+import {HealthErrorView} from '@components/HealthErrorView'
 import {Screen} from '@components/Screen'
 import {ScreenHeader} from '@components/ScreenHeader'
 import {SectionHeader} from '@components/SectionHeader'

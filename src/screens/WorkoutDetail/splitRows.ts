@@ -8,8 +8,6 @@ import {findFastestSplit, type Split} from '@domain/workouts/splits'
 import {joinQuantity, MISSING_VALUE} from '@i18n/format/quantity'
 import type {Localization} from '@i18n/localization'
 
-
-
 /** The texts of one line of the table. A column that the workout lacks is undefined in every line. */
 export interface SplitCells {
   distance: string

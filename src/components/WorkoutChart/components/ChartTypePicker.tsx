@@ -1,10 +1,9 @@
-import {ScrollView, StyleSheet} from 'react-native'
 import type {ReactElement} from 'react'
 
 import {Chip} from '@components/Chip'
+import {HorizontalRow} from '@components/HorizontalRow'
 import type {ActivityType} from '@data/models/activityTable'
 import {useLocalization} from '@i18n/localization'
-import {SCREEN_MARGIN, SPACING} from '@styles/layout'
 
 import {getChartName} from '../chartDefinitions'
 import type {WorkoutChartState} from '../useWorkoutChart'
@@ -17,12 +16,7 @@ interface Props {
 export function ChartTypePicker({chart, activityType}: Props): ReactElement {
   const localization = useLocalization()
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.content}>
+    <HorizontalRow role="radiogroup">
       {chart.types.map(type => (
         <Chip
           key={type}
@@ -33,11 +27,6 @@ export function ChartTypePicker({chart, activityType}: Props): ReactElement {
           onPress={() => chart.selectType(type)}
         />
       ))}
-    </ScrollView>
+    </HorizontalRow>
   )
 }
-
-const styles = StyleSheet.create({
-  scrollView: {flexGrow: 0, marginHorizontal: -SCREEN_MARGIN},
-  content: {gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN}
-})

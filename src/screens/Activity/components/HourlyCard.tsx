@@ -41,7 +41,7 @@ interface ReadoutProps extends Omit<Props, 'day'> {
 }
 
 function formatHour({start}: HourValue, {format}: Localization): string {
-return format.timeRange({start, end: start + HOUR_MS})
+  return format.timeRange({start, end: start + HOUR_MS})
 }
 
 function Readout({type, color, goal, total, hours, selection}: ReadoutProps): ReactElement {

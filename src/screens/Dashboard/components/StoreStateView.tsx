@@ -1,18 +1,18 @@
 import type {ReactElement} from 'react'
 
+import {AccessDeniedView} from '@components/AccessDeniedView'
 import {Button} from '@components/Button'
-import {AccessDeniedView} from '@components/HealthErrorView'
 import {StateView} from '@components/StateView'
 import {StoreUnavailableView} from '@components/StoreUnavailableView'
+import {useHealthStoreName} from '@hooks/useHealthStoreName'
 import {useOpenAccessSettings} from '@hooks/useOpenAccessSettings'
 import {useLocalization} from '@i18n/localization'
-import {useAccessStatus} from '@queries/core/useAccessStatus'
 import type {StoreState} from '@queries/dashboard/useStoreState'
 
 function ConnectHint(): ReactElement {
   const {t} = useLocalization()
   const openAccessSettings = useOpenAccessSettings()
-  const store = t(`common.healthStore.${useAccessStatus().data?.platform ?? 'healthKit'}`)
+  const store = useHealthStoreName()
   return (
     <StateView
       icon="heart-plus-outline"

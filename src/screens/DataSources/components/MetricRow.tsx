@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native'
 import type {ReactElement} from 'react'
 
+import {getErrorTitle} from '@components/InlineHealthError'
 import {ListRow} from '@components/ListRow'
 import {METRICS} from '@data/models/metricTable'
 import type {StoredMetricType} from '@domain/metrics/metricTypes'
 import {useSourceSettings} from '@hooks/useSourceSettings'
 import {useLocalization} from '@i18n/localization'
 import {useMetricSources} from '@queries/sources/useMetricSources'
-import {getHealthErrorCode} from '@service/healthStore/HealthStoreError'
 
 export function MetricRow({type}: {type: StoredMetricType}): ReactElement {
   const {t} = useLocalization()
@@ -22,7 +22,7 @@ export function MetricRow({type}: {type: StoredMetricType}): ReactElement {
       return enabledNames.length > 0 ? enabledNames.join(' · ') : t('sources.allOff')
     }
     if (!error) return t('common.loading')
-    return t(getHealthErrorCode(error) === 'notGranted' ? 'common.state.notGranted' : 'common.state.failed')
+    return getErrorTitle(error, t)
   }
 
   return (

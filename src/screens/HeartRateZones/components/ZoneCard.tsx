@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react'
 
 import {Card} from '@components/Card'
-import {InlineHealthError} from '@components/InlineHealthError'
+import {renderInlineError} from '@components/InlineHealthError'
 import {QueryBoundary} from '@components/QueryBoundary'
 import {Skeleton} from '@components/Skeleton'
 import {Text} from '@components/Text'
@@ -39,7 +39,7 @@ export function ZoneCard({maxHR, ...birthDetails}: Props): ReactElement {
           skeleton={[0, ...ZONE_LOWER_PERCENTS].map(percent => (
             <Skeleton key={percent} height={22} />
           ))}
-          renderError={(error, onRetry) => <InlineHealthError error={error} onRetry={onRetry} />}>
+          renderError={renderInlineError}>
           {data => (data ? <ZoneTable {...data} /> : <Text color="textSecondary">{t('settings.zones.empty')}</Text>)}
         </QueryBoundary>
       )}

@@ -1,17 +1,16 @@
 import {type ReactElement, useCallback, useState} from 'react'
-import {Keyboard, StyleSheet, View} from 'react-native'
+import {Keyboard, View} from 'react-native'
 import {startOfMinute} from 'date-fns/startOfMinute'
 
 import {Icon} from '@components/Icon'
+import {InlineDateTimePicker} from '@components/InlineDateTimePicker'
 import {ListCard} from '@components/ListCard'
 import {ListRow} from '@components/ListRow'
 import {FieldMessage} from '@components/MeasurementField/FieldMessage'
-import {getDayEnd, toDayKey} from '@domain/time/days'
+import {toDayKey} from '@domain/time/days'
 import {useLocalization} from '@i18n/localization'
 import type {DateTimePickerProps} from '@service/dateTimePicker/DateTimePicker'
 import {useServices} from '@service/services'
-import {SPACING} from '@styles/layout'
-import {useTheme} from '@styles/theme'
 
 type PickerMode = DateTimePickerProps['mode']
 
@@ -26,9 +25,9 @@ interface Props {
 const ICONS = {date: 'calendar-blank-outline', time: 'clock-outline'} as const
 
 export function DateTimeField({time, error, onChange}: Props): ReactElement {
-  const {t, format, locale} = useLocalization()
-  const {colors, isDark} = useTheme()
-  const {clock, DateTimePicker} = useServices()
+  const {t, format} = useLocalization()
+
+  const {clock} = useServices()
   const [openMode, setOpenMode] = useState<PickerMode | null>(null)
 
   const closePicker = useCallback(() => setOpenMode(null), [])
@@ -58,19 +57,14 @@ export function DateTimeField({time, error, onChange}: Props): ReactElement {
               onPress={() => togglePicker(mode)}
             />
             {mode === openMode && (
-              <View style={styles.picker}>
-                <DateTimePicker
-                  mode={mode}
-                  value={displayedTime}
-                  maximum={getDayEnd(today) - 1}
-                  colorScheme={isDark ? 'dark' : 'light'}
-                  accentColor={colors.accent}
-                  locale={locale}
-                  accessibilityLabel={t(`body.log.${mode}`)}
-                  onChange={selectTime}
-                  onClose={closePicker}
-                />
-              </View>
+              <InlineDateTimePicker
+                mode={mode}
+                value={displayedTime}
+
+                accessibilityLabel={t(`body.log.${mode}`)}
+                onChange={selectTime}
+                onClose={closePicker}
+              />
             )}
           </View>
         ))}
@@ -79,6 +73,3 @@ export function DateTimeField({time, error, onChange}: Props): ReactElement {
     </>
   )
 }
-
-// The iOS calendar is about 320 pt wide, so it extends into the card's padding.
-const styles = StyleSheet.create({picker: {alignItems: 'center', marginHorizontal: -SPACING.lg}})

@@ -6,7 +6,7 @@ import {convertSeries} from '@components/charts/metricAxis'
 import {formatBucketLabel, getPeriodAxis} from '@components/charts/periodAxis'
 import {useChartSelection} from '@components/charts/selection'
 import {type Series} from '@components/charts/types'
-import {InlineHealthError} from '@components/InlineHealthError'
+import {renderInlineError} from '@components/InlineHealthError'
 import {QueryBoundary} from '@components/QueryBoundary'
 import {SectionHeader} from '@components/SectionHeader'
 import {Skeleton} from '@components/Skeleton'
@@ -91,10 +91,7 @@ export function CompositionCard({view}: {view: MetricView}): ReactElement {
     <>
       <SectionHeader title={t('body.composition.title')} />
       <Card>
-        <QueryBoundary
-          query={query}
-          skeleton={<Skeleton height={270} />}
-          renderError={(error, onRetry) => <InlineHealthError error={error} onRetry={onRetry} />}>
+        <QueryBoundary query={query} skeleton={<Skeleton height={270} />} renderError={renderInlineError}>
           {days =>
             days.length > 0 ? (
               <CompositionChart view={view} days={days} />

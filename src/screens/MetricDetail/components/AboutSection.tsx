@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react'
 
 import {Card} from '@components/Card'
+import {Disclaimer} from '@components/Disclaimer'
 import {SectionHeader} from '@components/SectionHeader'
 import {Text} from '@components/Text'
 import type {MetricType} from '@data/models/metric'
@@ -20,9 +21,7 @@ export function AboutSection({type}: {type: MetricType}): ReactElement | null {
           {t(type === 'hrv' ? `metrics.about.hrv.${platform}` : `metrics.about.${type}`)}
         </Text>
       </Card>
-      <Text variant="bodySmall" color="textMuted" align="center">
-        {t('common.disclaimer')}
-      </Text>
+      <Disclaimer />
     </>
   )
 }

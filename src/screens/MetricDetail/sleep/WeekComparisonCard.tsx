@@ -6,7 +6,7 @@ import {Text} from '@components/Text'
 import type {SleepSession} from '@data/models/sleep'
 import {calculateSleepSchedule, selectNights, type SleepSchedule} from '@domain/sleep/sleepSchedule'
 import {useIsLargeText} from '@hooks/useIsLargeText'
-import {joinQuantity, type Quantity, MISSING_VALUE} from '@i18n/format/quantity'
+import {joinQuantity, MISSING_VALUE, type Quantity} from '@i18n/format/quantity'
 import {useLocalization} from '@i18n/localization'
 import {SPACING} from '@styles/layout'
 

@@ -8,11 +8,11 @@ import {useLocalization} from '@i18n/localization'
 import {useContributingSourceIds} from '@queries/sources/useContributingSourceIds'
 import {SPACING} from '@styles/layout'
 
-import {type MetricView, useSettledDay} from '../metricView'
+import {type MetricView, useDebouncedDay} from '../metricView'
 
 export function ContributingSources({view, sources}: {view: MetricView; sources: HealthSource[]}): ReactElement {
   const {t, format} = useLocalization()
-  const day = useSettledDay(view)
+  const day = useDebouncedDay(view)
   const contributingIds = useContributingSourceIds(view.type, day).data
   return (
     <View testID="contributing-sources" accessible style={styles.row}>

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react'
 
 import {Card} from '@components/Card'
-import {InlineHealthError} from '@components/InlineHealthError'
+import {renderInlineError} from '@components/InlineHealthError'
 import {QueryBoundary} from '@components/QueryBoundary'
 import {Skeleton} from '@components/Skeleton'
 import type {DayKey} from '@data/models/time'
@@ -28,7 +28,7 @@ export function HeartRateDayCard({day, sourceId}: {day: DayKey; sourceId?: strin
             <Skeleton height={199} />
           </>
         }
-        renderError={(error, onRetry) => <InlineHealthError error={error} onRetry={onRetry} />}>
+        renderError={renderInlineError}>
         {slots =>
           slots.some(slot => slot.range) ? (
             <HeartRateDayChart day={day} slots={slots} />

@@ -37,7 +37,10 @@ function SlotReadout({slots, selection}: {slots: TimeSlot[]; selection: ChartSel
       testID="heart-rate-range"
       quantity={formatRange(range, localization)}
       caption={
-        index === null ? localization.t('sleep.heartRateDay.lowestToHighest') : localization.format.timeRange(slots[index]) }
+        index === null
+          ? localization.t('sleep.heartRateDay.lowestToHighest')
+          : localization.format.timeRange(slots[index])
+      }
     />
   )
 }

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react'
 
 import {Badge} from '@components/Badge'
 import {Card} from '@components/Card'
-import {InlineHealthError} from '@components/InlineHealthError'
+import {renderInlineError} from '@components/InlineHealthError'
 import {QueryBoundary} from '@components/QueryBoundary'
 import {Skeleton} from '@components/Skeleton'
 import {Text} from '@components/Text'
@@ -84,7 +84,7 @@ export function OvernightCard({type, day, sourceId}: Props): ReactElement {
             <Skeleton height={76} />
           </>
         }
-        renderError={(error, onRetry) => <InlineHealthError error={error} onRetry={onRetry} />}>
+        renderError={renderInlineError}>
         {vital => <OvernightValue vital={vital} />}
       </QueryBoundary>
     </Card>

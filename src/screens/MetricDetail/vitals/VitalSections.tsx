@@ -2,13 +2,13 @@ import type {ReactElement} from 'react'
 
 import {isVitalType} from '@domain/metrics/metricTypes'
 
-import {type MetricView, useSettledDay} from '../metricView'
+import {type MetricView, useDebouncedDay} from '../metricView'
 import {HeartRateDayCard} from './HeartRateDayCard'
 import {OvernightCard} from './OvernightCard'
 
 export function VitalSections({view}: {view: MetricView}): ReactElement | null {
   const {type, sourceId} = view
-  const day = useSettledDay(view)
+  const day = useDebouncedDay(view)
   if (!isVitalType(type)) return null
   // The chosen source supplies resting heart rate, and need not supply heart rate.
   if (type === 'restingHR') return <OvernightCard type="heartRate" day={day} />

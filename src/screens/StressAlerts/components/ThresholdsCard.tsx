@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react'
 
 import {Card} from '@components/Card'
-import {InlineHealthError} from '@components/InlineHealthError'
+import {renderInlineError} from '@components/InlineHealthError'
 import {QueryBoundary} from '@components/QueryBoundary'
 import {Skeleton} from '@components/Skeleton'
 import {StatRow} from '@components/StatRow'
@@ -27,10 +27,7 @@ export function ThresholdsCard(): ReactElement {
   const query = useHealthQuery(['stressThresholds'], loadUsableThresholds)
   return (
     <Card>
-      <QueryBoundary
-        query={query}
-        skeleton={<Skeleton height={40} />}
-        renderError={(error, onRetry) => <InlineHealthError error={error} onRetry={onRetry} />}>
+      <QueryBoundary query={query} skeleton={<Skeleton height={40} />} renderError={renderInlineError}>
         {thresholds =>
           thresholds ? (
             // Rounded toward the side that meets the rule.

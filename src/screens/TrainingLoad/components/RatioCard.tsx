@@ -1,4 +1,3 @@
-import {MISSING_VALUE} from '@i18n/format/quantity'
 import {StyleSheet, View} from 'react-native'
 import type {ReactElement} from 'react'
 
@@ -6,6 +5,7 @@ import {Card} from '@components/Card'
 import {getRatioColor, LoadBandBadge, LoadBandScale} from '@components/LoadBand'
 import {Skeleton} from '@components/Skeleton'
 import {Text} from '@components/Text'
+import {MISSING_VALUE} from '@i18n/format/quantity'
 import {useLocalization} from '@i18n/localization'
 import type {TrainingLoadDetails} from '@queries/scores/loadTrainingLoad'
 import {SPACING} from '@styles/layout'

@@ -3,16 +3,18 @@ import type {ReactElement} from 'react'
 
 import {Card} from '@components/Card'
 import {Divider} from '@components/Divider'
+import {ProgressBar} from '@components/ProgressBar'
 import {SectionHeader} from '@components/SectionHeader'
 import {Text} from '@components/Text'
+import {getZoneFill, getZoneName} from '@components/zoneAppearance'
 import {ACTIVITIES} from '@data/models/activityTable'
 import type {Period} from '@domain/ranges/periods'
 import {getActivityShares, getZoneShares} from '@domain/trainingLoad/loadShares'
 import type {ScoredWorkout} from '@domain/trainingLoad/trainingLoad'
 import {useIsLargeText} from '@hooks/useIsLargeText'
 import {useLocalization} from '@i18n/localization'
-import {RADIUS, SPACING} from '@styles/layout'
-import {useTheme, ZONE_COLORS} from '@styles/theme'
+import {SPACING} from '@styles/layout'
+import {useTheme} from '@styles/theme'
 
 interface Share {
   label: string
@@ -22,7 +24,6 @@ interface Share {
 
 function ShareBars({title, shares}: {title: string; shares: Share[]}): ReactElement {
   const {format} = useLocalization()
-  const {colors} = useTheme()
   const isLargeText = useIsLargeText()
   return (
     <View style={styles.group}>
@@ -34,9 +35,7 @@ function ShareBars({title, shares}: {title: string; shares: Share[]}): ReactElem
           <Text variant="bodyMedium" style={isLargeText ? styles.labelAbove : styles.label}>
             {label}
           </Text>
-          <View style={[styles.track, {backgroundColor: colors.surfaceRaised}]}>
-            <View style={[styles.bar, {width: `${percent}%`, backgroundColor: color}]} />
-          </View>
+          <ProgressBar fraction={percent / 100} color={color} style={styles.bar} />
           <Text variant="labelLarge" align="right" isTabular style={styles.percent}>
             {format.percent(percent / 100)}
           </Text>
@@ -48,16 +47,16 @@ function ShareBars({title, shares}: {title: string; shares: Share[]}): ReactElem
 
 export function SharesSection({period, workouts}: {period: Period; workouts: ScoredWorkout[]}): ReactElement | null {
   const {t, format} = useLocalization()
-  const {colors, fills} = useTheme()
+  const theme = useTheme()
   const activityShares = getActivityShares(workouts).map(({key, percent}) => ({
     label: t(`common.activity.${key}`),
-    color: fills[ACTIVITIES[key].color],
+    color: theme.fills[ACTIVITIES[key].color],
     percent
   }))
   const zoneShares = getZoneShares(workouts).map(({key, percent}) =>
     key === 'estimated'
-      ? {label: t('scores.load.shares.estimated'), color: colors.textMuted, percent}
-      : {label: t('scores.load.shares.zone', {zone: key}), color: fills[ZONE_COLORS[key - 1]], percent}
+      ? {label: t('scores.load.shares.estimated'), color: theme.colors.textMuted, percent}
+      : {label: getZoneName(t, key), color: getZoneFill(theme, key), percent}
   )
   if (activityShares.length === 0) return null
 
@@ -73,15 +72,12 @@ export function SharesSection({period, workouts}: {period: Period; workouts: Sco
   )
 }
 
-const BAR_HEIGHT = 8
-
 const styles = StyleSheet.create({
   card: {gap: SPACING.lg},
   group: {gap: SPACING.sm},
   row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm},
   label: {flex: 6},
   labelAbove: {width: '100%'},
-  track: {flex: 5, height: BAR_HEIGHT, borderRadius: RADIUS.full},
-  bar: {minWidth: BAR_HEIGHT, height: BAR_HEIGHT, borderRadius: RADIUS.full},
+  bar: {flex: 5},
   percent: {minWidth: 42}
 })

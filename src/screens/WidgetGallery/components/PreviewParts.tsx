@@ -12,7 +12,8 @@ import type {Quantity} from '@i18n/format/quantity'
 
 import {useStyles} from '../index.styled'
 
-export function toQuantity(parts: SnapshotMetric['parts']): Quantity | null { return parts.length > 0 ? parts : null
+export function toQuantity(parts: SnapshotMetric['parts']): Quantity | null {
+  return parts.length > 0 ? parts : null
 }
 
 /** Previews side by side at equal size, or stacked when text is large. */

@@ -1,4 +1,3 @@
-import {MISSING_VALUE} from '@i18n/format/quantity'
 import {View} from 'react-native'
 import type {ReactElement, ReactNode} from 'react'
 
@@ -9,6 +8,7 @@ import {Text} from '@components/Text'
 import {ValueText} from '@components/ValueText'
 import type {WidgetSnapshot} from '@data/models/snapshot'
 import {MAX_SCORE} from '@domain/readiness/readinessScore'
+import {MISSING_VALUE} from '@i18n/format/quantity'
 import {DARK_THEME, ThemeContext} from '@styles/theme'
 
 import {useStyles} from '../index.styled'

@@ -1,7 +1,8 @@
-import {View} from 'react-native'
+import {StyleSheet, View} from 'react-native'
 import {sum} from 'd3-array'
 import type {ReactElement} from 'react'
 
+import {ProgressBar} from '@components/ProgressBar'
 import {Text} from '@components/Text'
 import {getZoneFill, getZoneName, getZoneTextColor} from '@components/zoneAppearance'
 import type {ZoneDurations} from '@data/models/scores'
@@ -9,9 +10,8 @@ import {roundPreservingSum} from '@domain/statistics/roundPreservingSum'
 import {getZoneRanges} from '@domain/trainingLoad/zones'
 import {useIsLargeText} from '@hooks/useIsLargeText'
 import {useLocalization} from '@i18n/localization'
+import {SPACING} from '@styles/layout'
 import {useTheme} from '@styles/theme'
-
-import {useStyles} from './ZoneBar.styled'
 
 interface Props {
   zoneDurations: ZoneDurations
@@ -20,7 +20,6 @@ interface Props {
 
 /** The stacked bar, and each zone's bpm range, time and share. Time below zone 1 is listed when there is any. */
 export function ZoneBar({zoneDurations, maxHR}: Props): ReactElement {
-  const styles = useStyles()
   const theme = useTheme()
   const {t, format} = useLocalization()
   const isLargeText = useIsLargeText()
@@ -53,11 +52,12 @@ export function ZoneBar({zoneDurations, maxHR}: Props): ReactElement {
           <Text variant="bodySmall" color="textMuted" isTabular style={styles.range}>
             {formatRange(row)}
           </Text>
-          <View style={[styles.track, isLargeText && styles.wideTrack]}>
-            {row.durationS > 0 && (
-              <View style={[styles.fill, {width: `${(100 * row.durationS) / longestS}%`, backgroundColor: row.fill}]} />
-            )}
-          </View>
+          <ProgressBar
+            fraction={row.durationS > 0 ? row.durationS / longestS : null}
+            color={row.fill}
+            height={6}
+            style={[styles.track, isLargeText && styles.wideTrack]}
+          />
           <Text
             testID={`zone-duration-${row.zone}`}
             variant="labelLarge"
@@ -80,3 +80,18 @@ export function ZoneBar({zoneDurations, maxHR}: Props): ReactElement {
     </View>
   )
 }
+
+const styles = StyleSheet.create({
+  container: {gap: 10},
+  bar: {flexDirection: 'row', gap: SPACING.xxs, height: 14, marginBottom: SPACING.xxs},
+  barPart: {flexBasis: 0, minWidth: 3, borderRadius: SPACING.xs},
+  row: {flexDirection: 'row', alignItems: 'center', columnGap: SPACING.sm},
+  wideTrack: {flex: 0, flexBasis: 'auto', width: '100%'},
+  wrappingRow: {flexWrap: 'wrap'},
+  name: {minWidth: 56},
+  range: {minWidth: 54},
+  track: {flex: 1},
+
+  duration: {minWidth: 52},
+  share: {minWidth: 38}
+})

@@ -4,7 +4,7 @@ import type {ReactElement} from 'react'
 
 import {Card} from '@components/Card'
 import {InlineAction} from '@components/InlineAction'
-import {InlineHealthError} from '@components/InlineHealthError'
+import {renderInlineError} from '@components/InlineHealthError'
 import {QueryBoundary} from '@components/QueryBoundary'
 import {SectionHeader} from '@components/SectionHeader'
 import {Skeleton} from '@components/Skeleton'
@@ -42,10 +42,7 @@ function TimeInZones({analysis}: {analysis: WorkoutAnalysis}): ReactElement {
   const zoneDurations = useWorkoutZones(analysis, query.data?.bpm)
   const openZoneSettings = (): void => navigation.navigate('HeartRateZones')
   return (
-    <QueryBoundary
-      query={query}
-      skeleton={<Skeleton height={190} />}
-      renderError={(error, onRetry) => <InlineHealthError error={error} onRetry={onRetry} />}>
+    <QueryBoundary query={query} skeleton={<Skeleton height={190} />} renderError={renderInlineError}>
       {maxHeartRate =>
         maxHeartRate && zoneDurations ? (
           <>

@@ -2,6 +2,7 @@ import {type ReactElement, useState} from 'react'
 import {Keyboard} from 'react-native'
 
 import {Chip} from '@components/Chip'
+import {HorizontalRow} from '@components/HorizontalRow'
 import {OptionsSheet} from '@components/OptionsSheet'
 import {Sheet} from '@components/Sheet'
 import type {Workout} from '@data/models/workout'
@@ -10,7 +11,6 @@ import {useLocalization} from '@i18n/localization'
 import type {HistoryFilter} from '../hooks/useHistoryFilter'
 import {ActivityTypeOptions} from './ActivityTypeOptions'
 import {DateFilterForm} from './DateFilterForm'
-import {HorizontalRow} from './HorizontalRow'
 
 const MIN_DURATIONS_MIN = [0, 15, 30, 45, 60, 90, 120]
 

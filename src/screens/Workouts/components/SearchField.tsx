@@ -1,16 +1,17 @@
-import {TextInput, View} from 'react-native'
+import {View} from 'react-native'
 import type {ReactElement} from 'react'
 
 import {Icon} from '@components/Icon'
 import {IconButton} from '@components/IconButton'
+import {TextInput} from '@components/TextInput'
 import {useLocalization} from '@i18n/localization'
-import {RADIUS, SPACING, TOUCH_TARGET} from '@styles/layout'
-import {createStyles, useTheme} from '@styles/theme'
+import {RADIUS, SPACING} from '@styles/layout'
+import {createStyles} from '@styles/theme'
 import {TEXT_STYLES} from '@styles/typography'
 
 export function SearchField({text, onChange}: {text: string; onChange: (text: string) => void}): ReactElement {
   const styles = useStyles()
-  const {colors, isDark} = useTheme()
+
   const {t} = useLocalization()
   return (
     <View style={styles.field}>
@@ -20,10 +21,7 @@ export function SearchField({text, onChange}: {text: string; onChange: (text: st
         role="searchbox"
         aria-label={t('workouts.search.label')}
         placeholder={t('workouts.search.label')}
-        placeholderTextColor={colors.textMuted}
-        selectionColor={colors.accent}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
-        maxFontSizeMultiplier={2}
+
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
@@ -55,12 +53,7 @@ const useStyles = createStyles(({colors}) => ({
   },
   input: {
     flex: 1,
-    minWidth: TOUCH_TARGET,
-    minHeight: TOUCH_TARGET,
-    color: colors.textPrimary,
     fontFamily: TEXT_STYLES.bodyLarge.fontFamily,
-    fontSize: TEXT_STYLES.bodyLarge.fontSize,
-    outlineWidth: 0,
-    outlineStyle: 'solid'
+    fontSize: TEXT_STYLES.bodyLarge.fontSize
   }
 }))

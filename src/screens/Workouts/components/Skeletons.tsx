@@ -3,11 +3,11 @@ import {range} from 'd3-array'
 import type {ReactElement} from 'react'
 
 import {Card} from '@components/Card'
+import {HorizontalRow} from '@components/HorizontalRow'
 import {ListCard} from '@components/ListCard'
 import {Skeleton} from '@components/Skeleton'
 import {SPACING} from '@styles/layout'
 
-import {HorizontalRow} from './HorizontalRow'
 import {TOTALS_CARD_WIDTH} from './TotalsRow'
 
 export function TotalsSkeleton(): ReactElement {

@@ -2,11 +2,11 @@ import {StyleSheet} from 'react-native'
 import type {ReactElement} from 'react'
 
 import {Card} from '@components/Card'
+import {HorizontalRow} from '@components/HorizontalRow'
 import type {ActivityType} from '@data/models/activityTable'
 import type {ActivityTotals} from '@domain/workoutHistory/totals'
 import {SPACING} from '@styles/layout'
 
-import {HorizontalRow} from './HorizontalRow'
 import {TotalsSummary} from './TotalsSummary'
 
 export const TOTALS_CARD_WIDTH = 164

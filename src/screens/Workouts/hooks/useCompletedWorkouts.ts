@@ -2,9 +2,9 @@ import {useCallback, useMemo, useState} from 'react'
 import {useIsFocused} from '@react-navigation/native'
 
 import type {Workout} from '@data/models/workout'
+import {useDebouncedValue} from '@hooks/useDebouncedValue'
 import {useTotalsById, useTotalsRequest} from '@queries/workoutList/useTotalsById'
 
-import {useDebouncedValue} from './useDebouncedValue'
 import {useLastDefined} from './useLastDefined'
 
 /** Each workout costs three calls of Health Connect's read quota. */

@@ -1,8 +1,9 @@
-import {View} from 'react-native'
+import {StyleSheet, View} from 'react-native'
 import type {ReactElement} from 'react'
 
 import {Card} from '@components/Card'
 import {Icon} from '@components/Icon'
+import {ProgressBar} from '@components/ProgressBar'
 import {Text} from '@components/Text'
 import type {DayKey} from '@data/models/time'
 import {calculateGoalProgress, projectGoal, type WeightGoal} from '@domain/body/goal'
@@ -10,8 +11,8 @@ import {calculateDisplayedChange, UNITS_BY_TYPE} from '@domain/body/measurementU
 import {joinQuantity} from '@i18n/format/quantity'
 import {useLocalization} from '@i18n/localization'
 import type {TrendOverview} from '@queries/body/useTrendOverview'
-import {RADIUS, SPACING} from '@styles/layout'
-import {createStyles} from '@styles/theme'
+import {SPACING} from '@styles/layout'
+import {useTheme} from '@styles/theme'
 
 import {FigureHeader} from '../FigureHeader'
 
@@ -32,7 +33,7 @@ function GoalProgress({
   overview: TrendOverview
   today: DayKey
 }): ReactElement {
-  const styles = useStyles()
+  const {colors} = useTheme()
   const {t, format, units} = useLocalization()
   const trendKg = overview.trend.value
   const projection = projectGoal(goal, trendKg, overview.weeklyRate, today)
@@ -42,9 +43,7 @@ function GoalProgress({
   return (
     <>
       <View style={styles.progress}>
-        <View style={styles.track}>
-          <View style={[styles.fill, {width: `${calculateGoalProgress(goal, trendKg) * 100}%`}]} />
-        </View>
+        <ProgressBar fraction={calculateGoalProgress(goal, trendKg)} color={colors.accent} />
         <View style={styles.labels}>
           <Text variant="bodySmall" color="textMuted">
             {t('body.goal.start', {value: joinQuantity(format.metric('weight', goal.startKg))})}
@@ -81,9 +80,7 @@ export function GoalCard({goal, overview, today, onPress}: Props): ReactElement 
   )
 }
 
-const useStyles = createStyles(({colors}) => ({
+const styles = StyleSheet.create({
   progress: {gap: SPACING.sm},
-  track: {height: 8, borderRadius: RADIUS.full, backgroundColor: colors.surfaceRaised},
-  fill: {height: 8, minWidth: 8, borderRadius: RADIUS.full, backgroundColor: colors.accent},
   labels: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.md}
-}))
+})

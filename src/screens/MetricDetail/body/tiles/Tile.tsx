@@ -4,6 +4,7 @@ import type {UseQueryResult} from '@tanstack/react-query'
 import type {ReactElement, ReactNode} from 'react'
 
 import {Card} from '@components/Card'
+import {getErrorTitle} from '@components/InlineHealthError'
 import {QueryBoundary} from '@components/QueryBoundary'
 import {Skeleton} from '@components/Skeleton'
 import {Text} from '@components/Text'
@@ -12,7 +13,6 @@ import type {DayKey} from '@data/models/time'
 import {useIsLargeText} from '@hooks/useIsLargeText'
 import {useLocalization} from '@i18n/localization'
 import {useToday} from '@queries/core/useToday'
-import {getHealthErrorCode} from '@service/healthStore/HealthStoreError'
 import {SPACING} from '@styles/layout'
 
 interface Props<Data> {
@@ -47,13 +47,7 @@ export function Tile<Data>({type, day, query, children}: Props<Data>): ReactElem
         <QueryBoundary
           query={query}
           skeleton={<Skeleton height={74} />}
-          renderError={error => (
-            <TileMessage
-              message={t(
-                getHealthErrorCode(error) === 'notGranted' ? 'common.state.notGranted' : 'common.state.failed'
-              )}
-            />
-          )}>
+          renderError={error => <TileMessage message={getErrorTitle(error, t)} />}>
           {children}
         </QueryBoundary>
       </View>

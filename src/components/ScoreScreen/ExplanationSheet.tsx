@@ -5,6 +5,7 @@ import {Badge} from '@components/Badge'
 import {IconButton} from '@components/IconButton'
 import {IconTile} from '@components/IconTile'
 import {ListCard} from '@components/ListCard'
+import {MessageText} from '@components/MessageText'
 import {SectionHeader} from '@components/SectionHeader'
 import {Sheet} from '@components/Sheet'
 import {Text} from '@components/Text'
@@ -30,12 +31,7 @@ function ExplanationContent({intro, parts, levelsTitle, levels, limits}: Explana
         {parts.map(({title, text, icon, color}) => (
           <View key={title} accessible style={styles.part}>
             <IconTile icon={icon} color={color} />
-            <View style={styles.partText}>
-              <Text variant="titleSmall">{title}</Text>
-              <Text variant="bodyMedium" color="textSecondary">
-                {text}
-              </Text>
-            </View>
+            <MessageText title={title} message={text} />
           </View>
         ))}
       </ListCard>
@@ -80,7 +76,7 @@ export function ExplanationSheet({explanation}: {explanation: Explanation}): Rea
 
 const styles = StyleSheet.create({
   part: {flexDirection: 'row', gap: SPACING.md, paddingVertical: SPACING.md},
-  partText: {flex: 1, gap: SPACING.xxs},
+
   level: {
     flexDirection: 'row',
     alignItems: 'center',

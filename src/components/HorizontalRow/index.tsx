@@ -1,13 +1,14 @@
-import {ScrollView, StyleSheet} from 'react-native'
+import {type Role, ScrollView, StyleSheet} from 'react-native'
 import type {ReactElement, ReactNode} from 'react'
 
 import {SCREEN_MARGIN, SPACING} from '@styles/layout'
 
 /** Scrolls sideways from one edge of the screen to the other. */
-export function HorizontalRow({children}: {children: ReactNode}): ReactElement {
+export function HorizontalRow({role, children}: {role?: Role; children: ReactNode}): ReactElement {
   return (
     <ScrollView
       horizontal
+      role={role}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.row}
@@ -18,6 +19,6 @@ export function HorizontalRow({children}: {children: ReactNode}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: {marginHorizontal: -SCREEN_MARGIN},
+  row: {flexGrow: 0, marginHorizontal: -SCREEN_MARGIN},
   content: {flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN}
 })
