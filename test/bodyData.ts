@@ -28,14 +28,7 @@ export function listStoredSamples({healthStore, clock}, type = 'weight') {
   return healthStore.query(type, 0, clock.now() + 1)
 }
 
-export async function pressElement(element) {
-  fireEvent.press(element)
-  await advanceTime()
-}
 
-export function pressButton(name) {
-  return pressElement(screen.getByRole('button', {name}))
-}
 
 export async function enterText(text, testID = 'measurement-input') {
   fireEvent.changeText(screen.getByTestId(testID), text)

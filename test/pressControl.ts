@@ -3,12 +3,33 @@ import {fireEvent, screen} from '@testing-library/react-native'
 import {advanceTime} from './renderApp'
 
 /** Presses a control and lets the resulting work and navigation finish. */
-export async function pressTestId(testId) {
-  fireEvent.press(screen.getByTestId(testId))
+export async function pressElement(element) {
+  fireEvent.press(element)
   await advanceTime()
 }
 
-export async function pressText(text) {
-  fireEvent.press(screen.getByText(text))
+export function pressTestId(testId) {
+  return pressElement(screen.getByTestId(testId))
+}
+
+export async function pressTestIds(...testIds) {
+  for (const testId of testIds) await pressTestId(testId)
   await advanceTime()
+}
+
+export function pressText(text) {
+  return pressElement(screen.getByText(text))
+}
+
+export function pressRole(role, name) {
+  return pressElement(screen.getByRole(role, {name}))
+}
+
+export function pressButton(name) {
+  return pressRole('button', name)
+}
+
+/** Acts on `element` as a screen reader does. */
+export function fireAccessibilityAction(element, actionName) {
+  fireEvent(element, 'accessibilityAction', {nativeEvent: {actionName}})
 }

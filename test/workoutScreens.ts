@@ -1,3 +1,4 @@
+import {fireAccessibilityAction} from './pressControl'
 import {fireEvent, screen} from '@testing-library/react-native'
 
 import {renderApp} from './renderApp'
@@ -60,5 +61,5 @@ export function fireLayout(view) {
 
 /** Selects the chart's last value, as a screen reader user would. */
 export function scrubToEnd() {
-  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {nativeEvent: {actionName: 'decrement'}})
+  fireAccessibilityAction(screen.getByRole('adjustable'), 'decrement')
 }

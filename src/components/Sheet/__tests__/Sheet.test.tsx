@@ -1,12 +1,12 @@
-import {act, fireEvent, screen} from '@testing-library/react-native'
+import {pressTestId} from '@test/pressControl'
+import {act, screen} from '@testing-library/react-native'
 import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils'
 
 import {advanceTime, renderApp} from '@test/renderApp'
 
 async function openSheetAndDrag(event) {
   await renderApp({path: '/customize'})
-  fireEvent.press(screen.getByTestId('star-metric-row'))
-  await advanceTime()
+  await pressTestId('star-metric-row')
   act(() => fireGestureHandler(getByGestureTestId('sheet-drag'), [event, event, event]))
   await advanceTime()
 }

@@ -1,7 +1,7 @@
+import {pressTestId, pressText} from '@test/pressControl'
 import {Text} from 'react-native'
-import {fireEvent, screen, within} from '@testing-library/react-native'
+import {screen, within} from '@testing-library/react-native'
 
-import {advanceTime} from '@test/renderApp'
 import {renderWorkout} from '@test/workoutScreens'
 
 const STRENGTH = {activityType: 'strength', distanceM: undefined, route: undefined}
@@ -20,10 +20,7 @@ function renderComposer(fields?, options?) {
   return renderWorkout(fields, {path: '/workouts/workout/card', isPro: true, ...options})
 }
 
-async function press(testId) {
-  fireEvent.press(screen.getByTestId(testId))
-  await advanceTime()
-}
+
 
 test('a deep link shows no card without Pro', async () => {
   await renderComposer({}, {isPro: false})
@@ -33,9 +30,8 @@ test('a deep link shows no card without Pro', async () => {
 
 test('a purchase from the locked screen opens the card', async () => {
   await renderComposer({}, {isPro: false})
-  fireEvent.press(screen.getByText('See Pro plans'))
-  await advanceTime()
-  await press('paywall-purchase')
+  await pressText('See Pro plans')
+  await pressTestId('paywall-purchase')
   expect(screen.getByTestId('card-preview')).toBeOnTheScreen()
 })
 
@@ -48,29 +44,29 @@ test('starts with the first four recorded metrics', async () => {
 
 test('a deselected metric leaves the card', async () => {
   await renderComposer()
-  await press('card-metric-durationS')
+  await pressTestId('card-metric-durationS')
   expect(getCard().queryByText('Time')).toBeNull()
 })
 
 test('a fifth metric replaces the fourth', async () => {
   await renderComposer()
-  await press('card-metric-maxHR')
+  await pressTestId('card-metric-maxHR')
   expect(getCard().getByText('Max heart')).toBeOnTheScreen()
   expect(getCard().queryByText('Avg heart')).toBeNull()
 })
 
 test('the last metric cannot be removed', async () => {
   await renderComposer()
-  for (const key of ['avgHR', 'speedMps', 'durationS']) await press(`card-metric-${key}`)
+  for (const key of ['avgHR', 'speedMps', 'durationS']) await pressTestId(`card-metric-${key}`)
   expect(screen.getByTestId('card-metric-distanceM')).toBeDisabled()
 })
 
 test.each(['route', 'bold', 'splits'])('the map switch removes the route from the %s template', async template => {
   await renderComposer()
-  await press(`segment-${template}`)
+  await pressTestId(`segment-${template}`)
   expect(within(screen.getByTestId(`card-${template}`)).getByTestId('route-outline')).toBeOnTheScreen()
 
-  await press('card-map')
+  await pressTestId('card-map')
   expect(getCard().queryByTestId('route-outline')).toBeNull()
 })
 
@@ -81,7 +77,7 @@ test('a workout without a route has no map switch', async () => {
 
 test('the splits template gives the pace of each split', async () => {
   await renderComposer()
-  await press('segment-splits')
+  await pressTestId('segment-splits')
   expect(listBarTexts()).toEqual([
     ['1', '5:20'],
     ['2', '5:00'],
@@ -92,19 +88,19 @@ test('the splits template gives the pace of each split', async () => {
 
 test('the splits template uses longer splits for a long distance', async () => {
   await renderComposer({activityType: 'swimming'})
-  await press('segment-splits')
+  await pressTestId('segment-splits')
   expect(listBarTexts().map(([label]) => label)).toEqual(['500', '1,000', '1,500', '2,000', '2,500', '3,000', '3,200'])
 })
 
 test('the splits template shows time in zones for a workout without distance', async () => {
   await renderComposer(STRENGTH)
-  await press('segment-splits')
+  await pressTestId('segment-splits')
   expect(listBarTexts()).toContainEqual(['Zone 2', '10:00'])
 })
 
 test.each(['route', 'bold', 'splits'])('the %s template ignores the system text size', async template => {
   await renderComposer(STRENGTH, {fontScale: 2})
-  await press(`segment-${template}`)
+  await pressTestId(`segment-${template}`)
   const settings = getCard()
     .UNSAFE_getAllByType(Text)
     .map(text => text.props.allowFontScaling)
@@ -113,7 +109,7 @@ test.each(['route', 'bold', 'splits'])('the %s template ignores the system text 
 
 test('shares an image that is 1080 px wide', async () => {
   const {services} = await renderComposer()
-  await press('card-share')
+  await pressTestId('card-share')
   expect(services.fileSharing.sharedFiles).toEqual([
     {fileName: 'tidemark-running-2027-01-10.png', size: {width: 1080, height: 1350}}
   ])
@@ -122,7 +118,7 @@ test('shares an image that is 1080 px wide', async () => {
 test('a failed share says so and can be repeated', async () => {
   const {services} = await renderComposer()
   services.fileSharing.error = new Error('The disk is full.')
-  await press('card-share')
+  await pressTestId('card-share')
   expect(screen.getByText('Couldn’t share the card')).toBeOnTheScreen()
   expect(screen.getByTestId('card-share')).toBeEnabled()
 })

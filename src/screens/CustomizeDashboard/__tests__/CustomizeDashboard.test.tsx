@@ -1,15 +1,13 @@
+import {pressButton} from '@test/pressControl'
 import {fireEvent, screen, within} from '@testing-library/react-native'
 
 import {createSample} from '@test/healthRecords'
-import {advanceTime, renderApp} from '@test/renderApp'
+import {renderApp} from '@test/renderApp'
 
 const path = '/customize'
 const data = {samples: [createSample('hrv', 62)]}
 
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', {name}))
-  await advanceTime()
-}
+
 
 function typeGoal(type, text) {
   fireEvent.press(screen.getByTestId(`ring-goal-${type}`))

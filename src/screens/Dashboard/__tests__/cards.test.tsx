@@ -1,7 +1,8 @@
+import {pressElement} from '@test/pressControl'
 import {fireEvent, screen, within} from '@testing-library/react-native'
 
 import {createDailySamples, createNight, createSample, TODAY} from '@test/healthRecords'
-import {advanceTime, renderApp} from '@test/renderApp'
+import {renderApp} from '@test/renderApp'
 
 const getValue = type => screen.getByTestId(`metric-value-${type}`)
 const getCard = type => within(screen.getByTestId(`metric-card-${type}`))
@@ -59,8 +60,7 @@ test('a failed card loads again on retry', async () => {
   })
   expect(getValue('spo2')).toHaveTextContent('Couldn’t load')
   services.healthStore.configure({readError: null})
-  fireEvent.press(screen.getAllByRole('button', {name: 'Try again'}).at(-1))
-  await advanceTime()
+  await pressElement(screen.getAllByRole('button', {name: 'Try again'}).at(-1))
   expect(getValue('spo2')).toHaveTextContent('97 %')
 })
 

@@ -1,8 +1,9 @@
+import {pressElement, pressButton, fireAccessibilityAction} from '@test/pressControl'
 import {onlineManager} from '@tanstack/react-query'
 import {fireEvent, screen, within} from '@testing-library/react-native'
 
 import {createDailySamples, createSample, parseTime} from '@test/healthRecords'
-import {advanceTime, renderApp} from '@test/renderApp'
+import {renderApp} from '@test/renderApp'
 
 import {createFakeServices} from '../../../../dev/fakes/createFakeServices'
 
@@ -17,8 +18,7 @@ const FRIDAY_RUN = {
 
 async function chooseDay(day) {
   fireEvent.press(screen.getByRole('button', {name: 'Choose a day'}))
-  fireEvent.press(await screen.findByTestId(`calendar-day-${day}`))
-  await advanceTime()
+  await pressElement(await screen.findByTestId(`calendar-day-${day}`))
 }
 
 test('acceptance 11: without a network the dashboard and charts load', async () => {
@@ -47,7 +47,7 @@ test('the rings open the day hour by hour', async () => {
   await renderApp({data: {samples}})
   fireEvent.press(screen.getByTestId('rings-card'))
   const chart = await screen.findByRole('adjustable', {name: 'Steps by hour, 1,300 in total'})
-  fireEvent(chart, 'accessibilityAction', {nativeEvent: {actionName: 'decrement'}})
+  fireAccessibilityAction(chart, 'decrement')
   expect(chart).toHaveAccessibilityValue({text: '12:00 – 13:00: 900'})
 })
 
@@ -76,8 +76,7 @@ describe('another day', () => {
   test('one tap leads back to today', async () => {
     await renderApp({data})
     await chooseDay('2027-01-08')
-    fireEvent.press(screen.getByRole('button', {name: 'Back to today'}))
-    await advanceTime()
+    await pressButton('Back to today')
     expect(screen.getByTestId('metric-value-steps')).toHaveTextContent('3,000')
   })
 

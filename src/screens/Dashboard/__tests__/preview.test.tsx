@@ -1,4 +1,5 @@
-import {act, fireEvent, screen, within} from '@testing-library/react-native'
+import {fireAccessibilityAction} from '@test/pressControl'
+import {act, screen, within} from '@testing-library/react-native'
 import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils'
 
 import {createDailySamples} from '@test/healthRecords'
@@ -34,6 +35,6 @@ test('a swipe to the left stops at today', async () => {
 test('a screen reader steps through the days', async () => {
   await renderApp({data})
   const preview = screen.getByRole('adjustable', {name: 'Steps by day'})
-  fireEvent(preview, 'accessibilityAction', {nativeEvent: {actionName: 'decrement'}})
+  fireAccessibilityAction(preview, 'decrement')
   expect(preview).toHaveAccessibilityValue({text: 'Yesterday: 5,000'})
 })

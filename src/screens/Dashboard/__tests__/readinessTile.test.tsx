@@ -1,7 +1,8 @@
-import {fireEvent, screen} from '@testing-library/react-native'
+import {pressTestId} from '@test/pressControl'
+import {screen} from '@testing-library/react-native'
 
 import {createBaseline, createSample, getTime} from '@test/healthRecords'
-import {advanceTime, renderApp} from '@test/renderApp'
+import {renderApp} from '@test/renderApp'
 import {createRunData} from '@test/runRecords'
 
 const TODAYS_HRV = createSample('hrv', 62, getTime(0, '03:00'))
@@ -26,8 +27,7 @@ describe('ReadinessTile', () => {
 
   it('opens the Readiness screen', async () => {
     await renderApp({data: SCORED_DATA})
-    fireEvent.press(screen.getByTestId('readiness-value'))
-    await advanceTime()
+    await pressTestId('readiness-value')
     expect(screen.getByTestId('readiness-score')).toHaveTextContent('65')
   })
 

@@ -1,4 +1,5 @@
-import {fireEvent, screen} from '@testing-library/react-native'
+import {fireAccessibilityAction} from '@test/pressControl'
+import {screen} from '@testing-library/react-native'
 
 import {dragRow} from '@test/dragRow'
 import {relaunchApp, renderApp} from '@test/renderApp'
@@ -40,12 +41,12 @@ test('a drag renders none of the cards that stay in place', async () => {
 
 test('a screen reader action moves a card', async () => {
   await renderApp()
-  fireEvent(screen.getByTestId('metric-card-steps'), 'accessibilityAction', {nativeEvent: {actionName: 'moveUp'}})
+  fireAccessibilityAction(screen.getByTestId('metric-card-steps'), 'moveUp')
   expect(listFirstCards()).toEqual(['sleep', 'steps', 'restingHR'])
 })
 
 test('the first card cannot move up', async () => {
   await renderApp()
-  fireEvent(screen.getByTestId('metric-card-sleep'), 'accessibilityAction', {nativeEvent: {actionName: 'moveUp'}})
+  fireAccessibilityAction(screen.getByTestId('metric-card-sleep'), 'moveUp')
   expect(listFirstCards()).toEqual(['sleep', 'restingHR', 'steps'])
 })

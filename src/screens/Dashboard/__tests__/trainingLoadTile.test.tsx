@@ -1,7 +1,8 @@
-import {fireEvent, screen} from '@testing-library/react-native'
+import {pressTestId} from '@test/pressControl'
+import {screen} from '@testing-library/react-native'
 
 import {createBaseline} from '@test/healthRecords'
-import {advanceTime, renderApp} from '@test/renderApp'
+import {renderApp} from '@test/renderApp'
 import {createRunData} from '@test/runRecords'
 
 /** Two of the five runs in the 28 days fall in the last 7. */
@@ -21,8 +22,7 @@ describe('TrainingLoadTile', () => {
 
   it('opens the Training Load screen', async () => {
     await renderApp(RUN_OPTIONS)
-    fireEvent.press(screen.getByTestId('training-load-ratio'))
-    await advanceTime()
+    await pressTestId('training-load-ratio')
     expect(screen.getByTestId('acute-load')).toHaveTextContent('240')
   })
 

@@ -1,7 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native'
 
-import {pressTestId, pressText} from '@test/pressControl'
-import {advanceTime, renderApp} from '@test/renderApp'
+import {pressTestId, pressText, pressElement} from '@test/pressControl'
+import {renderApp} from '@test/renderApp'
 import {HEART_RATE, renderWorkout} from '@test/workoutScreens'
 
 const BIRTH_DATE = Date.parse('1987-01-01T12:00Z')
@@ -11,8 +11,7 @@ const typeText = (testId, text) => fireEvent.changeText(screen.getByTestId(testI
 const listRanges = () => screen.getAllByTestId(/^zone-range-/).map(range => range.props.children[0])
 
 async function pressBack() {
-  fireEvent.press(screen.getByLabelText('Back'))
-  await advanceTime()
+  await pressElement(screen.getByLabelText('Back'))
 }
 
 test('the table follows the typed max heart rate before a save', async () => {

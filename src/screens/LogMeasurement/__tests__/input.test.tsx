@@ -1,13 +1,7 @@
+import {pressTestId, pressRole, pressButton} from '@test/pressControl'
 import {fireEvent, screen} from '@testing-library/react-native'
 
-import {
-  createBodyServices,
-  createMeasurement,
-  enterText,
-  listStoredSamples,
-  pressButton,
-  pressElement
-} from '@test/bodyData'
+import {createBodyServices, createMeasurement, enterText, listStoredSamples} from '@test/bodyData'
 import {advanceTime, renderApp, returnToForeground} from '@test/renderApp'
 
 async function renderForm({path = '/log/weight', config, ...storeOptions} = {}) {
@@ -15,7 +9,7 @@ async function renderForm({path = '/log/weight', config, ...storeOptions} = {}) 
 }
 
 const getInput = () => screen.getByTestId('measurement-input')
-const selectUnit = name => pressElement(screen.getByRole('radio', {name}))
+const selectUnit = name => pressRole('radio', name)
 const LAST_WEIGHT = {samples: [createMeasurement('weight', 72.94, 400)]}
 
 describe('validation', () => {
@@ -44,7 +38,7 @@ describe('validation', () => {
 
   test('a future time disables Save', async () => {
     await renderForm(LAST_WEIGHT)
-    await pressElement(screen.getByTestId('measurement-time'))
+    await pressTestId('measurement-time')
     await enterText('18:01', 'date-time-picker')
 
     expect(screen.getByTestId('measurement-error')).toHaveTextContent(/in the future/)
@@ -145,7 +139,7 @@ describe('unsaved input', () => {
   test('needs a confirmation before the type changes', async () => {
     await renderForm()
     await enterText('71.2')
-    await pressElement(screen.getByTestId('segment-bodyFat'))
+    await pressTestId('segment-bodyFat')
     await pressButton('Discard')
 
     expect(screen.getByLabelText('Body fat (%)')).toHaveDisplayValue('')
@@ -168,7 +162,7 @@ test('a link with a type that cannot be logged opens the weight form', async () 
 test('the picker’s callbacks keep their identity, so that Android’s dialog does not reopen', async () => {
   const DateTimePicker = jest.fn(() => null)
   await renderApp({path: '/log/weight', DateTimePicker})
-  await pressElement(screen.getByTestId('measurement-date'))
+  await pressTestId('measurement-date')
   const [{onChange, onClose}] = DateTimePicker.mock.lastCall
   DateTimePicker.mockClear()
   await enterText('72')

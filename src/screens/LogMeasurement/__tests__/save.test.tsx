@@ -1,14 +1,8 @@
+import {pressElement, pressTestId, pressButton, fireAccessibilityAction} from '@test/pressControl'
 import {fireEvent, screen} from '@testing-library/react-native'
 
 import {HealthStoreError} from '@service/healthStore/HealthStoreError'
-import {
-  createBodyServices,
-  createMeasurement,
-  enterText,
-  listStoredSamples,
-  pressButton,
-  pressElement
-} from '@test/bodyData'
+import {createBodyServices, createMeasurement, enterText, listStoredSamples} from '@test/bodyData'
 import {getTime} from '@test/healthRecords'
 import {advanceTime, renderApp, returnToForeground} from '@test/renderApp'
 
@@ -28,7 +22,7 @@ test('acceptance 5: a logged weight is in the health store and on today’s char
   await saveText('72.5')
 
   expect(await listStoredSamples(services)).toMatchObject([{value: 72.5, end: services.clock.now()}])
-  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {nativeEvent: {actionName: 'decrement'}})
+  fireAccessibilityAction(screen.getByRole('adjustable'), 'decrement')
   expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({text: 'Today: 72.5 kg, trend 72.5 kg'})
 })
 
@@ -57,9 +51,9 @@ test('a height in feet and inches ends on BMI', async () => {
 
 test('a backdated entry is saved at the picked time and shown on the detail', async () => {
   const {services} = await renderPath('/log/weight')
-  await pressElement(screen.getByTestId('measurement-date'))
+  await pressTestId('measurement-date')
   await enterText('2026-10-02', 'date-time-picker')
-  await pressElement(screen.getByTestId('measurement-time'))
+  await pressTestId('measurement-time')
   await enterText('06:45', 'date-time-picker')
   await saveText('74')
 
@@ -161,7 +155,7 @@ describe('editing', () => {
 
   test('of only the time keeps the unrounded value', async () => {
     const {services} = await renderPath(EDIT_PATH, {ownSamples})
-    await pressElement(screen.getByTestId('measurement-time'))
+    await pressTestId('measurement-time')
     await enterText('09:15', 'date-time-picker')
     await pressButton('Save')
 

@@ -1,9 +1,10 @@
+import {pressRole} from '@test/pressControl'
 import {act, fireEvent, screen} from '@testing-library/react-native'
 import {Rect} from 'react-native-svg'
 
 import {METRIC_TYPES} from '@data/models/metric'
 
-import {createDailySamples, pressControl, renderMetric, selectEarlierValue} from './helpers'
+import {createDailySamples, renderMetric, selectEarlierValue} from './helpers'
 
 const steps = createDailySamples('steps', [...Array(28).fill(5000), ...Array(6).fill(6000), 7500, 400])
 
@@ -87,7 +88,7 @@ test('a measurement from before the period is still shown', async () => {
 test('a Year chart of a total reads buckets and no samples', async () => {
   const {services} = await renderMetric('steps', steps, {isPro: true})
   const query = jest.spyOn(services.healthStore, 'query')
-  await pressControl('Year', 'tab')
+  await pressRole('tab', 'Year')
   expect(screen.getByText('January 2027')).toBeOnTheScreen()
   expect(query).not.toHaveBeenCalled()
 })

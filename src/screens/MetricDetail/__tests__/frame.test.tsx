@@ -1,8 +1,9 @@
+import {pressRole, pressButton} from '@test/pressControl'
 import {screen} from '@testing-library/react-native'
 
 import {getDayStart} from '@domain/time/days'
 
-import {createDailySamples, pressControl, renderMetric, selectEarlierValue} from './helpers'
+import {createDailySamples, renderMetric, selectEarlierValue} from './helpers'
 
 /** 1,000 on 2 December, rising by 100 a day to 4,900 today. */
 const steps = createDailySamples(
@@ -17,7 +18,7 @@ function getPeriodLabel() {
 describe('periods', () => {
   test('stepping back shows the previous week', async () => {
     await renderMetric('steps', steps)
-    await pressControl('Previous period')
+    await pressButton('Previous period')
     expect(getPeriodLabel()).toHaveTextContent('28 Dec 2026 – 3 Jan 2027')
     expect(screen.getByTestId('range-average')).toHaveTextContent('3,900')
   })
@@ -45,28 +46,28 @@ describe('periods', () => {
 
   test('a change of range stays at the same point in time', async () => {
     await renderMetric('steps?day=2026-12-03', steps)
-    await pressControl('Month', 'tab')
+    await pressRole('tab', 'Month')
     expect(getPeriodLabel()).toHaveTextContent('12 Nov – 11 Dec 2026')
   })
 
   test('Today returns to the current period', async () => {
     await renderMetric('steps?day=2026-12-03', steps)
-    await pressControl('Today')
+    await pressButton('Today')
     expect(getPeriodLabel()).toHaveTextContent('4 Jan – 10 Jan 2027')
   })
 
   test('a saved entry returns the chart to the current period', async () => {
     await renderMetric('weight', createDailySamples('weight', [80, null]))
-    await pressControl('Previous period')
-    await pressControl('Log weight')
-    await pressControl('Save')
+    await pressButton('Previous period')
+    await pressButton('Log weight')
+    await pressButton('Save')
     expect(getPeriodLabel()).toHaveTextContent('12 Dec 2026 – 10 Jan 2027')
   })
 
   test('a change of range clears the selection', async () => {
     await renderMetric('steps', steps)
     await selectEarlierValue(3)
-    await pressControl('Month', 'tab')
+    await pressRole('tab', 'Month')
     expect(screen.getByTestId('latest-value')).toHaveTextContent('4,900')
   })
 })
@@ -74,20 +75,20 @@ describe('periods', () => {
 describe('the Star toggle', () => {
   test('makes the metric the Star Metric', async () => {
     const {store} = await renderMetric('steps', steps)
-    await pressControl('Star Metric')
+    await pressButton('Star Metric')
     expect(store.getState().config.starMetric).toBe('steps')
   })
 
   test('restores the previous Star Metric on a second tap', async () => {
     const {store} = await renderMetric('steps', steps, {config: {starMetric: 'hrv'}})
-    await pressControl('Star Metric')
-    await pressControl('Star Metric')
+    await pressButton('Star Metric')
+    await pressButton('Star Metric')
     expect(store.getState().config.starMetric).toBe('hrv')
   })
 
   test('explains how to replace the default Star Metric', async () => {
     await renderMetric('sleep', [])
-    await pressControl('Star Metric')
+    await pressButton('Star Metric')
     expect(screen.getByText('To change it, tap the star on another metric.')).toBeOnTheScreen()
   })
 })
@@ -108,7 +109,7 @@ describe('states', () => {
       behavior: {platform: 'healthConnect', deniedReadTypes: ['steps']}
     })
     const openAccessSettings = jest.spyOn(services.healthStore, 'openAccessSettings')
-    await pressControl('Open Settings')
+    await pressButton('Open Settings')
     expect(openAccessSettings).toHaveBeenCalled()
   })
 
@@ -127,7 +128,7 @@ describe('states', () => {
   test('a retry after a failed read loads the chart and the source picker', async () => {
     const {services} = await renderMetric('steps', steps, {behavior: {readError: 'failed', failingTypes: 'all'}})
     services.healthStore.configure({readError: null})
-    await pressControl('Try again')
+    await pressButton('Try again')
     expect(screen.getByTestId('latest-value')).toHaveTextContent('4,900')
     expect(screen.getByRole('button', {name: 'Source: All sources'})).toBeOnTheScreen()
   })

@@ -1,4 +1,5 @@
-import {fireEvent, screen} from '@testing-library/react-native'
+import {fireAccessibilityAction} from '@test/pressControl'
+import {screen} from '@testing-library/react-native'
 
 import {HOUR_MS, MINUTE_MS} from '@data/models/time'
 import {getDayStart, shiftDay} from '@domain/time/days'
@@ -24,15 +25,12 @@ export function renderMetric(path, samples, {sleepIntervals = [], ...options} = 
   return renderApp({path: `/metrics/${path}`, data: {sources: SOURCES, samples, sleepIntervals}, ...options})
 }
 
-export async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, {name}))
-  await advanceTime()
-}
+
 
 /** Selects the value that lies `stepCount` values before the latest one, as a screen reader does. */
 export async function selectEarlierValue(stepCount) {
   for (let step = 0; step <= stepCount; step++) {
-    fireEvent(screen.getAllByRole('adjustable')[0], 'accessibilityAction', {nativeEvent: {actionName: 'decrement'}})
+    fireAccessibilityAction(screen.getAllByRole('adjustable')[0], 'decrement')
   }
   await advanceTime()
   await advanceTime()

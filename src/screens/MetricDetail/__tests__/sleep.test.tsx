@@ -1,7 +1,8 @@
-import {fireEvent, screen, within} from '@testing-library/react-native'
+import {pressElement, pressTestId, fireAccessibilityAction} from '@test/pressControl'
+import {screen, within} from '@testing-library/react-native'
 
 import {createNight, listTrailingDays, TODAY} from '@test/healthRecords'
-import {advanceTime, renderApp, returnToForeground} from '@test/renderApp'
+import {renderApp, returnToForeground} from '@test/renderApp'
 
 const SOURCES = [{id: 'watch', name: 'Watch'}]
 
@@ -12,7 +13,7 @@ function renderSleep(sleepIntervals, options = {}) {
 function stepBack(chartName, stepCount) {
   for (let step = 0; step < stepCount; step++) {
     const chart = screen.getByRole('adjustable', {name: chartName})
-    fireEvent(chart, 'accessibilityAction', {nativeEvent: {actionName: 'decrement'}})
+    fireAccessibilityAction(chart, 'decrement')
   }
 }
 
@@ -84,8 +85,7 @@ it('compares weekday and weekend bedtimes across midnight', async () => {
 
 it('averages the nights of a month on the year chart', async () => {
   await renderSleep([createNight('2027-01-02'), createNight(TODAY, {wakeTime: '07:00'})], {isPro: true})
-  fireEvent.press(screen.getByTestId('segment-year'))
-  await advanceTime()
+  await pressTestId('segment-year')
   expect(screen.getByTestId('latest-value')).toHaveTextContent('7 h 30 min')
 })
 
@@ -101,8 +101,7 @@ it('loads the nights on a retry after a failure', async () => {
     {behavior: {readError: 'failed'}}
   )
   services.healthStore.configure({readError: null})
-  fireEvent.press(screen.getAllByRole('button', {name: 'Try again'})[0])
-  await advanceTime()
+  await pressElement(screen.getAllByRole('button', {name: 'Try again'})[0])
   expect(screen.getByTestId('stage-total-core')).toHaveTextContent('7 h')
 })
 

@@ -1,3 +1,4 @@
+import {pressRole, pressButton} from '@test/pressControl'
 import {act, screen, within} from '@testing-library/react-native'
 
 import {HOUR_MS} from '@data/models/time'
@@ -5,7 +6,7 @@ import {getDayStart} from '@domain/time/days'
 import {updateConfig} from '@store/configSlice'
 import {advanceTime} from '@test/renderApp'
 
-import {createDailySamples, pressControl, renderMetric, selectEarlierValue, TODAY} from './helpers'
+import {createDailySamples, renderMetric, selectEarlierValue, TODAY} from './helpers'
 
 const watchSamples = createDailySamples('restingHR', [50, 52, null, 54])
 const samples = [...watchSamples, ...createDailySamples('restingHR', [null, 55, 61, 59], 'ring')]
@@ -13,7 +14,7 @@ const config = {sourcePriority: {restingHR: ['watch', 'ring']}}
 
 async function renderComparison(type = 'restingHR', metricSamples = samples, options = {}) {
   const result = await renderMetric(type, metricSamples, {config, isPro: true, ...options})
-  await pressControl('Compare source')
+  await pressButton('Compare source')
   return result
 }
 
@@ -25,21 +26,21 @@ function expectComparedValues(first, second) {
 describe('the source picker', () => {
   test('limits the chart to one source', async () => {
     await renderMetric('restingHR', samples, {config})
-    await pressControl('Source: All sources')
-    await pressControl('Ring', 'radio')
+    await pressButton('Source: All sources')
+    await pressRole('radio', 'Ring')
     expect(screen.getByTestId('latest-value')).toHaveTextContent('59 bpm')
   })
 
   test('omits a source that is turned off', async () => {
     await renderMetric('restingHR', samples, {config: {disabledSources: {restingHR: ['ring']}}})
-    await pressControl('Source: All sources')
+    await pressButton('Source: All sources')
     expect(screen.getAllByRole('radio')).toHaveLength(2)
   })
 
   test('returns to all sources when the picked one is turned off', async () => {
     const {store} = await renderMetric('restingHR', samples, {config})
-    await pressControl('Source: All sources')
-    await pressControl('Ring', 'radio')
+    await pressButton('Source: All sources')
+    await pressRole('radio', 'Ring')
     act(() => void store.dispatch(updateConfig({disabledSources: {restingHR: ['ring']}})))
     await advanceTime()
     expect(screen.getByRole('button', {name: 'Source: All sources'})).toBeOnTheScreen()
@@ -73,14 +74,14 @@ describe('Compare source', () => {
 
   test('swaps the sources rather than comparing one with itself', async () => {
     await renderComparison()
-    await pressControl('First source: Watch')
-    await pressControl('Ring', 'radio')
+    await pressButton('First source: Watch')
+    await pressRole('radio', 'Ring')
     expectComparedValues('58 bpm', '52 bpm')
   })
 
   test('ends with all sources', async () => {
     await renderComparison()
-    await pressControl('Stop comparing')
+    await pressButton('Stop comparing')
     expect(screen.getByTestId('latest-value')).toHaveTextContent('54 bpm')
   })
 

@@ -1,4 +1,5 @@
-import {fireEvent, screen, within} from '@testing-library/react-native'
+import {fireAccessibilityAction} from '@test/pressControl'
+import {screen, within} from '@testing-library/react-native'
 
 import {createNight, createSample, listTrailingDays, parseTime, TODAY} from '@test/healthRecords'
 import {advanceTime, renderApp} from '@test/renderApp'
@@ -34,7 +35,7 @@ it('says how many nights the typical range has so far', async () => {
 it('follows the day that is selected on the chart', async () => {
   await renderVital('hrv', {samples: createNightlySamples('hrv', [44, 60])})
   for (const actionName of ['decrement', 'decrement']) {
-    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {nativeEvent: {actionName}})
+    fireAccessibilityAction(screen.getByRole('adjustable'), actionName)
   }
   await advanceTime()
   await advanceTime()

@@ -1,3 +1,4 @@
+import {pressButton} from '@test/pressControl'
 import {fireEvent, screen} from '@testing-library/react-native'
 
 import {createSample} from '@test/healthRecords'
@@ -6,8 +7,7 @@ import {advanceTime, relaunchApp, renderApp, returnToForeground} from '@test/ren
 const data = {samples: [createSample('steps', 3000)]}
 
 async function connectHealthData() {
-  fireEvent.press(screen.getByRole('button', {name: 'Connect health data'}))
-  await advanceTime()
+  await pressButton('Connect health data')
   await advanceTime()
 }
 

@@ -1,4 +1,5 @@
-import {fireEvent, screen, within} from '@testing-library/react-native'
+import {pressTestId, pressButton, fireAccessibilityAction} from '@test/pressControl'
+import {screen, within} from '@testing-library/react-native'
 import {range} from 'd3-array'
 
 import {createBaseline, createSample, createUnstagedSleep, getTime} from '@test/healthRecords'
@@ -26,9 +27,7 @@ function getTerm(term) {
 }
 
 function selectPreviousDay() {
-  fireEvent(within(screen.getByTestId('readiness-chart')).getByRole('adjustable'), 'accessibilityAction', {
-    nativeEvent: {actionName: 'decrement'}
-  })
+  fireAccessibilityAction(within(screen.getByTestId('readiness-chart')).getByRole('adjustable'), 'decrement')
 }
 
 describe('a complete score', () => {
@@ -63,8 +62,7 @@ describe('a complete score', () => {
 
   it('explains the formula in a sheet', async () => {
     await renderReadiness()
-    fireEvent.press(screen.getByRole('button', {name: 'How Readiness works'}))
-    await advanceTime()
+    await pressButton('How Readiness works')
     expect(screen.getByText(/Every morning starts at 50/)).toBeOnTheScreen()
   })
 })
@@ -128,8 +126,7 @@ describe('without a score', () => {
   it('shows the score after a failed read is retried', async () => {
     const {services} = await renderReadiness({behavior: {readError: 'failed'}})
     services.healthStore.configure({readError: null})
-    fireEvent.press(screen.getByRole('button', {name: 'Try again'}))
-    await advanceTime()
+    await pressButton('Try again')
     expect(getScore()).toHaveTextContent('78')
   })
 })
@@ -163,12 +160,10 @@ describe('other days', () => {
 describe('the Pro ranges', () => {
   it('acceptance 9: 6M opens the paywall, and shows its chart after a purchase', async () => {
     await renderReadiness()
-    fireEvent.press(screen.getByTestId('segment-sixMonths'))
-    await advanceTime()
+    await pressTestId('segment-sixMonths')
     expect(screen.getByTestId('paywall')).toBeVisible()
 
-    fireEvent.press(screen.getByTestId('paywall-purchase'))
-    await advanceTime()
+    await pressTestId('paywall-purchase')
     await advanceTime()
 
     expect(screen.getByRole('adjustable', {name: /^Readiness, 13 Jul 2026 – 10 Jan 2027/})).toBeVisible()

@@ -1,4 +1,5 @@
-import {fireEvent, render, screen} from '@testing-library/react-native'
+import {pressButton} from '@test/pressControl'
+import {render, screen} from '@testing-library/react-native'
 
 import {advanceTime, renderApp} from '@test/renderApp'
 
@@ -7,8 +8,7 @@ import {App} from '../../../App'
 import * as dashboardHeader from '../../Dashboard/components/DashboardHeader'
 
 async function reopenApp() {
-  fireEvent.press(screen.getByRole('button', {name: 'Reopen Tidemark'}))
-  await advanceTime()
+  await pressButton('Reopen Tidemark')
   await advanceTime()
 }
 

@@ -1,7 +1,7 @@
-import {fireEvent, screen} from '@testing-library/react-native'
+import {screen} from '@testing-library/react-native'
 
 import {DEFAULT_CONFIG} from '@data/models/config'
-import {pressTestId, pressText} from '@test/pressControl'
+import {pressTestId, pressText, fireAccessibilityAction} from '@test/pressControl'
 import {relaunchApp, renderApp} from '@test/renderApp'
 
 const renderSettings = options => renderApp({path: '/settings', ...options})
@@ -17,7 +17,7 @@ test('acceptance 10: importing an export restores the card order', async () => {
   const {services} = await renderSettings({isPro: true, config: {cardOrder: ['hrv', 'steps']}})
   await pressTestId('settings-export')
   await pressTestId('tab-Dashboard')
-  fireEvent(screen.getByTestId('metric-card-steps'), 'accessibilityAction', {nativeEvent: {actionName: 'moveUp'}})
+  fireAccessibilityAction(screen.getByTestId('metric-card-steps'), 'moveUp')
   expect(getFirstCardId()).toBe('metric-card-steps')
 
   await pressTestId('tab-Settings')

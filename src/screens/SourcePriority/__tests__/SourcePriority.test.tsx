@@ -1,4 +1,5 @@
-import {fireEvent, screen} from '@testing-library/react-native'
+import {pressText, pressRole, pressButton, fireAccessibilityAction} from '@test/pressControl'
+import {screen} from '@testing-library/react-native'
 
 import {dragRow} from '@test/dragRow'
 import {createSample, TODAY} from '@test/healthRecords'
@@ -19,21 +20,18 @@ function renderSources({path = '/settings/sources/steps', ...options} = {}) {
   return renderApp({path, data: {sources: SOURCES, samples}, ...options})
 }
 
-async function press(element) {
-  fireEvent.press(element)
-  await advanceTime()
-}
+
 
 const listHandles = () => screen.getAllByTestId(/^source-handle-/)
 const listSourceIds = () => listHandles().map(handle => handle.props.testID.replace('source-handle-', ''))
 
 function movePhoneUp() {
-  fireEvent(screen.getByTestId('source-handle-phone'), 'accessibilityAction', {nativeEvent: {actionName: 'moveUp'}})
+  fireAccessibilityAction(screen.getByTestId('source-handle-phone'), 'moveUp')
 }
 
 it('opens a metric from the list of data sources', async () => {
   await renderSources({path: '/settings/sources'})
-  await press(screen.getByText('Watch · Phone'))
+  await pressText('Watch · Phone')
   expect(listSourceIds()).toEqual(['watch', 'phone'])
 })
 
@@ -59,7 +57,7 @@ it('keeps a dragged order after a relaunch', async () => {
 it('updates the card after a move', async () => {
   await renderSources()
   movePhoneUp()
-  await press(screen.getByRole('button', {name: 'Back'}))
+  await pressButton('Back')
   expect(screen.getByTestId('metric-value-steps')).toHaveTextContent('1,800')
 })
 
@@ -71,9 +69,9 @@ it('offers no move beyond the ends of the list', async () => {
 
 it('says on the card that every source is off', async () => {
   await renderSources()
-  await press(screen.getByRole('switch', {name: /Watch/}))
-  await press(screen.getByRole('switch', {name: /Phone/}))
-  await press(screen.getByRole('button', {name: 'Back'}))
+  await pressRole('switch', /Watch/)
+  await pressRole('switch', /Phone/)
+  await pressButton('Back')
   expect(screen.getByTestId('metric-value-steps')).toHaveTextContent('Every source is off')
 })
 
@@ -89,15 +87,15 @@ describe('a reset', () => {
 
   it('restores the default order and turns every source on', async () => {
     await renderSources({config})
-    await press(screen.getByRole('button', {name: 'Reset to default'}))
+    await pressButton('Reset to default')
     expect(listSourceIds()).toEqual(['watch', 'phone'])
     expect(screen.getByRole('switch', {name: /Watch/})).toBeChecked()
   })
 
   it('can be undone', async () => {
     const {store} = await renderSources({config})
-    await press(screen.getByRole('button', {name: 'Reset to default'}))
-    await press(screen.getByRole('button', {name: 'Undo'}))
+    await pressButton('Reset to default')
+    await pressButton('Undo')
     expect(store.getState().config).toMatchObject(config)
   })
 })

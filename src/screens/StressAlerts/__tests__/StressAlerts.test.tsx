@@ -1,7 +1,8 @@
+import {pressTestId} from '@test/pressControl'
 import {fireEvent, screen} from '@testing-library/react-native'
 
 import {HOUR_MS} from '@data/models/time'
-import {advanceTime, renderApp, returnToForeground} from '@test/renderApp'
+import {renderApp, returnToForeground} from '@test/renderApp'
 import {addHrvDrop, createStressBaseline} from '@test/stressData'
 
 import {FakeNotifications} from '../../../../dev/fakes/FakeNotifications'
@@ -15,8 +16,7 @@ function createNotifications(permission) {
 }
 
 async function pressSwitch() {
-  fireEvent.press(screen.getByTestId('stress-alerts-switch'))
-  await advanceTime()
+  await pressTestId('stress-alerts-switch')
 }
 
 async function triggerAlert(services) {

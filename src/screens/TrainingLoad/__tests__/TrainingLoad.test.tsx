@@ -1,7 +1,8 @@
+import {pressTestId, pressButton, fireAccessibilityAction} from '@test/pressControl'
 import {fireEvent, screen, within} from '@testing-library/react-native'
 
 import {getTime} from '@test/healthRecords'
-import {advanceTime, renderApp} from '@test/renderApp'
+import {renderApp} from '@test/renderApp'
 import {createRun, createRunData} from '@test/runRecords'
 
 /** Two of the seven runs in the 28 days fall in the last 7. */
@@ -47,8 +48,7 @@ describe('the ratio', () => {
 
   it('explains the formula in a sheet', async () => {
     await renderTrainingLoad()
-    fireEvent.press(screen.getByRole('button', {name: 'How Training load works'}))
-    await advanceTime()
+    await pressButton('How Training load works')
     expect(screen.getByText('0.80–1.30')).toBeOnTheScreen()
   })
 })
@@ -73,8 +73,7 @@ describe('the workouts', () => {
 
   it('shares the load of the selected range by activity and zone', async () => {
     await renderTrainingLoad({data: addWorkouts(createRun(1, {activityType: 'strength'}))})
-    fireEvent.press(screen.getByTestId('segment-week'))
-    await advanceTime()
+    await pressTestId('segment-week')
     const expectedShares = ['Running75%', 'Strength25%', 'Zone 375%', 'Estimated25%']
     const shares = screen.getAllByTestId('load-share')
     expect(shares).toHaveLength(expectedShares.length)
@@ -84,8 +83,8 @@ describe('the workouts', () => {
   it('reads out the acute and chronic load of a selected day', async () => {
     await renderTrainingLoad()
     const chart = within(screen.getByTestId('load-trend-chart')).getByRole('adjustable')
-    fireEvent(chart, 'accessibilityAction', {nativeEvent: {actionName: 'decrement'}})
-    fireEvent(chart, 'accessibilityAction', {nativeEvent: {actionName: 'decrement'}})
+    fireAccessibilityAction(chart, 'decrement')
+    fireAccessibilityAction(chart, 'decrement')
     expect(screen.getByTestId('trend-readout')).toHaveTextContent('Yesterday120in 7 days · norm 180')
   })
 })
@@ -93,17 +92,14 @@ describe('the workouts', () => {
 describe('the Pro ranges', () => {
   it('stays on Month when the paywall is closed', async () => {
     await renderTrainingLoad()
-    fireEvent.press(screen.getByTestId('segment-year'))
-    await advanceTime()
-    fireEvent.press(screen.getByTestId('paywall-close'))
-    await advanceTime()
+    await pressTestId('segment-year')
+    await pressTestId('paywall-close')
     expect(screen.getByTestId('trend-readout')).toHaveTextContent(/^Today/)
   })
 
   it('averages only the days from the first workout on in a Year bucket', async () => {
     await renderTrainingLoad({isPro: true, data: createRunData([0, 3])})
-    fireEvent.press(screen.getByTestId('segment-year'))
-    await advanceTime()
+    await pressTestId('segment-year')
     expect(screen.getByTestId('daily-load-readout')).toHaveTextContent('January 202760a day on average')
   })
 })

@@ -1,8 +1,9 @@
-import {fireEvent, screen} from '@testing-library/react-native'
+import {pressButton} from '@test/pressControl'
+import {screen} from '@testing-library/react-native'
 
 import {DAY_MS, HOUR_MS} from '@data/models/time'
 import {createSample} from '@test/healthRecords'
-import {advanceTime, renderApp} from '@test/renderApp'
+import {renderApp} from '@test/renderApp'
 
 import {REFERENCE_TIME} from '../../../../dev/fakes/createFakeServices'
 
@@ -65,14 +66,12 @@ it('offers Open Settings when access is denied', async () => {
 it('loads again after a failed read', async () => {
   const {services} = await renderScreen({behavior: {readError: 'failed'}})
   services.healthStore.configure({readError: null})
-  fireEvent.press(screen.getByRole('button', {name: 'Try again'}))
-  await advanceTime()
+  await pressButton('Try again')
   expect(screen.getByTestId('widget-today')).toHaveTextContent(/60 ms/)
 })
 
 it('asks for background access on Health Connect', async () => {
   await renderScreen({behavior: {platform: 'healthConnect'}})
-  fireEvent.press(screen.getByRole('button', {name: 'Allow'}))
-  await advanceTime()
+  await pressButton('Allow')
   expect(screen.queryByText('Background access is off')).toBeNull()
 })

@@ -1,24 +1,21 @@
+import {pressButton} from '@test/pressControl'
 import {fireEvent, screen} from '@testing-library/react-native'
 
-import {advanceTime, relaunchApp} from '@test/renderApp'
+import {relaunchApp} from '@test/renderApp'
 import {renderWorkout} from '@test/workoutScreens'
 
 const ANDROID = {behavior: {platform: 'healthConnect'}}
 
 async function openPicker() {
-  fireEvent.press(screen.getByRole('button', {name: 'Rate effort'}))
-  await advanceTime()
+  await pressButton('Rate effort')
 }
 
-async function pressSave() {
-  fireEvent.press(screen.getByRole('button', {name: 'Save'}))
-  await advanceTime()
-}
+
 
 async function rateEffort(name) {
   await openPicker()
   fireEvent.press(screen.getByRole('radio', {name}))
-  await pressSave()
+  await pressButton('Save')
 }
 
 it('acceptance 7: a saved effort of 7 shows beside the suggestion and exists in the health store', async () => {
@@ -79,7 +76,7 @@ describe('after a failed save', () => {
     await rateEffort('7, Hard')
 
     services.healthStore.configure({writeError: null})
-    await pressSave()
+    await pressButton('Save')
 
     expect(screen.getByTestId('saved-effort')).toHaveTextContent('7 Hard')
   })

@@ -1,3 +1,4 @@
+import {pressTestId, pressButton} from '@test/pressControl'
 import {fireEvent, screen, within} from '@testing-library/react-native'
 
 import {advanceTime, returnToForeground} from '@test/renderApp'
@@ -12,8 +13,7 @@ function layOutMap() {
 }
 
 async function pressShowRoute() {
-  fireEvent.press(screen.getByRole('button', {name: 'Show route'}))
-  await advanceTime()
+  await pressButton('Show route')
   await advanceTime()
 }
 
@@ -72,8 +72,7 @@ it('opens the full-screen map without reading the route again', async () => {
   const {services} = await renderWorkout()
   const getRoute = jest.spyOn(services.healthStore, 'getRoute')
 
-  fireEvent.press(screen.getByTestId('route-map'))
-  await advanceTime()
+  await pressTestId('route-map')
 
   expect(screen.getByTestId('full-screen-map')).toBeOnTheScreen()
   expect(getRoute).not.toHaveBeenCalled()

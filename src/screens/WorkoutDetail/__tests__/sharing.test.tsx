@@ -1,13 +1,12 @@
-import {fireEvent, screen} from '@testing-library/react-native'
+import {pressTestId} from '@test/pressControl'
+import {screen} from '@testing-library/react-native'
 
-import {advanceTime} from '@test/renderApp'
 import {renderWorkout} from '@test/workoutScreens'
 
 it.each(['share-workout', 'share-card'])('%s opens the paywall without Pro', async testId => {
   await renderWorkout()
 
-  fireEvent.press(screen.getByTestId(testId))
-  await advanceTime()
+  await pressTestId(testId)
 
   expect(screen.getByTestId('paywall')).toBeOnTheScreen()
 })
@@ -21,8 +20,7 @@ it('has no Pro mark with Pro', async () => {
 it('opens the Card Composer with Pro', async () => {
   await renderWorkout({}, {isPro: true})
 
-  fireEvent.press(screen.getByTestId('share-card'))
-  await advanceTime()
+  await pressTestId('share-card')
 
   expect(screen.getByTestId('card-preview')).toBeOnTheScreen()
 })

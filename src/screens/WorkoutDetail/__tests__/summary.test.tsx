@@ -1,6 +1,7 @@
-import {fireEvent, screen} from '@testing-library/react-native'
+import {pressButton} from '@test/pressControl'
+import {screen} from '@testing-library/react-native'
 
-import {advanceTime, returnToForeground} from '@test/renderApp'
+import {returnToForeground} from '@test/renderApp'
 import {createWorkout, renderWorkout, toTime} from '@test/workoutScreens'
 
 describe('summary', () => {
@@ -101,8 +102,7 @@ describe('states', () => {
     const {services} = await renderWorkout({}, {behavior: {readError: 'failed'}})
 
     services.healthStore.configure({readError: null})
-    fireEvent.press(screen.getByRole('button', {name: 'Try again'}))
-    await advanceTime()
+    await pressButton('Try again')
 
     expect(screen.getByTestId('workout-distance')).toHaveTextContent('3.20 km')
   })

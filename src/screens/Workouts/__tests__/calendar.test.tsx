@@ -1,12 +1,12 @@
-import {fireEvent, screen} from '@testing-library/react-native'
+import {pressElement, pressTestIds} from '@test/pressControl'
+import {screen} from '@testing-library/react-native'
 
-import {advanceTime} from '@test/renderApp'
 
-import {listRowIds, pressAll, renderHistory} from './helpers'
+import {listRowIds, renderHistory} from './helpers'
 
 beforeEach(async () => {
   await renderHistory()
-  await pressAll('segment-calendar')
+  await pressTestIds('segment-calendar')
 })
 
 test("a day's label names its workouts", () => {
@@ -18,18 +18,17 @@ test('lists the whole month while no day is selected', () => {
 })
 
 test('lists the selected day', async () => {
-  await pressAll('calendar-day-2027-01-08')
+  await pressTestIds('calendar-day-2027-01-08')
   expect(listRowIds()).toEqual(['ride'])
 })
 
 test('a day without workouts says so', async () => {
-  await pressAll('calendar-day-2027-01-05')
+  await pressTestIds('calendar-day-2027-01-05')
   expect(screen.getByText('No workouts on this day')).toBeOnTheScreen()
 })
 
 test('another month clears the selected day', async () => {
-  await pressAll('calendar-day-2027-01-08')
-  fireEvent.press(screen.getByLabelText('Previous month'))
-  await advanceTime()
+  await pressTestIds('calendar-day-2027-01-08')
+  await pressElement(screen.getByLabelText('Previous month'))
   expect(listRowIds()).toEqual(['december'])
 })

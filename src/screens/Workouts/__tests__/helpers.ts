@@ -28,13 +28,7 @@ export function listRowIds() {
   return screen.queryAllByTestId(/^workout-row-/).map(row => row.props.testID.replace('workout-row-', ''))
 }
 
-export async function pressAll(...testIds) {
-  for (const testId of testIds) {
-    fireEvent.press(screen.getByTestId(testId))
-    await advanceTime()
-  }
-  await advanceTime()
-}
+
 
 export async function typeSearch(text) {
   fireEvent.changeText(screen.getByTestId('workout-search'), text)

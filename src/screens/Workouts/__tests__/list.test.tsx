@@ -1,9 +1,9 @@
+import {pressTestIds, pressText} from '@test/pressControl'
 import {fireEvent, screen} from '@testing-library/react-native'
 
 import {parseTime} from '@test/healthRecords'
-import {advanceTime} from '@test/renderApp'
 
-import {createWorkout, listRowIds, pressAll, renderHistory, WORKOUTS} from './helpers'
+import {createWorkout, listRowIds, renderHistory, WORKOUTS} from './helpers'
 
 test('opens on the last 30 days, newest first', async () => {
   await renderHistory()
@@ -30,35 +30,35 @@ test('counts a workout that two sources saved once', async () => {
 
 test('the end of the list leads to the whole history', async () => {
   await renderHistory()
-  await pressAll('show-all-time')
+  await pressTestIds('show-all-time')
   expect(listRowIds()).toEqual(['run', 'ride', 'december', 'old'])
 })
 
 test('filters by type', async () => {
   await renderHistory()
-  await pressAll('filter-type', 'option-cycling')
+  await pressTestIds('filter-type', 'option-cycling')
   expect(listRowIds()).toEqual(['ride'])
 })
 
 test('filters by minimum duration', async () => {
   await renderHistory()
-  await pressAll('filter-duration', 'option-45')
+  await pressTestIds('filter-duration', 'option-45')
   expect(listRowIds()).toEqual(['ride'])
 })
 
 test('the totals follow a date preset', async () => {
   await renderHistory()
-  await pressAll('filter-dates', 'option-thisMonth')
+  await pressTestIds('filter-dates', 'option-thisMonth')
   expect(screen.getByTestId('workout-count-running')).toHaveTextContent('1')
 })
 
 test('filters by a custom range', async () => {
   await renderHistory()
-  await pressAll('filter-dates', 'option-custom', 'range-firstDay')
+  await pressTestIds('filter-dates', 'option-custom', 'range-firstDay')
   fireEvent.changeText(screen.getByTestId('date-time-picker'), '2019-01-01')
-  await pressAll('range-lastDay')
+  await pressTestIds('range-lastDay')
   fireEvent.changeText(screen.getByTestId('date-time-picker'), '2026-12-29')
-  await pressAll('range-apply')
+  await pressTestIds('range-apply')
 
   expect(listRowIds()).toEqual(['december', 'old'])
 })
@@ -68,7 +68,7 @@ test.each([
   ['durationS', /30 min/]
 ])("a totals card opens its type's weekly chart of %s", async (measure, expectedReadout) => {
   await renderHistory()
-  await pressAll('workout-totals-running', `measure-${measure}`)
+  await pressTestIds('workout-totals-running', `measure-${measure}`)
   expect(screen.getByTestId('week-readout')).toHaveTextContent(expectedReadout)
 })
 
@@ -92,8 +92,7 @@ test('denied access offers Open Settings', async () => {
 test('a failed read can be retried', async () => {
   const {services} = await renderHistory(WORKOUTS, {behavior: {readError: 'failed'}})
   services.healthStore.configure({readError: null})
-  fireEvent.press(screen.getByText('Try again'))
-  await advanceTime()
+  await pressText('Try again')
 
   expect(listRowIds()).toHaveLength(3)
 })

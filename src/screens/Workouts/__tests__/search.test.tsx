@@ -1,9 +1,9 @@
-import {fireEvent, screen} from '@testing-library/react-native'
+import {pressTestIds, pressText} from '@test/pressControl'
+import {screen} from '@testing-library/react-native'
 
 import {ListRow} from '@components/ListRow'
-import {advanceTime} from '@test/renderApp'
 
-import {listRowIds, pressAll, renderHistory, typeSearch, WORKOUTS} from './helpers'
+import {listRowIds, renderHistory, typeSearch, WORKOUTS} from './helpers'
 
 jest.mock('@components/ListRow', () => ({ListRow: jest.fn(jest.requireActual('@components/ListRow').ListRow)}))
 
@@ -21,7 +21,7 @@ test("searches type names in the user's language", async () => {
 
 test('stays inside a date range that the user picked', async () => {
   await renderHistory()
-  await pressAll('filter-dates', 'option-thisMonth')
+  await pressTestIds('filter-dates', 'option-thisMonth')
   await typeSearch('hill')
   expect(listRowIds()).toEqual(['run'])
 })
@@ -29,8 +29,7 @@ test('stays inside a date range that the user picked', async () => {
 test('a search without a match can be cleared', async () => {
   await renderHistory()
   await typeSearch('parachute')
-  fireEvent.press(screen.getByText('Clear search and filters'))
-  await advanceTime()
+  await pressText('Clear search and filters')
   expect(listRowIds()).toHaveLength(3)
 })
 

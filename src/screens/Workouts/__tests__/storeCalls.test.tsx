@@ -1,11 +1,12 @@
-import {fireEvent, screen} from '@testing-library/react-native'
+import {pressTestIds, pressText} from '@test/pressControl'
+import {screen} from '@testing-library/react-native'
 
 import {listTrailingDays} from '@test/healthRecords'
 import {advanceTime, returnToForeground} from '@test/renderApp'
 
 import {createFakeServices} from '../../../../dev/fakes/createFakeServices'
 import {MAX_AUTOMATIC_COUNT, MAX_REQUESTED_COUNT} from '../hooks/useCompletedWorkouts'
-import {createWorkout, listRowIds, pressAll, renderHistory, typeSearch} from './helpers'
+import {createWorkout, listRowIds, renderHistory, typeSearch} from './helpers'
 
 const getTotals = () => screen.getByTestId('workout-totals-running')
 
@@ -21,7 +22,7 @@ async function renderDailyRuns(dayCount, platform = 'healthConnect') {
   return {healthStore: services.healthStore, totalsSpy}
 }
 
-const showAllTime = () => pressAll('filter-dates', 'option-allTime')
+const showAllTime = () => pressTestIds('filter-dates', 'option-allTime')
 
 test('3,000 workouts mount one screen of rows and read no route or series', async () => {
   const {healthStore} = await renderDailyRuns(3000, 'healthKit')
@@ -59,14 +60,14 @@ describe('on Health Connect', () => {
   test('a long list loads its totals on request', async () => {
     await renderDailyRuns(60)
     await showAllTime()
-    await pressAll('load-totals')
+    await pressTestIds('load-totals')
     expect(getTotals()).toHaveTextContent(/300.0 km/)
   })
 
   test('a refresh does not repeat a request', async () => {
     const {totalsSpy} = await renderDailyRuns(100)
     await showAllTime()
-    await pressAll('load-totals')
+    await pressTestIds('load-totals')
     totalsSpy.mockClear()
     await returnToForeground()
     expect(totalsSpy.mock.calls.length).toBeLessThan(MAX_AUTOMATIC_COUNT)
@@ -82,11 +83,10 @@ describe('on Health Connect', () => {
     const {totalsSpy} = await renderDailyRuns(60)
     await showAllTime()
     totalsSpy.mockRejectedValueOnce(new Error('The quota is exhausted.'))
-    await pressAll('load-totals')
+    await pressTestIds('load-totals')
     expect(getTotals()).not.toHaveTextContent(/km/)
 
-    fireEvent.press(screen.getByText('Try again'))
-    await advanceTime()
+    await pressText('Try again')
     expect(getTotals()).toHaveTextContent(/300.0 km/)
   })
 })

@@ -1,6 +1,7 @@
-import {fireEvent, screen} from '@testing-library/react-native'
+import {pressTestId, pressButton, fireAccessibilityAction} from '@test/pressControl'
+import {screen} from '@testing-library/react-native'
 
-import {createBodyServices, createMeasurement, pressButton, pressElement} from '@test/bodyData'
+import {createBodyServices, createMeasurement} from '@test/bodyData'
 import {renderApp} from '@test/renderApp'
 
 async function renderDetail(type, samples, {behavior, ...options} = {}) {
@@ -57,9 +58,9 @@ describe('weight', () => {
       [createMeasurement('weight', 84, 8), createMeasurement('weight', 80, 1), createMeasurement('weight', 77, 0)],
       {isPro: true}
     )
-    await pressElement(screen.getByTestId(`segment-${range}`))
+    await pressTestId(`segment-${range}`)
     for (let stepCount = 0; stepCount < 2; stepCount++) {
-      fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {nativeEvent: {actionName: 'decrement'}})
+      fireAccessibilityAction(screen.getByRole('adjustable'), 'decrement')
     }
 
     expect(screen.getByTestId('latest-value')).toHaveTextContent('80.0 kg')
@@ -68,7 +69,7 @@ describe('weight', () => {
 
   test('the BMI tile opens BMI', async () => {
     await renderDetail('weight', [...WEEKLY_WEIGHTS, HEIGHT])
-    await pressElement(screen.getByTestId('tile-bmi'))
+    await pressTestId('tile-bmi')
     expect(screen.getByTestId('latest-value')).toHaveTextContent('20.0')
   })
 

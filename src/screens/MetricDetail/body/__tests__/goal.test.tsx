@@ -1,6 +1,7 @@
+import {pressTestId, pressButton} from '@test/pressControl'
 import {screen} from '@testing-library/react-native'
 
-import {createBodyServices, createMeasurement, enterText, pressButton, pressElement} from '@test/bodyData'
+import {createBodyServices, createMeasurement, enterText} from '@test/bodyData'
 import {relaunchApp, renderApp} from '@test/renderApp'
 
 // The trend is 80.28 kg and falls by 0.5 kg a week.
@@ -11,7 +12,7 @@ async function renderWeight(weightGoal) {
   return renderApp({path: '/metrics/weight', profile: {weightGoal}, services: await createBodyServices({samples})})
 }
 
-const openGoalSheet = () => pressElement(screen.getByTestId('weight-goal'))
+const openGoalSheet = () => pressTestId('weight-goal')
 
 test('a goal survives a relaunch and gets a projected date', async () => {
   const {services} = await renderWeight()
