@@ -1,3 +1,4 @@
+import {clamp} from '@domain/statistics/clamp'
 import {type DimensionValue, View} from 'react-native'
 import type {ReactElement} from 'react'
 
@@ -58,7 +59,7 @@ export function BandScale({stops, colors, value, activeIndex, formatStop}: Props
         </Text>
       ))}
       {value !== null && (
-        <View style={[styles.marker, {left: toPercent(Math.min(Math.max(getFraction(value), 0.03), 0.97))}]} />
+        <View style={[styles.marker, {left: toPercent(clamp(getFraction(value), 0.03, 0.97))}]} />
       )}
     </View>
   )

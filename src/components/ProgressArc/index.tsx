@@ -1,3 +1,4 @@
+import {clamp} from '@domain/statistics/clamp'
 import {type ReactElement, useEffect} from 'react'
 import Animated, {Easing, useAnimatedProps, useReducedMotion, useSharedValue, withTiming} from 'react-native-reanimated'
 import {Circle, G} from 'react-native-svg'
@@ -30,7 +31,7 @@ export function ProgressArc({
 }: Props): ReactElement {
   const circumference = 2 * Math.PI * radius
   const trackLength = (circumference * sweepDegrees) / 360
-  const targetLength = trackLength * Math.min(Math.max(fraction, 0), 1)
+  const targetLength = trackLength * clamp(fraction, 0, 1)
   const filledLength = useSharedValue(useReducedMotion() ? targetLength : 0)
 
   useEffect(() => {

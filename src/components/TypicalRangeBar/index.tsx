@@ -1,3 +1,4 @@
+import {clamp} from '@domain/statistics/clamp'
 import {type DimensionValue, View} from 'react-native'
 import type {ReactElement} from 'react'
 
@@ -33,7 +34,7 @@ function getMarkerFraction(value: number, range: ValueRange): number {
     return {below: MARKER_MARGIN, within: 0.5, above: 1 - MARKER_MARGIN}[getRangePosition(value, range)]
 
   const fraction = RANGE_START + ((RANGE_END - RANGE_START) * (value - range.low)) / span
-  return Math.min(Math.max(fraction, MARKER_MARGIN), 1 - MARKER_MARGIN)
+  return clamp(fraction, MARKER_MARGIN, 1 - MARKER_MARGIN)
 }
 
 /** A value against its typical range, with the limits labelled. The text beside it carries the meaning for screen readers. */

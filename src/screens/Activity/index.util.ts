@@ -1,3 +1,4 @@
+import {type Localization} from '@i18n/localization'
 import {range} from 'd3-array'
 
 import type {StatisticsBucket} from '@data/models/sample'
@@ -15,4 +16,8 @@ export function listHourValues(day: DayKey, buckets: StatisticsBucket[]): HourVa
     start,
     value: buckets.find(bucket => bucket.start >= start && bucket.start < start + HOUR_MS)?.value ?? null
   }))
+}
+
+export function formatHour({start}: HourValue, {format}: Localization): string {
+  return format.timeRange({start, end: start + HOUR_MS})
 }

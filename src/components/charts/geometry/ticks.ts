@@ -1,9 +1,10 @@
+import {DAYS_PER_WEEK} from '@data/models/time'
 import {range} from 'd3-array'
 
 import type {ValueRange} from '@data/models/sample'
 
 const MAX_TICK_COUNT = 4
-const DAYS_PER_WEEK = 7
+
 const DECIMAL_STEPS = range(-2, 13).flatMap(exponent => [1, 2, 5].map(factor => factor * 10 ** exponent))
 const DURATION_STEPS = [
   ...[1, 2, 4, 5, 10, 15, 30],

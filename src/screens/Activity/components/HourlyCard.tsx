@@ -1,26 +1,24 @@
-import {StyleSheet, View} from 'react-native'
+import {HourlyReadout} from './HourlyReadout'
+import {toDayRange} from '@domain/time/days'
 import type {ReactElement} from 'react'
 
 import {Card} from '@components/Card'
 import {CardError} from '@components/CardError'
 import {Chart} from '@components/charts/Chart'
-import {type ChartSelection, useChartSelection, useSelectedIndex} from '@components/charts/selection'
+import {useChartSelection} from '@components/charts/selection'
 import type {YAxis} from '@components/charts/types'
 import {QueryBoundary} from '@components/QueryBoundary'
 import {Skeleton} from '@components/Skeleton'
-import {Text} from '@components/Text'
-import {ValueText} from '@components/ValueText'
 import type {RingGoals} from '@data/models/access'
 import type {AccentColor} from '@data/models/appearance'
-import {type DayKey, HOUR_MS} from '@data/models/time'
+import type {DayKey} from '@data/models/time'
 import {joinQuantity} from '@i18n/format/quantity'
-import {type Localization, useLocalization} from '@i18n/localization'
+import {useLocalization} from '@i18n/localization'
 import {useDailyValues} from '@queries/metrics/useDailyValues'
 import {useHourlyValues} from '@queries/metrics/useHourlyValues'
-import {SPACING} from '@styles/layout'
 import {useTheme} from '@styles/theme'
 
-import {type HourValue, listHourValues} from '../index.util'
+import {listHourValues, formatHour} from '../index.util'
 
 const CHART_HEIGHT = 116
 /** An hour either counts as stood or does not, so the axis needs no labels. */
@@ -34,37 +32,11 @@ interface Props {
   goal?: number
 }
 
-interface ReadoutProps extends Omit<Props, 'day'> {
-  total: number | undefined
-  hours: HourValue[]
-  selection: ChartSelection
-}
 
-function formatHour({start}: HourValue, {format}: Localization): string {
-  return format.timeRange({start, end: start + HOUR_MS})
-}
 
-function Readout({type, color, goal, total, hours, selection}: ReadoutProps): ReactElement {
-  const localization = useLocalization()
-  const {t, format} = localization
-  const selectedIndex = useSelectedIndex(selection)
-  const hour = selectedIndex === null ? undefined : hours[selectedIndex]
-  const value = hour ? hour.value : total
-  const goalText = goal && total ? t('dashboard.activity.goalShare', {share: format.percent(total / goal)}) : null
-  return (
-    <View style={styles.readout}>
-      <View>
-        <Text role="heading" variant="labelLarge" color={color}>
-          {t(`common.ring.${type}`)}
-        </Text>
-        <ValueText quantity={typeof value === 'number' ? format.metric(type, value) : null} />
-      </View>
-      <Text variant="bodySmall" color="textMuted">
-        {hour ? formatHour(hour, localization) : goalText}
-      </Text>
-    </View>
-  )
-}
+
+
+
 
 export function HourlyCardSkeleton(): ReactElement {
   return (
@@ -81,7 +53,7 @@ export function HourlyCard({type, day, color, goal}: Props): ReactElement {
   const {fills} = useTheme()
   const selection = useChartSelection(day)
   // The store's own day total, which the dashboard shows too. Its hours can add up to a slightly different figure.
-  const total = useDailyValues(type, {firstDay: day, lastDay: day}).data?.at(0)?.value
+  const total = useDailyValues(type, toDayRange(day)).data?.at(0)?.value
   const metric = t(`common.ring.${type}`)
   const formatValue = (value: number | null | undefined): string => joinQuantity(format.metric(type, value ?? 0))
 
@@ -95,7 +67,7 @@ export function HourlyCard({type, day, color, goal}: Props): ReactElement {
         const ticks = LABELLED_HOURS.map(hour => hours.findIndex(({start}) => new Date(start).getHours() >= hour))
         return (
           <Card>
-            <Readout type={type} color={color} goal={goal} total={total} hours={hours} selection={selection} />
+            <HourlyReadout type={type} color={color} goal={goal} total={total} hours={hours} selection={selection} />
             <Chart
               testID={`hourly-chart-${type}`}
               height={type === 'standHours' ? CHART_HEIGHT / 2 : CHART_HEIGHT}
@@ -118,6 +90,4 @@ export function HourlyCard({type, day, color, goal}: Props): ReactElement {
   )
 }
 
-const styles = StyleSheet.create({
-  readout: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.md}
-})
+

@@ -1,3 +1,4 @@
+import {useDebouncedDay} from '../hooks/useDebouncedDay'
 import {StyleSheet, View} from 'react-native'
 import type {ReactElement} from 'react'
 
@@ -8,7 +9,7 @@ import {useLocalization} from '@i18n/localization'
 import {useContributingSourceIds} from '@queries/sources/useContributingSourceIds'
 import {SPACING} from '@styles/layout'
 
-import {type MetricView, useDebouncedDay} from '../metricView'
+import type {MetricView} from '../metricView'
 
 export function ContributingSources({view, sources}: {view: MetricView; sources: HealthSource[]}): ReactElement {
   const {t, format} = useLocalization()

@@ -1,8 +1,9 @@
+import {useDebouncedDay} from '../hooks/useDebouncedDay'
 import type {ReactElement} from 'react'
 
 import {isVitalType} from '@domain/metrics/metricTypes'
 
-import {type MetricView, useDebouncedDay} from '../metricView'
+import type {MetricView} from '../metricView'
 import {HeartRateDayCard} from './HeartRateDayCard'
 import {OvernightCard} from './OvernightCard'
 

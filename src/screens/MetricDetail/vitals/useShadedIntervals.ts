@@ -1,5 +1,5 @@
 import type {DayKey, TimeInterval} from '@data/models/time'
-import {getTrailingRange, shiftDay, toTimeInterval} from '@domain/time/days'
+import {getTrailingRange, shiftDay, toTimeInterval, toDayRange} from '@domain/time/days'
 import {useSleepDays} from '@queries/sleep/useSleepDays'
 import {useWorkouts} from '@queries/workoutList/useWorkouts'
 
@@ -9,7 +9,7 @@ export function useShadedIntervals(day: DayKey): {sleep: TimeInterval[]; workout
   const sleepDays = useSleepDays({firstDay: day, lastDay: shiftDay(day, 1)}).data ?? []
   const workouts = useWorkouts(getTrailingRange(day, 2)).data ?? []
 
-  const dayInterval = toTimeInterval({firstDay: day, lastDay: day})
+  const dayInterval = toTimeInterval(toDayRange(day))
   const overlapsDay = ({start, end}: TimeInterval): boolean => start < dayInterval.end && end > dayInterval.start
   const sessions = sleepDays.flatMap(({main, naps}) => (main ? [main, ...naps] : naps))
   return {sleep: sessions.filter(overlapsDay), workouts: workouts.filter(overlapsDay)}

@@ -1,13 +1,12 @@
+import {HistoryReadout} from './HistoryReadout'
 import type {ReactElement} from 'react'
 
 import {Card} from '@components/Card'
 import {Chart} from '@components/charts/Chart'
 import {formatBucketLabel, getPeriodAxis} from '@components/charts/periodAxis'
 import {type ChartSelection, useChartSelection, useSelectedIndex} from '@components/charts/selection'
-import type {Series} from '@components/charts/types'
 import {Divider} from '@components/Divider'
 import {getReadinessColor, getReadinessLabel} from '@components/readinessAppearance'
-import {ScoreReadout} from '@components/ScoreReadout'
 import {Skeleton} from '@components/Skeleton'
 import {StatRow} from '@components/StatRow'
 import {getBucketMeans} from '@domain/ranges/buckets'
@@ -41,31 +40,7 @@ export function HistorySkeleton(): ReactElement {
   )
 }
 
-/** Shows the selected bucket, or else the latest one with a score. */
-function Readout({
-  period,
-  scores,
-  selection
-}: {
-  period: Period
-  scores: Series
-  selection: ChartSelection
-}): ReactElement | null {
-  const localization = useLocalization()
-  const today = useToday()
-  const index = useSelectedIndex(selection) ?? scores.findLastIndex(score => score !== null)
-  const score = scores[index] ?? null
-  if (score === null) return null
-  return (
-    <ScoreReadout
-      testID="readiness-readout"
-      label={formatBucketLabel(period, index, today, localization)}
-      value={localization.format.number(score)}
-      caption={hasDailyBuckets(period) ? getReadinessLabel(score, localization) : localization.t('common.average')}
-      captionColor={hasDailyBuckets(period) ? getReadinessColor(score) : undefined}
-    />
-  )
-}
+
 
 function SelectedDayBreakdown({
   history,
@@ -95,7 +70,7 @@ export function HistoryCard({period, history}: Props): ReactElement {
   return (
     <>
       <Card>
-        <Readout period={period} scores={scores} selection={selection} />
+        <HistoryReadout period={period} scores={scores} selection={selection} />
         <Chart
           testID="readiness-chart"
           height={CHART_HEIGHT}

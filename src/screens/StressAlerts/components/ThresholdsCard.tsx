@@ -1,3 +1,4 @@
+import {useStressThresholds} from '@queries/stress/useStressThresholds'
 import type {ReactElement} from 'react'
 
 import {Card} from '@components/Card'
@@ -6,25 +7,14 @@ import {QueryBoundary} from '@components/QueryBoundary'
 import {Skeleton} from '@components/Skeleton'
 import {StatRow} from '@components/StatRow'
 import {Text} from '@components/Text'
-import type {StressThresholds} from '@data/models/stress'
 import {STRESS_RULE} from '@domain/stress/stressRule'
 import {useLocalization} from '@i18n/localization'
-import type {HealthContext} from '@queries/core/healthContext'
-import {useHealthQuery} from '@queries/core/useHealthQuery'
-import {loadStressThresholds} from '@queries/stress/loadStressInputs'
-import {HealthStoreError} from '@service/healthStore/HealthStoreError'
 
-/** The thresholds need no heart rate samples, but no alert can fire without them. */
-async function loadUsableThresholds(context: HealthContext): Promise<StressThresholds | null> {
-  const {deniedReadTypes} = await context.reader.getAccessStatus()
-  if (deniedReadTypes.includes('heartRate'))
-    throw new HealthStoreError('notGranted', 'Read access to heartRate is denied.')
-  return loadStressThresholds(context, context.today)
-}
+
 
 export function ThresholdsCard(): ReactElement {
   const {t, format} = useLocalization()
-  const query = useHealthQuery(['stressThresholds'], loadUsableThresholds)
+  const query = useStressThresholds()
   return (
     <Card>
       <QueryBoundary query={query} skeleton={<Skeleton height={40} />} renderError={renderInlineError}>
