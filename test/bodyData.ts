@@ -28,8 +28,6 @@ export function listStoredSamples({healthStore, clock}, type = 'weight') {
   return healthStore.query(type, 0, clock.now() + 1)
 }
 
-
-
 export async function enterText(text, testID = 'measurement-input') {
   fireEvent.changeText(screen.getByTestId(testID), text)
   await advanceTime()

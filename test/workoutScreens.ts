@@ -1,6 +1,6 @@
-import {fireAccessibilityAction} from './pressControl'
 import {fireEvent, screen} from '@testing-library/react-native'
 
+import {fireAccessibilityAction} from './pressControl'
 import {renderApp} from './renderApp'
 
 const START = Date.parse('2027-01-10T09:00:00+01:00')

@@ -10,7 +10,7 @@ import {useAppSelector} from '@store/hooks'
 import {buildSnapshot} from '../widgets/buildSnapshot'
 import {useIsPro} from './useIsPro'
 
-/** The snapshot for the current settings. It outlives a failed refresh, and is undefined before the first result. */
+/** The snapshot for the current settings. A failed refresh keeps it. Undefined before the first result. */
 export function useWidgetSnapshot(): {snapshot: WidgetSnapshot | undefined; query: UseQueryResult<SnapshotContent>} {
   const localization = useLocalization()
   const isPro = useIsPro()

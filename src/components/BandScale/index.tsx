@@ -1,9 +1,9 @@
-import {clamp} from '@domain/statistics/clamp'
 import {type DimensionValue, View} from 'react-native'
 import type {ReactElement} from 'react'
 
 import {Text} from '@components/Text'
 import type {AccentColor} from '@data/models/appearance'
+import {clamp} from '@domain/statistics/clamp'
 import {RADIUS} from '@styles/layout'
 import {createStyles, useTheme} from '@styles/theme'
 
@@ -58,9 +58,7 @@ export function BandScale({stops, colors, value, activeIndex, formatStop}: Props
           {formatStop(stop)}
         </Text>
       ))}
-      {value !== null && (
-        <View style={[styles.marker, {left: toPercent(clamp(getFraction(value), 0.03, 0.97))}]} />
-      )}
+      {value !== null && <View style={[styles.marker, {left: toPercent(clamp(getFraction(value), 0.03, 0.97))}]} />}
     </View>
   )
 }

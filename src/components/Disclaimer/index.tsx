@@ -5,7 +5,7 @@ import {Text} from '@components/Text'
 import {useLocalization} from '@i18n/localization'
 import {SPACING} from '@styles/layout'
 
-/** The not-medical notice at the foot of a screen. */
+/** The not-medical notice at the bottom of a screen. */
 export function Disclaimer(): ReactElement {
   const {t} = useLocalization()
   return (

@@ -7,7 +7,7 @@ import type {AccentColor} from '@data/models/appearance'
 import {useTheme} from '@styles/theme'
 
 const SWEEP_DEGREES = 270
-/** The open bottom of the arc needs no room. */
+/** The height omits the gap at the bottom of the arc. */
 const HEIGHT_RATIO = 0.88
 
 interface Props {

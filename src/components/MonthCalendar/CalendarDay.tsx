@@ -30,9 +30,9 @@ export function CalendarDay({day, today, mark, isSelected, onPress}: Props): Rea
   const styles = useStyles()
   const {colors, tints} = useTheme()
   const {format} = useLocalization()
-  const restingColor = mark?.color ?? (day > today ? 'textMuted' : 'textPrimary')
-  const textColor = isSelected ? 'surface' : restingColor
-  const backgroundColor = isSelected ? colors[restingColor] : mark && tints[mark.color]
+  const unselectedColor = mark?.color ?? (day > today ? 'textMuted' : 'textPrimary')
+  const textColor = isSelected ? 'surface' : unselectedColor
+  const backgroundColor = isSelected ? colors[unselectedColor] : mark && tints[mark.color]
 
   return (
     <Touchable
@@ -42,7 +42,7 @@ export function CalendarDay({day, today, mark, isSelected, onPress}: Props): Rea
       disabled={day > today}
       onPress={onPress}
       style={styles.target}>
-      <View style={[styles.day, {backgroundColor}, day === today && {borderColor: colors[restingColor]}]}>
+      <View style={[styles.day, {backgroundColor}, day === today && {borderColor: colors[unselectedColor]}]}>
         <Text
           variant="labelLarge"
           weight={day > today ? 'regular' : 'semiBold'}

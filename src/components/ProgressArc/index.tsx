@@ -1,8 +1,8 @@
-import {clamp} from '@domain/statistics/clamp'
 import {type ReactElement, useEffect} from 'react'
 import Animated, {Easing, useAnimatedProps, useReducedMotion, useSharedValue, withTiming} from 'react-native-reanimated'
 import {Circle, G} from 'react-native-svg'
 
+import {clamp} from '@domain/statistics/clamp'
 import {DURATION_MS} from '@styles/layout'
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle)

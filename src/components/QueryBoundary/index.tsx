@@ -11,7 +11,7 @@ interface Props<Data> {
   children: (data: Data) => ReactNode
 }
 
-/** Shows a health query's skeleton, error or data. The last data outlives a failed refresh. */
+/** Shows a health query's skeleton, error or data. A failed refresh keeps the last data. */
 export function QueryBoundary<Data>({query, skeleton, renderError, children}: Props<Data>): ReactNode {
   const {data, error} = query
   if (data !== undefined) return children(data)

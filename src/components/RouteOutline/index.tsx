@@ -26,7 +26,7 @@ export function RouteOutline({
   const {size, onLayout} = useViewSize()
   const project = useMemo(() => size && fitRoute({lines, padding}, size).project, [lines, padding, size])
 
-  // Memoized, so that a moving cursor leaves the lines alone.
+  // Memoized, so that a moving cursor does not render the lines.
   const svg = useMemo(
     () =>
       project && (

@@ -14,7 +14,7 @@ interface Props {
   testID?: string
 }
 
-/** The compact head of a score chart. Its rows never wrap, so that the chart stays in place during a scrub. */
+/** The compact readout of a score chart. Its rows never wrap, so that the chart does not move during a scrub. */
 export function ScoreReadout({label, value, caption, captionColor = 'textMuted', testID}: Props): ReactElement {
   const isLargeText = useIsLargeText()
   return (

@@ -7,7 +7,7 @@ import {SCREEN_MARGIN, SPACING} from '@styles/layout'
 import {createStyles} from '@styles/theme'
 
 interface Props extends Pick<ScrollViewProps, 'refreshControl' | 'testID'> {
-  /** A ScreenHeader or TabHeader. It stays in place while the content scrolls. */
+  /** A ScreenHeader or TabHeader. It is fixed while the content scrolls. */
   header?: ReactNode
   /** Stays above the keyboard and the home indicator. */
   footer?: ReactNode

@@ -14,7 +14,7 @@ interface Props extends SheetPanelProps {
   isOpen: boolean
 }
 
-/** A bottom sheet. The native modal round it keeps screen reader focus inside and handles Android's back button. */
+/** A bottom sheet. The native modal around it keeps screen reader focus inside and handles Android's back button. */
 export function Sheet({isOpen, ...panelProps}: Props): ReactElement {
   const styles = useStyles()
   const {top} = useSafeAreaInsets()

@@ -19,7 +19,7 @@ interface Props {
   radius?: number
 }
 
-/** A block that stands where content is loading. */
+/** A placeholder for content that is loading. */
 export function Skeleton({height, width = '100%', radius = RADIUS.sm}: Props): ReactElement {
   const {colors} = useTheme()
   const {t} = useLocalization()

@@ -11,7 +11,7 @@ export interface TextProps extends NativeTextProps {
   color?: ColorName
   weight?: FontWeight
   align?: 'left' | 'center' | 'right'
-  /** Digits of equal width, for values that change in place or stand in columns. */
+  /** Digits of equal width, for values that update live or align in columns. */
   isTabular?: boolean
 }
 

@@ -1,4 +1,3 @@
-import {clamp} from '@domain/statistics/clamp'
 import {type DimensionValue, View} from 'react-native'
 import type {ReactElement} from 'react'
 
@@ -6,6 +5,7 @@ import {Text} from '@components/Text'
 import type {MetricType} from '@data/models/metric'
 import type {ValueRange} from '@data/models/sample'
 import {getRangePosition} from '@domain/statistics/baseline'
+import {clamp} from '@domain/statistics/clamp'
 import {useLocalization} from '@i18n/localization'
 import {RADIUS} from '@styles/layout'
 import {applyOpacity, createStyles} from '@styles/theme'

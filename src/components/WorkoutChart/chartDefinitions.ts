@@ -17,7 +17,7 @@ const MAX_PACE_RATIO = 1.8
 const MIN_PACE_TICK_STEP_S = 10
 const MIN_TICK_STEP = 5
 
-/** `metricKey` gives the chart's unit and the summary figure that its readout shows at rest. */
+/** `metricKey` gives the chart's unit and the summary figure that its readout shows without a selection. */
 export const CHART_DEFINITIONS = {
   heartRate: {metricKey: 'avgHR', color: 'heart'},
   speed: {metricKey: 'speedMps', color: 'body'},

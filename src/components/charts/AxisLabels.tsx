@@ -6,7 +6,7 @@ import {TEXT_STYLES} from '@styles/typography'
 
 import type {ChartLayout} from './geometry/plot'
 
-/** Larger labels would leave no room for the data. The readout and the screen reader give the same values. */
+/** Larger labels would leave too little width for the plot. The readout and the screen reader give the same values. */
 const MAX_FONT_SCALE = 1.3
 
 export function useAxisLabelSize(): {fontSize: number; lineHeight: number} {

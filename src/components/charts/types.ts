@@ -105,7 +105,7 @@ export interface SpansLayer {
   spans: {start: number; end: number; row: number; color: string}[]
 }
 
-/** A quiet area behind the data, on a y scale of its own. */
+/** A low-opacity area behind the data, on a y scale of its own. */
 export interface BackdropLayer {
   kind: 'backdrop'
   values: Series

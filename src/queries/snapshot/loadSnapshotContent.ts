@@ -27,7 +27,7 @@ export interface MetricContent {
   reading: DayReading | null
 }
 
-/** The health values of a snapshot, before formatting. Null stands for a type that the user denied. */
+/** The health values of a snapshot, before formatting. Null means a type that the user denied. */
 export interface SnapshotContent {
   loadedAt: number
   star: MetricContent

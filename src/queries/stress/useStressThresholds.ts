@@ -1,10 +1,11 @@
 import type {UseQueryResult} from '@tanstack/react-query'
 
 import type {StressThresholds} from '@data/models/stress'
+import {HealthStoreError} from '@service/healthStore/HealthStoreError'
+
 import type {HealthContext} from '../core/healthContext'
 import {useHealthQuery} from '../core/useHealthQuery'
 import {loadStressThresholds} from './loadStressInputs'
-import {HealthStoreError} from '@service/healthStore/HealthStoreError'
 
 /** The thresholds need no heart rate samples, but no alert can fire without them. */
 async function loadUsableThresholds(context: HealthContext): Promise<StressThresholds | null> {
@@ -15,5 +16,5 @@ async function loadUsableThresholds(context: HealthContext): Promise<StressThres
 }
 
 export function useStressThresholds(): UseQueryResult<StressThresholds | null> {
-return useHealthQuery(['stressThresholds'], loadUsableThresholds)
+  return useHealthQuery(['stressThresholds'], loadUsableThresholds)
 }

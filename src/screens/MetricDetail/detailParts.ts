@@ -12,7 +12,7 @@ import {SleepChartCard} from './sleep/SleepChartCard'
 import {SleepSections} from './sleep/SleepSections'
 import {VitalSections} from './vitals/VitalSections'
 
-/** What differs between metrics. The frame round these parts is the same for all. */
+/** What differs between metrics. The frame around these parts is the same for all. */
 interface DetailParts {
   ChartCard: ComponentType<{view: MetricView}>
   /** Follows the source controls. */

@@ -20,7 +20,7 @@ export function MetricDetailScreen({route: {params}}: ScreenProps<'MetricDetail'
   const {t} = useLocalization()
   const day = useRouteDay(params.day)
   // Each navigation here, such as the return from a save, starts again at its day with all sources.
-  const visitKey = useChangeCount(params)
+  const navigationKey = useChangeCount(params)
   const {type} = params
   const isSupported = useSupportedMetrics().includes(type)
   if (!isMetricType(type)) return <UnknownMetric />
@@ -31,7 +31,7 @@ export function MetricDetailScreen({route: {params}}: ScreenProps<'MetricDetail'
   return (
     <Screen testID="metric-detail" header={header} refreshControl={<HealthRefreshControl />}>
       <AvailabilityGate type={type}>
-        <MetricContent key={visitKey} type={type} routeDay={day} />
+        <MetricContent key={navigationKey} type={type} routeDay={day} />
       </AvailabilityGate>
       <AboutSection type={type} />
     </Screen>

@@ -4,8 +4,6 @@ import {METRICS} from '@data/models/metricTable'
 import type {DayKey} from '@data/models/time'
 import type {Period} from '@domain/ranges/periods'
 
-
-
 /** What Metric Detail shows at the moment. Each chart card and section takes it as `view`. */
 export interface MetricView {
   type: MetricType
@@ -18,8 +16,6 @@ export interface MetricView {
   /** The selected bucket of `period`. */
   selection: ChartSelection
 }
-
-
 
 /** The day that statistics leave out, because its value still changes. */
 export function getIncompleteDay({type, today}: MetricView): DayKey | undefined {

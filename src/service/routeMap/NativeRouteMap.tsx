@@ -32,7 +32,7 @@ export function NativeRouteMap({
   const region = useMemo(() => size && getRouteRegion({lines, padding}, size), [lines, padding, size])
   const mapStyle = useMemo(() => createMapStyle(colors), [colors])
 
-  // Memoized, so that a moving cursor leaves the lines alone.
+  // Memoized, so that a moving cursor does not render the lines.
   const polylines = useMemo(
     () =>
       listStrokes({lines, highlightedLines}, colors.textPrimary)

@@ -1,7 +1,7 @@
-import {pressTestId} from '@test/pressControl'
 import {act, screen} from '@testing-library/react-native'
 import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils'
 
+import {pressTestId} from '@test/pressControl'
 import {advanceTime, renderApp} from '@test/renderApp'
 
 async function openSheetAndDrag(event) {

@@ -8,7 +8,7 @@ import {estimateTextWidth, layOutLabels, type PositionedLabel} from './labels'
 import {getExtent, listXValues, listYValues} from './layerValues'
 import {getInnerTicks, getNearestTicks, listBucketTickSets, listThinnedTickSets} from './ticks'
 
-/** Room for a dot on the edge of the data and for half a y label. */
+/** Padding for a dot on the edge of the data and for half a y label. */
 export const PLOT_INSET = 8
 const BUCKET_AXIS_INSET = 2
 const Y_MARGIN_RATIO = 0.05
@@ -54,7 +54,7 @@ function resolveYAxis(yAxis: YAxis, layers: ChartLayer[]): {domain: ValueRange; 
   if (yAxis.domain) return {domain: yAxis.domain, ticks: yAxis.ticks ?? getInnerTicks(yAxis.domain, yAxis)}
   const extent = widenExtent(getExtent(layers.flatMap(listYValues)) ?? UNIT_DOMAIN, 2 * (yAxis.minTickStep ?? 1))
   const ticks = yAxis.ticks ?? getNearestTicks(extent, yAxis)
-  // Keeps the extreme values off the edges of the plot. Zero needs no margin, since bars stand on it.
+  // Keeps the extreme values off the edges of the plot. Zero needs no margin, since bars start there.
   const margin = (extent.high - extent.low) * Y_MARGIN_RATIO
   const low = extent.low === 0 ? 0 : extent.low - margin
   return {domain: {low: Math.min(low, ...ticks), high: Math.max(extent.high + margin, ...ticks)}, ticks}

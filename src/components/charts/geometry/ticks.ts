@@ -1,7 +1,7 @@
-import {DAYS_PER_WEEK} from '@data/models/time'
 import {range} from 'd3-array'
 
 import type {ValueRange} from '@data/models/sample'
+import {DAYS_PER_WEEK} from '@data/models/time'
 
 const MAX_TICK_COUNT = 4
 

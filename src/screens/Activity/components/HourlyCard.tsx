@@ -1,5 +1,3 @@
-import {HourlyReadout} from './HourlyReadout'
-import {toDayRange} from '@domain/time/days'
 import type {ReactElement} from 'react'
 
 import {Card} from '@components/Card'
@@ -12,13 +10,15 @@ import {Skeleton} from '@components/Skeleton'
 import type {RingGoals} from '@data/models/access'
 import type {AccentColor} from '@data/models/appearance'
 import type {DayKey} from '@data/models/time'
+import {toDayRange} from '@domain/time/days'
 import {joinQuantity} from '@i18n/format/quantity'
 import {useLocalization} from '@i18n/localization'
 import {useDailyValues} from '@queries/metrics/useDailyValues'
 import {useHourlyValues} from '@queries/metrics/useHourlyValues'
 import {useTheme} from '@styles/theme'
 
-import {listHourValues, formatHour} from '../index.util'
+import {formatHour, listHourValues} from '../index.util'
+import {HourlyReadout} from './HourlyReadout'
 
 const CHART_HEIGHT = 116
 /** An hour either counts as stood or does not, so the axis needs no labels. */
@@ -31,12 +31,6 @@ interface Props {
   color: AccentColor
   goal?: number
 }
-
-
-
-
-
-
 
 export function HourlyCardSkeleton(): ReactElement {
   return (
@@ -89,5 +83,3 @@ export function HourlyCard({type, day, color, goal}: Props): ReactElement {
     </QueryBoundary>
   )
 }
-
-

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native'
 import type {ReactElement} from 'react'
+
 import {type ChartSelection, useSelectedIndex} from '@components/charts/selection'
 import {Text} from '@components/Text'
 import {ValueText} from '@components/ValueText'
@@ -7,7 +8,8 @@ import type {RingGoals} from '@data/models/access'
 import type {AccentColor} from '@data/models/appearance'
 import {useLocalization} from '@i18n/localization'
 import {SPACING} from '@styles/layout'
-import {type HourValue, formatHour} from '../index.util'
+
+import {formatHour, type HourValue} from '../index.util'
 
 interface Props {
   type: keyof RingGoals

@@ -1,7 +1,7 @@
-import {pressTestId, pressText} from '@test/pressControl'
 import {Text} from 'react-native'
 import {screen, within} from '@testing-library/react-native'
 
+import {pressTestId, pressText} from '@test/pressControl'
 import {renderWorkout} from '@test/workoutScreens'
 
 const STRENGTH = {activityType: 'strength', distanceM: undefined, route: undefined}
@@ -19,8 +19,6 @@ function listBarTexts() {
 function renderComposer(fields?, options?) {
   return renderWorkout(fields, {path: '/workouts/workout/card', isPro: true, ...options})
 }
-
-
 
 test('a deep link shows no card without Pro', async () => {
   await renderComposer({}, {isPro: false})

@@ -11,9 +11,9 @@ import {CardHeader} from './CardHeader'
 import {CardFigure, CardText} from './CardText'
 import {CARD_CONTENT_WIDTH, CARD_PADDING, FIGURE_SIZES} from './layout'
 
-const INK_COLOR = DARK_THEME.colors.background
-const MUTED_INK_COLOR = applyOpacity(INK_COLOR, 0.8)
-const FIGURE_COLORS = {color: INK_COLOR, unitColor: MUTED_INK_COLOR}
+const FOREGROUND_COLOR = DARK_THEME.colors.background
+const MUTED_FOREGROUND_COLOR = applyOpacity(FOREGROUND_COLOR, 0.8)
+const FIGURE_COLORS = {color: FOREGROUND_COLOR, unitColor: MUTED_FOREGROUND_COLOR}
 
 /** A poster of the figures on the sport's color. */
 export function BoldTemplate({content}: {content: CardContent}): ReactElement {
@@ -24,16 +24,21 @@ export function BoldTemplate({content}: {content: CardContent}): ReactElement {
       <View testID="card-bold" style={[styles.card, {backgroundColor: DARK_THEME.fills[activity.color]}]}>
         <CardHeader
           content={content}
-          colors={{title: INK_COLOR, date: MUTED_INK_COLOR, logo: INK_COLOR, appName: INK_COLOR}}
+          colors={{
+            title: FOREGROUND_COLOR,
+            date: MUTED_FOREGROUND_COLOR,
+            logo: FOREGROUND_COLOR,
+            appName: FOREGROUND_COLOR
+          }}
         />
         <View style={styles.artwork}>
           {outline.length > 0 ? (
-            <CardOutline outline={outline} color={INK_COLOR} strokeWidth={3.5} />
+            <CardOutline outline={outline} color={FOREGROUND_COLOR} strokeWidth={3.5} />
           ) : (
             <Icon name={activity.icon} color="background" size={92} />
           )}
         </View>
-        <CardText variant="label" color={MUTED_INK_COLOR} style={styles.headlineLabel}>
+        <CardText variant="label" color={MUTED_FOREGROUND_COLOR} style={styles.headlineLabel}>
           {headline.label}
         </CardText>
         <CardFigure
@@ -45,7 +50,7 @@ export function BoldTemplate({content}: {content: CardContent}): ReactElement {
         <View style={styles.rows}>
           {stats.map(({key, label, quantity}) => (
             <View key={key} style={styles.row}>
-              <CardText variant="label" color={MUTED_INK_COLOR}>
+              <CardText variant="label" color={MUTED_FOREGROUND_COLOR}>
                 {label}
               </CardText>
               <CardFigure
@@ -73,6 +78,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingVertical: 6,
     borderTopWidth: 1.5,
-    borderTopColor: INK_COLOR
+    borderTopColor: FOREGROUND_COLOR
   }
 })

@@ -13,7 +13,7 @@ import {CARD_CONTENT_WIDTH, CARD_PADDING, FIGURE_SIZES} from './layout'
 
 const {colors} = DARK_THEME
 
-/** The route, large on a dark ground. */
+/** The route, large on a dark background. */
 export function RouteTemplate({content}: {content: CardContent}): ReactElement {
   const {activity, outline} = content
   const [headline, ...stats] = content.metrics

@@ -44,7 +44,7 @@ function BarTable({breakdown: {kind, labelHeading, valueHeading, bars}}: {breakd
   )
 }
 
-/** A table of bars on a light ground. */
+/** A table of bars on a light background. */
 export function SplitsTemplate({content}: {content: CardContent}): ReactElement {
   const {activity, outline, breakdown} = content
   const [headline, ...stats] = content.metrics

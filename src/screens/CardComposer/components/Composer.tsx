@@ -55,7 +55,7 @@ export function Composer({details}: {details: WorkoutDetails}): ReactElement {
     outline: includesMap ? outline : [],
     breakdown
   }
-  const spokenMetrics = selectedMetrics.map(({label, quantity}) => `${label} ${joinQuantity(quantity)}`)
+  const metricLabels = selectedMetrics.map(({label, quantity}) => `${label} ${joinQuantity(quantity)}`)
 
   return (
     <Screen
@@ -69,7 +69,7 @@ export function Composer({details}: {details: WorkoutDetails}): ReactElement {
           onPress={shareCard}
         />
       }>
-      <CardPreview cardRef={cardRef} accessibilityLabel={[content.title, content.date, ...spokenMetrics].join(', ')}>
+      <CardPreview cardRef={cardRef} accessibilityLabel={[content.title, content.date, ...metricLabels].join(', ')}>
         <Template content={content} />
       </CardPreview>
       <SegmentedControl

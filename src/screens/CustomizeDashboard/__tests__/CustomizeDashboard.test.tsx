@@ -1,13 +1,11 @@
-import {pressButton} from '@test/pressControl'
 import {fireEvent, screen, within} from '@testing-library/react-native'
 
 import {createSample} from '@test/healthRecords'
+import {pressButton} from '@test/pressControl'
 import {renderApp} from '@test/renderApp'
 
 const path = '/customize'
 const data = {samples: [createSample('hrv', 62)]}
-
-
 
 function typeGoal(type, text) {
   fireEvent.press(screen.getByTestId(`ring-goal-${type}`))

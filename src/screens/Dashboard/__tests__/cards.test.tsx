@@ -1,7 +1,7 @@
-import {pressElement} from '@test/pressControl'
 import {fireEvent, screen, within} from '@testing-library/react-native'
 
 import {createDailySamples, createNight, createSample, TODAY} from '@test/healthRecords'
+import {pressElement} from '@test/pressControl'
 import {renderApp} from '@test/renderApp'
 
 const getValue = type => screen.getByTestId(`metric-value-${type}`)

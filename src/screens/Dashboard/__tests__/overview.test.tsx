@@ -1,8 +1,8 @@
-import {pressElement, pressButton, fireAccessibilityAction} from '@test/pressControl'
 import {onlineManager} from '@tanstack/react-query'
 import {fireEvent, screen, within} from '@testing-library/react-native'
 
 import {createDailySamples, createSample, parseTime} from '@test/healthRecords'
+import {fireAccessibilityAction, pressButton, pressElement} from '@test/pressControl'
 import {renderApp} from '@test/renderApp'
 
 import {createFakeServices} from '../../../../dev/fakes/createFakeServices'

@@ -1,8 +1,8 @@
-import {fireAccessibilityAction} from '@test/pressControl'
 import {act, screen, within} from '@testing-library/react-native'
 import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils'
 
 import {createDailySamples} from '@test/healthRecords'
+import {fireAccessibilityAction} from '@test/pressControl'
 import {advanceTime, renderApp} from '@test/renderApp'
 
 const data = {samples: createDailySamples('steps', [1000, 2000, 3000, 4000, 5000, 6000])}

@@ -1,7 +1,7 @@
-import {pressTestId} from '@test/pressControl'
 import {screen} from '@testing-library/react-native'
 
 import {createBaseline, createSample, getTime} from '@test/healthRecords'
+import {pressTestId} from '@test/pressControl'
 import {renderApp} from '@test/renderApp'
 import {createRunData} from '@test/runRecords'
 

@@ -1,7 +1,7 @@
-import {fireAccessibilityAction} from '@test/pressControl'
 import {screen} from '@testing-library/react-native'
 
 import {dragRow} from '@test/dragRow'
+import {fireAccessibilityAction} from '@test/pressControl'
 import {relaunchApp, renderApp} from '@test/renderApp'
 
 import * as cardTitle from '../components/CardTitle'

@@ -48,7 +48,7 @@ export const MetricCard = memo(function MetricCard({type, day, today, onMove}: P
   const isStacked = useIsLargeText() || hasFailed
   const valueTestId = `metric-value-${type}`
 
-  function liftCard(): void {
+  function beginDrag(): void {
     void impactAsync(ImpactFeedbackStyle.Medium)
     startDrag()
   }
@@ -63,7 +63,7 @@ export const MetricCard = memo(function MetricCard({type, day, today, onMove}: P
         ]}
         onAccessibilityAction={event => onMove(type, event.nativeEvent.actionName === 'moveUp' ? -1 : 1)}
         onPress={() => navigation.navigate('MetricDetail', {type, day: selectedDay})}
-        onLongPress={liftCard}
+        onLongPress={beginDrag}
         style={isStacked ? styles.stackedSummary : styles.summary}>
         <CardTitle type={type} isRefreshing={isFetching && data !== undefined} />
         {text && <CardValue text={text} variant="headlineSmall" isStale={error !== null} testID={valueTestId} />}

@@ -44,7 +44,7 @@ function ChangeRow({change, day}: {change: MetricChange; day: DayKey}): ReactEle
   )
 }
 
-/** The three largest changes. There may be none, so nothing stands in their place while they load. */
+/** The three largest changes. There may be none, so there is no skeleton. */
 export function RecentChanges({day}: {day: DayKey}): ReactElement {
   const {t} = useLocalization()
   return (

@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native'
 
-import {pressTestId, pressText, pressElement} from '@test/pressControl'
+import {pressElement, pressTestId, pressText} from '@test/pressControl'
 import {renderApp} from '@test/renderApp'
 import {HEART_RATE, renderWorkout} from '@test/workoutScreens'
 

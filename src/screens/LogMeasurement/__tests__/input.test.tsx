@@ -1,7 +1,7 @@
-import {pressTestId, pressRole, pressButton} from '@test/pressControl'
 import {fireEvent, screen} from '@testing-library/react-native'
 
 import {createBodyServices, createMeasurement, enterText, listStoredSamples} from '@test/bodyData'
+import {pressButton, pressRole, pressTestId} from '@test/pressControl'
 import {advanceTime, renderApp, returnToForeground} from '@test/renderApp'
 
 async function renderForm({path = '/log/weight', config, ...storeOptions} = {}) {

@@ -1,9 +1,9 @@
-import {pressElement, pressTestId, pressButton, fireAccessibilityAction} from '@test/pressControl'
 import {fireEvent, screen} from '@testing-library/react-native'
 
 import {HealthStoreError} from '@service/healthStore/HealthStoreError'
 import {createBodyServices, createMeasurement, enterText, listStoredSamples} from '@test/bodyData'
 import {getTime} from '@test/healthRecords'
+import {fireAccessibilityAction, pressButton, pressElement, pressTestId} from '@test/pressControl'
 import {advanceTime, renderApp, returnToForeground} from '@test/renderApp'
 
 async function renderPath(path, {config, ...storeOptions} = {}) {

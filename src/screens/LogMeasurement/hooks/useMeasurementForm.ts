@@ -12,7 +12,7 @@ import {useServices} from '@service/services'
 
 interface FormValues {
   input: MeasurementInput
-  /** Null stands for the time of the save. */
+  /** Null means the time of the save. */
   time: number | null
 }
 

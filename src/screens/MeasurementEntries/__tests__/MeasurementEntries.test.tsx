@@ -1,7 +1,7 @@
-import {pressButton} from '@test/pressControl'
 import {fireEvent, screen} from '@testing-library/react-native'
 
 import {createBodyServices, createMeasurement, enterText, listStoredSamples} from '@test/bodyData'
+import {pressButton} from '@test/pressControl'
 import {advanceTime, renderApp} from '@test/renderApp'
 
 async function renderEntries(storeOptions) {

@@ -1,8 +1,8 @@
-import {pressRole} from '@test/pressControl'
 import {act, fireEvent, screen} from '@testing-library/react-native'
 import {Rect} from 'react-native-svg'
 
 import {METRIC_TYPES} from '@data/models/metric'
+import {pressRole} from '@test/pressControl'
 
 import {createDailySamples, renderMetric, selectEarlierValue} from './helpers'
 

@@ -1,7 +1,7 @@
-import {pressRole, pressButton} from '@test/pressControl'
 import {screen} from '@testing-library/react-native'
 
 import {getDayStart} from '@domain/time/days'
+import {pressButton, pressRole} from '@test/pressControl'
 
 import {createDailySamples, renderMetric, selectEarlierValue} from './helpers'
 

@@ -1,8 +1,8 @@
-import {fireAccessibilityAction} from '@test/pressControl'
 import {screen} from '@testing-library/react-native'
 
 import {HOUR_MS, MINUTE_MS} from '@data/models/time'
 import {getDayStart, shiftDay} from '@domain/time/days'
+import {fireAccessibilityAction} from '@test/pressControl'
 import {advanceTime, renderApp} from '@test/renderApp'
 
 export const TODAY = '2027-01-10'
@@ -24,8 +24,6 @@ export function createDailySamples(type, values, sourceId = 'watch', hour = 9) {
 export function renderMetric(path, samples, {sleepIntervals = [], ...options} = {}) {
   return renderApp({path: `/metrics/${path}`, data: {sources: SOURCES, samples, sleepIntervals}, ...options})
 }
-
-
 
 /** Selects the value that lies `stepCount` values before the latest one, as a screen reader does. */
 export async function selectEarlierValue(stepCount) {

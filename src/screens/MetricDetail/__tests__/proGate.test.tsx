@@ -1,6 +1,6 @@
-import {pressTestIds, pressRole, pressButton} from '@test/pressControl'
 import {screen} from '@testing-library/react-native'
 
+import {pressButton, pressRole, pressTestIds} from '@test/pressControl'
 
 import {createDailySamples, renderMetric} from './helpers'
 
@@ -8,8 +8,6 @@ const steps = [
   ...createDailySamples('steps', [6000, 7000, 800]),
   ...createDailySamples('steps', [5000, 6500, 0], 'phone')
 ]
-
-
 
 test('acceptance 9: 6M opens the paywall, and after a purchase the 6M chart shows', async () => {
   await renderMetric('steps', steps)

@@ -1,7 +1,7 @@
-import {pressElement, pressTestId, fireAccessibilityAction} from '@test/pressControl'
 import {screen, within} from '@testing-library/react-native'
 
 import {createNight, listTrailingDays, TODAY} from '@test/healthRecords'
+import {fireAccessibilityAction, pressElement, pressTestId} from '@test/pressControl'
 import {renderApp, returnToForeground} from '@test/renderApp'
 
 const SOURCES = [{id: 'watch', name: 'Watch'}]
@@ -10,7 +10,7 @@ function renderSleep(sleepIntervals, options = {}) {
   return renderApp({path: '/metrics/sleep', data: {sources: SOURCES, sleepIntervals}, ...options})
 }
 
-function stepBack(chartName, stepCount) {
+function decrementSelection(chartName, stepCount) {
   for (let step = 0; step < stepCount; step++) {
     const chart = screen.getByRole('adjustable', {name: chartName})
     fireAccessibilityAction(chart, 'decrement')
@@ -31,13 +31,13 @@ it('shows the stage totals of the selected night', async () => {
     createNight('2027-01-09', {stage: 'deep', wakeTime: '00:10'}),
     createNight(TODAY)
   ])
-  stepBack(/Sleep duration/, 2)
+  decrementSelection(/Sleep duration/, 2)
   expect(screen.getByTestId('stage-total-deep')).toHaveTextContent('1 h 10 min')
 })
 
 it('names the selected stage with its times', async () => {
   await renderSleep([createNight(TODAY), createNight(TODAY, {stage: 'rem', bedtime: '05:15'})])
-  stepBack(/Sleep stages/, 1)
+  decrementSelection(/Sleep stages/, 1)
   expect(screen.getByText('REM: 05:15 – 06:00')).toBeOnTheScreen()
 })
 
@@ -69,7 +69,7 @@ it('shows Sleep Debt with the nights that it rests on, also from before the peri
 
 it('shows the Sleep Debt of a selected day', async () => {
   await renderSleep([createNight('2027-01-09', {wakeTime: '06:30'}), createNight(TODAY)])
-  stepBack(/Sleep Debt/, 2)
+  decrementSelection(/Sleep Debt/, 2)
   expect(screen.getByTestId('sleep-debt')).toHaveTextContent('30 min')
 })
 

@@ -1,9 +1,9 @@
-import {pressRole, pressButton} from '@test/pressControl'
 import {act, screen, within} from '@testing-library/react-native'
 
 import {HOUR_MS} from '@data/models/time'
 import {getDayStart} from '@domain/time/days'
 import {updateConfig} from '@store/configSlice'
+import {pressButton, pressRole} from '@test/pressControl'
 import {advanceTime} from '@test/renderApp'
 
 import {createDailySamples, renderMetric, selectEarlierValue, TODAY} from './helpers'

@@ -1,7 +1,7 @@
-import {fireAccessibilityAction} from '@test/pressControl'
 import {screen, within} from '@testing-library/react-native'
 
 import {createNight, createSample, listTrailingDays, parseTime, TODAY} from '@test/healthRecords'
+import {fireAccessibilityAction} from '@test/pressControl'
 import {advanceTime, renderApp} from '@test/renderApp'
 
 function renderVital(type, data, behavior) {

@@ -5,7 +5,7 @@ import {BMI_BOUNDARIES, getBmiBandIndex} from '@domain/body/bmi'
 import {type Localization, useLocalization} from '@i18n/localization'
 
 const STOPS = [14, ...BMI_BOUNDARIES, 36]
-/** One color for every band, because the scale passes no judgement. */
+/** One color for every band, because the scale does not rate the value. */
 const COLORS = ['body', 'body', 'body', 'body'] as const
 
 export function formatBmiBoundary(boundary: number, {format}: Localization): string {

@@ -52,7 +52,7 @@ export function BodyReadout({
     <Readout
       label={entry?.time === undefined ? t(`common.metric.${type}`) : format.dayAndTime(entry.time, today)}
       quantity={entry ? format.metric(type, entry.value) : null}
-      chip={renderBadge()}
+      badge={renderBadge()}
     />
   )
 }

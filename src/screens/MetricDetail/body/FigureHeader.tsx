@@ -15,7 +15,7 @@ interface Props {
   children?: ReactNode
 }
 
-/** The head of a secondary card: a figure under its overline. */
+/** The header of a secondary card: a figure under its overline. */
 export function FigureHeader({label, quantity, testID, children}: Props): ReactElement {
   return (
     <View style={styles.row}>

@@ -17,11 +17,11 @@ interface Props {
   quantity: Quantity | null
   caption?: string
   /** A Badge beside the label. */
-  chip?: ReactNode
+  badge?: ReactNode
 }
 
-/** The head of a chart card. Its rows keep their height, so that the chart stays in place during a scrub. */
-export function Readout({label, quantity, caption, chip}: Props): ReactElement {
+/** The header of a chart card. Its rows keep their height, so that the chart does not move during a scrub. */
+export function Readout({label, quantity, caption, badge}: Props): ReactElement {
   const {t} = useLocalization()
   const isLargeText = useIsLargeText()
   return (
@@ -30,7 +30,7 @@ export function Readout({label, quantity, caption, chip}: Props): ReactElement {
         <Text variant="overline" style={styles.label}>
           {label}
         </Text>
-        {chip}
+        {badge}
       </View>
       <View style={styles.value}>
         {quantity ? (

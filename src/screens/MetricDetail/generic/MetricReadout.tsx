@@ -67,7 +67,7 @@ export function MetricReadout({view, data, overview}: Props): ReactElement {
       label={formatBucketLabel(period, index, today, localization)}
       quantity={mean === null ? null : format.metric(type, mean)}
       caption={formatCaption(view, data, index, localization)}
-      chip={change && <Badge label={change.chipLabel} color={change.color} />}
+      badge={change && <Badge label={change.chipLabel} color={change.color} />}
     />
   )
 }

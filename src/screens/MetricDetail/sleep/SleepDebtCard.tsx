@@ -46,10 +46,12 @@ function DebtReadout({view: {period, day, today}, sleepDays, means, selection}: 
     )
   }
 
-  const shownDay = index === null ? day : period.buckets[index].firstDay
-  const {debtMin, nightCount} = calculateSleepDebt(sleepDays, shownDay)
+  const displayedDay = index === null ? day : period.buckets[index].firstDay
+  const {debtMin, nightCount} = calculateSleepDebt(sleepDays, displayedDay)
   const hint =
-    shownDay === today ? t('sleep.debt.window', {total: SLEEP_DEBT_DAY_COUNT}) : format.relativeDay(shownDay, today)
+    displayedDay === today
+      ? t('sleep.debt.window', {total: SLEEP_DEBT_DAY_COUNT})
+      : format.relativeDay(displayedDay, today)
   return (
     <>
       <CardHeader title={title} hint={hint} />

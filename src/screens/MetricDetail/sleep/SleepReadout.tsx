@@ -47,7 +47,7 @@ export function SleepReadout({view: {period, day, today, selection}, daysByBucke
       }
       quantity={format.duration(duration.minutes)}
       caption={isOneNight ? nightCaption : t('sleep.duration.average')}
-      chip={renderBadge(duration)}
+      badge={renderBadge(duration)}
     />
   )
 }

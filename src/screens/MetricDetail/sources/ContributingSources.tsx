@@ -1,4 +1,3 @@
-import {useDebouncedDay} from '../hooks/useDebouncedDay'
 import {StyleSheet, View} from 'react-native'
 import type {ReactElement} from 'react'
 
@@ -9,6 +8,7 @@ import {useLocalization} from '@i18n/localization'
 import {useContributingSourceIds} from '@queries/sources/useContributingSourceIds'
 import {SPACING} from '@styles/layout'
 
+import {useDebouncedDay} from '../hooks/useDebouncedDay'
 import type {MetricView} from '../metricView'
 
 export function ContributingSources({view, sources}: {view: MetricView; sources: HealthSource[]}): ReactElement {

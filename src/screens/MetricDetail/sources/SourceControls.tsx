@@ -27,19 +27,19 @@ export function SourceControls({view, choice}: {view: MetricView; choice: Source
   const {t} = useLocalization()
   const {isPro, requirePro} = useProGate()
   const [openPickerLabel, setOpenPickerLabel] = useState<string | null>(null)
-  const {sources = [], sourceId, comparedSources, setChosenIds} = choice
+  const {sources = [], sourceId, comparedSources, setSelectedIds} = choice
   if (sources.length === 0) return null
 
   function listPickers(): Picker[] {
     if (!comparedSources) {
       const options = [{id: ALL_SOURCES_ID, name: t('metrics.source.all')}, ...sources]
-      const onChange = (id: string): void => setChosenIds(id === ALL_SOURCES_ID ? [] : [id])
+      const onChange = (id: string): void => setSelectedIds(id === ALL_SOURCES_ID ? [] : [id])
       return [{label: t('metrics.source.label'), options, value: sourceId ?? ALL_SOURCES_ID, onChange}]
     }
     // Picking the other side's source swaps the two, so that they stay distinct.
     const [{id: firstId}, {id: secondId}] = comparedSources
-    const changeFirst = (id: string): void => setChosenIds([id, id === secondId ? firstId : secondId])
-    const changeSecond = (id: string): void => setChosenIds([id === firstId ? secondId : firstId, id])
+    const changeFirst = (id: string): void => setSelectedIds([id, id === secondId ? firstId : secondId])
+    const changeSecond = (id: string): void => setSelectedIds([id === firstId ? secondId : firstId, id])
     return [
       {label: t('metrics.comparison.first'), options: sources, value: firstId, onChange: changeFirst},
       {label: t('metrics.comparison.second'), options: sources, value: secondId, onChange: changeSecond}
@@ -47,10 +47,10 @@ export function SourceControls({view, choice}: {view: MetricView; choice: Source
   }
 
   function toggleComparison(): void {
-    if (comparedSources) return setChosenIds([])
+    if (comparedSources) return setSelectedIds([])
     const firstId = sourceId ?? sources[0].id
     const second = sources.find(({id}) => id !== firstId)
-    if (second) return requirePro(() => setChosenIds([firstId, second.id]))
+    if (second) return requirePro(() => setSelectedIds([firstId, second.id]))
     showNotice({
       tone: 'info',
       title: t('metrics.comparison.unavailableTitle'),

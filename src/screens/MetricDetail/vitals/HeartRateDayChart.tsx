@@ -29,8 +29,8 @@ function formatRange(range: ValueRange | null, {format}: Localization): Quantity
 function SlotReadout({slots, selection}: {slots: TimeSlot[]; selection: ChartSelection}): ReactElement {
   const localization = useLocalization()
   const index = useSelectedIndex(selection)
-  const shownSlots = index === null ? slots : [slots[index]]
-  const range = getExtent(shownSlots.flatMap(slot => (slot.range ? [slot.range.low, slot.range.high] : [])))
+  const displayedSlots = index === null ? slots : [slots[index]]
+  const range = getExtent(displayedSlots.flatMap(slot => (slot.range ? [slot.range.low, slot.range.high] : [])))
 
   return (
     <CardFigure
@@ -51,7 +51,7 @@ export function HeartRateDayChart({day, slots}: {day: DayKey; slots: TimeSlot[]}
   const {fills} = useTheme()
   const selection = useChartSelection(day)
   const {sleep, workouts} = useShadedIntervals(day)
-  const shades = [
+  const intervalGroups = [
     {label: t('common.metric.sleep'), color: fills.sleep, intervals: sleep},
     {label: t('sleep.heartRateDay.workout'), color: fills.exercise, intervals: workouts}
   ].filter(({intervals}) => intervals.length > 0)
@@ -71,7 +71,7 @@ export function HeartRateDayChart({day, slots}: {day: DayKey; slots: TimeSlot[]}
         }}
         yAxis={getMetricAxis('heartRate', localization)}
         layers={[
-          ...shades.map(({color, intervals}): ChartLayer => ({kind: 'intervals', color, intervals})),
+          ...intervalGroups.map(({color, intervals}): ChartLayer => ({kind: 'intervals', color, intervals})),
           {kind: 'rangeBars', ranges: slots.map(slot => slot.range), color: fills.heart}
         ]}
         selection={selection}
@@ -83,8 +83,8 @@ export function HeartRateDayChart({day, slots}: {day: DayKey; slots: TimeSlot[]}
           })
         }
       />
-      {shades.length > 0 && (
-        <Legend items={shades.map(({label, color}): LegendItem => ({label, color, shape: 'band'}))} />
+      {intervalGroups.length > 0 && (
+        <Legend items={intervalGroups.map(({label, color}): LegendItem => ({label, color, shape: 'band'}))} />
       )}
     </>
   )

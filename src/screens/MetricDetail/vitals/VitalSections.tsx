@@ -1,8 +1,8 @@
-import {useDebouncedDay} from '../hooks/useDebouncedDay'
 import type {ReactElement} from 'react'
 
 import {isVitalType} from '@domain/metrics/metricTypes'
 
+import {useDebouncedDay} from '../hooks/useDebouncedDay'
 import type {MetricView} from '../metricView'
 import {HeartRateDayCard} from './HeartRateDayCard'
 import {OvernightCard} from './OvernightCard'

@@ -1,7 +1,7 @@
-import {pressButton} from '@test/pressControl'
 import {fireEvent, screen} from '@testing-library/react-native'
 
 import {createSample} from '@test/healthRecords'
+import {pressButton} from '@test/pressControl'
 import {advanceTime, relaunchApp, renderApp, returnToForeground} from '@test/renderApp'
 
 const data = {samples: [createSample('steps', 3000)]}

@@ -1,8 +1,8 @@
-import {pressTestId, pressButton, fireAccessibilityAction} from '@test/pressControl'
 import {screen, within} from '@testing-library/react-native'
 import {range} from 'd3-array'
 
 import {createBaseline, createSample, createUnstagedSleep, getTime} from '@test/healthRecords'
+import {fireAccessibilityAction, pressButton, pressTestId} from '@test/pressControl'
 import {advanceTime, renderApp, returnToForeground} from '@test/renderApp'
 
 const HRV_BASELINE = createBaseline('hrv', 60)

@@ -15,7 +15,7 @@ import {joinQuantity} from '@i18n/format/quantity'
 import {useLocalization} from '@i18n/localization'
 import {useDailyScores} from '@queries/scores/useDailyScores'
 
-/** A value of 0 also stands for missing data, so only the values that are present get a row. */
+/** A value of 0 also means missing data, so only the values that are present get a row. */
 function ContextRows({
   scores: {date, sleepDebtMin, acuteLoad, stressFlag}
 }: {

@@ -1,4 +1,3 @@
-import {HistoryReadout} from './HistoryReadout'
 import type {ReactElement} from 'react'
 
 import {Card} from '@components/Card'
@@ -20,6 +19,7 @@ import {useToday} from '@queries/core/useToday'
 import {useTheme} from '@styles/theme'
 
 import {Breakdown} from './Breakdown'
+import {HistoryReadout} from './HistoryReadout'
 
 const CHART_HEIGHT = 150
 
@@ -39,8 +39,6 @@ export function HistorySkeleton(): ReactElement {
     </Card>
   )
 }
-
-
 
 function SelectedDayBreakdown({
   history,

@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react'
+
 import {formatBucketLabel} from '@components/charts/periodAxis'
 import {type ChartSelection, useSelectedIndex} from '@components/charts/selection'
 import type {Series} from '@components/charts/types'
@@ -9,9 +10,9 @@ import {useLocalization} from '@i18n/localization'
 import {useToday} from '@queries/core/useToday'
 
 interface Props {
-period: Period
-scores: Series
-selection: ChartSelection
+  period: Period
+  scores: Series
+  selection: ChartSelection
 }
 
 /** Shows the selected bucket, or else the latest one with a score. */

@@ -1,5 +1,6 @@
 import {View} from 'react-native'
 import type {ReactElement} from 'react'
+
 import {RADIUS} from '@styles/layout'
 import {createStyles, useTheme} from '@styles/theme'
 

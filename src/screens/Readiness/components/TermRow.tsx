@@ -1,4 +1,3 @@
-import {PointsBar} from './PointsBar'
 import {StyleSheet, View} from 'react-native'
 import {useNavigation} from '@react-navigation/native'
 import type {ReactElement} from 'react'
@@ -14,12 +13,10 @@ import {useAccessStatus} from '@queries/core/useAccessStatus'
 import {SPACING} from '@styles/layout'
 
 import {describeTerm} from '../index.util'
-
+import {PointsBar} from './PointsBar'
 
 /** The points that fill one half of the bar, unless a term has more. */
 const MIN_FULL_SCALE_POINTS = 15
-
-
 
 export function TermRow({term, readiness}: {term: ReadinessTerm; readiness: ScoredReadiness}): ReactElement {
   const localization = useLocalization()
@@ -62,5 +59,3 @@ const styles = StyleSheet.create({
   points: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
   number: {minWidth: 36}
 })
-
-

@@ -23,7 +23,7 @@ export function VitalRow({vital}: {vital: OvernightVital}): ReactElement {
   const name = t(`common.metric.${type}`)
   const quantity = value === undefined ? null : format.metric(type, value)
   const progressText = t('sleep.vitals.progress', {nights: baselineNightCount, required: MIN_BASELINE_DAY_COUNT})
-  const spokenParts = [
+  const labelParts = [
     name,
     quantity ? joinQuantity(quantity) : t('common.state.noData'),
     position && t(`sleep.vitals.position.${position}`),
@@ -39,7 +39,7 @@ export function VitalRow({vital}: {vital: OvernightVital}): ReactElement {
   )
 
   return (
-    <View accessible aria-label={spokenParts.filter(Boolean).join(', ')} style={styles.vital}>
+    <View accessible aria-label={labelParts.filter(Boolean).join(', ')} style={styles.vital}>
       <View style={!isLargeText && styles.row}>
         <View style={!isLargeText && styles.name}>
           <Text variant="bodyMedium" color="textSecondary">

@@ -1,6 +1,6 @@
-import {pressButton} from '@test/pressControl'
 import {render, screen} from '@testing-library/react-native'
 
+import {pressButton} from '@test/pressControl'
 import {advanceTime, renderApp} from '@test/renderApp'
 
 import {createFakeServices} from '../../../../dev/fakes/createFakeServices'

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native'
 
 import {DEFAULT_CONFIG} from '@data/models/config'
-import {pressTestId, pressText, fireAccessibilityAction} from '@test/pressControl'
+import {fireAccessibilityAction, pressTestId, pressText} from '@test/pressControl'
 import {relaunchApp, renderApp} from '@test/renderApp'
 
 const renderSettings = options => renderApp({path: '/settings', ...options})

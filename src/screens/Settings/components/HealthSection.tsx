@@ -14,7 +14,7 @@ export function HealthSection(): ReactElement {
   const navigation = useNavigation()
   const {data: accessStatus} = useAccessStatus()
   const {data: maxHeartRate} = useMaxHeartRate()
-  const areAlertsOn = useAppSelector(state => state.config.stressAlerts)
+  const areAlertsEnabled = useAppSelector(state => state.config.stressAlerts)
 
   return (
     <ListCard>
@@ -45,7 +45,7 @@ export function HealthSection(): ReactElement {
         icon="watch"
         color="energy"
         title={t('widgets.stress.title')}
-        value={t(areAlertsOn ? 'settings.on' : 'settings.off')}
+        value={t(areAlertsEnabled ? 'settings.on' : 'settings.off')}
         onPress={() => navigation.navigate('StressAlerts')}
       />
     </ListCard>

@@ -1,8 +1,8 @@
-import {pressText, pressRole, pressButton, fireAccessibilityAction} from '@test/pressControl'
 import {screen} from '@testing-library/react-native'
 
 import {dragRow} from '@test/dragRow'
 import {createSample, TODAY} from '@test/healthRecords'
+import {fireAccessibilityAction, pressButton, pressRole, pressText} from '@test/pressControl'
 import {advanceTime, relaunchApp, renderApp} from '@test/renderApp'
 
 const SOURCES = [
@@ -19,8 +19,6 @@ function renderSources({path = '/settings/sources/steps', ...options} = {}) {
   ]
   return renderApp({path, data: {sources: SOURCES, samples}, ...options})
 }
-
-
 
 const listHandles = () => screen.getAllByTestId(/^source-handle-/)
 const listSourceIds = () => listHandles().map(handle => handle.props.testID.replace('source-handle-', ''))

@@ -35,7 +35,7 @@ export function SourceList({type, sources}: Props): ReactElement {
       .activeOffsetY([0, 0])
   )
 
-  // The settings are applied here too, so that a dropped row stays in place while the query catches up.
+  // The settings are applied here too, so that a dropped row keeps its index until the query has reloaded.
   const rows = sort(sources, ({id}) => getPriorityRank(priorityIds, id)).map(source => ({
     ...source,
     isEnabled: !disabledIds.includes(source.id)

@@ -1,7 +1,7 @@
-import {pressTestId} from '@test/pressControl'
 import {fireEvent, screen} from '@testing-library/react-native'
 
 import {HOUR_MS} from '@data/models/time'
+import {pressTestId} from '@test/pressControl'
 import {renderApp, returnToForeground} from '@test/renderApp'
 import {addHrvDrop, createStressBaseline} from '@test/stressData'
 

@@ -1,4 +1,3 @@
-import {useStressThresholds} from '@queries/stress/useStressThresholds'
 import type {ReactElement} from 'react'
 
 import {Card} from '@components/Card'
@@ -9,8 +8,7 @@ import {StatRow} from '@components/StatRow'
 import {Text} from '@components/Text'
 import {STRESS_RULE} from '@domain/stress/stressRule'
 import {useLocalization} from '@i18n/localization'
-
-
+import {useStressThresholds} from '@queries/stress/useStressThresholds'
 
 export function ThresholdsCard(): ReactElement {
   const {t, format} = useLocalization()

@@ -1,7 +1,7 @@
-import {pressTestId, pressButton, fireAccessibilityAction} from '@test/pressControl'
 import {fireEvent, screen, within} from '@testing-library/react-native'
 
 import {getTime} from '@test/healthRecords'
+import {fireAccessibilityAction, pressButton, pressTestId} from '@test/pressControl'
 import {renderApp} from '@test/renderApp'
 import {createRun, createRunData} from '@test/runRecords'
 

@@ -7,8 +7,6 @@ import {joinQuantity} from '@i18n/format/quantity'
 import {useLocalization} from '@i18n/localization'
 import {useMaxHeartRate} from '@queries/scores/useMaxHeartRate'
 
-
-
 /** Names the max heart rate that the zones use, and where it comes from. */
 export function MaxHeartRateRow(): ReactElement | null {
   const {t, format} = useLocalization()

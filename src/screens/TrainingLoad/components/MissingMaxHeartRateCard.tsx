@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native'
 import type {ReactElement} from 'react'
+
 import {Button} from '@components/Button'
 import {StateView} from '@components/StateView'
 import {useLocalization} from '@i18n/localization'

@@ -38,10 +38,10 @@ function LoadRow({scoredWorkout}: {scoredWorkout: ScoredWorkout}): ReactElement 
 }
 
 function LoadRows({workouts}: {workouts: ScoredWorkout[]}): ReactElement {
-  const newestFirst = [...workouts].reverse()
+  const descendingWorkouts = [...workouts].reverse()
   return (
     <ListCard>
-      {newestFirst.map(scoredWorkout => (
+      {descendingWorkouts.map(scoredWorkout => (
         <LoadRow key={scoredWorkout.workout.id} scoredWorkout={scoredWorkout} />
       ))}
     </ListCard>

@@ -1,8 +1,8 @@
-import {pressButton} from '@test/pressControl'
 import {screen} from '@testing-library/react-native'
 
 import {DAY_MS, HOUR_MS} from '@data/models/time'
 import {createSample} from '@test/healthRecords'
+import {pressButton} from '@test/pressControl'
 import {renderApp} from '@test/renderApp'
 
 import {REFERENCE_TIME} from '../../../../dev/fakes/createFakeServices'

@@ -1,6 +1,6 @@
-import {pressButton} from '@test/pressControl'
 import {fireEvent, screen} from '@testing-library/react-native'
 
+import {pressButton} from '@test/pressControl'
 import {relaunchApp} from '@test/renderApp'
 import {renderWorkout} from '@test/workoutScreens'
 
@@ -9,8 +9,6 @@ const ANDROID = {behavior: {platform: 'healthConnect'}}
 async function openPicker() {
   await pressButton('Rate effort')
 }
-
-
 
 async function rateEffort(name) {
   await openPicker()

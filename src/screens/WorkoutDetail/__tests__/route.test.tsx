@@ -1,6 +1,6 @@
-import {pressTestId, pressButton} from '@test/pressControl'
 import {fireEvent, screen, within} from '@testing-library/react-native'
 
+import {pressButton, pressTestId} from '@test/pressControl'
 import {advanceTime, returnToForeground} from '@test/renderApp'
 import {fireLayout, renderWorkout, ROUTE, scrubToEnd} from '@test/workoutScreens'
 

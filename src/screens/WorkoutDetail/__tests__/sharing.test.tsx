@@ -1,6 +1,6 @@
-import {pressTestId} from '@test/pressControl'
 import {screen} from '@testing-library/react-native'
 
+import {pressTestId} from '@test/pressControl'
 import {renderWorkout} from '@test/workoutScreens'
 
 it.each(['share-workout', 'share-card'])('%s opens the paywall without Pro', async testId => {

@@ -1,6 +1,6 @@
-import {pressButton} from '@test/pressControl'
 import {screen} from '@testing-library/react-native'
 
+import {pressButton} from '@test/pressControl'
 import {returnToForeground} from '@test/renderApp'
 import {createWorkout, renderWorkout, toTime} from '@test/workoutScreens'
 

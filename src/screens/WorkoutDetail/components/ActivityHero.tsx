@@ -10,7 +10,7 @@ import {SCREEN_MARGIN} from '@styles/layout'
 const HEADER_CLEARANCE = 76
 const GLOW_HEIGHT = 380
 
-/** Stands in the map's place for a workout without a route. */
+/** Replaces the map for a workout without a route. */
 export function ActivityHero({activityType}: {activityType: ActivityType}): ReactElement {
   const {top} = useSafeAreaInsets()
   const {icon, color} = ACTIVITIES[activityType]

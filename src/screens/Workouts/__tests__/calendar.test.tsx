@@ -1,6 +1,6 @@
-import {pressElement, pressTestIds} from '@test/pressControl'
 import {screen} from '@testing-library/react-native'
 
+import {pressElement, pressTestIds} from '@test/pressControl'
 
 import {listRowIds, renderHistory} from './helpers'
 

@@ -28,8 +28,6 @@ export function listRowIds() {
   return screen.queryAllByTestId(/^workout-row-/).map(row => row.props.testID.replace('workout-row-', ''))
 }
 
-
-
 export async function typeSearch(text) {
   fireEvent.changeText(screen.getByTestId('workout-search'), text)
   await advanceTime()

@@ -1,7 +1,7 @@
-import {pressTestIds, pressText} from '@test/pressControl'
 import {fireEvent, screen} from '@testing-library/react-native'
 
 import {parseTime} from '@test/healthRecords'
+import {pressTestIds, pressText} from '@test/pressControl'
 
 import {createWorkout, listRowIds, renderHistory, WORKOUTS} from './helpers'
 

@@ -1,7 +1,7 @@
-import {pressTestIds, pressText} from '@test/pressControl'
 import {screen} from '@testing-library/react-native'
 
 import {ListRow} from '@components/ListRow'
+import {pressTestIds, pressText} from '@test/pressControl'
 
 import {listRowIds, renderHistory, typeSearch, WORKOUTS} from './helpers'
 

@@ -1,7 +1,7 @@
-import {pressTestIds, pressText} from '@test/pressControl'
 import {screen} from '@testing-library/react-native'
 
 import {listTrailingDays} from '@test/healthRecords'
+import {pressTestIds, pressText} from '@test/pressControl'
 import {advanceTime, returnToForeground} from '@test/renderApp'
 
 import {createFakeServices} from '../../../../dev/fakes/createFakeServices'

@@ -13,7 +13,7 @@ interface Props {
   onChange: (value: DateFilter) => void
 }
 
-/** The presets, which give way to the custom range's form when that is chosen. */
+/** The presets, or the custom range's form once that is selected. */
 export function DateFilterForm({value, onChange}: Props): ReactElement {
   const {t, format} = useLocalization()
   const [isCustom, setIsCustom] = useState(false)

@@ -13,7 +13,7 @@ const MIN_SEGMENTS_WIDTH = 375
 
 export type HistoryView = (typeof VIEWS)[number]
 
-/** Two segments, or one button for the other view where they would crowd the title. */
+/** Two segments, or one button for the other view where they would leave the title too little width. */
 export function ViewSwitch({view, onChange}: {view: HistoryView; onChange: (view: HistoryView) => void}): ReactElement {
   const {t} = useLocalization()
   const {width, fontScale} = useWindowDimensions()

@@ -1,7 +1,7 @@
-import {pressTestId, pressButton, fireAccessibilityAction} from '@test/pressControl'
 import {screen} from '@testing-library/react-native'
 
 import {createBodyServices, createMeasurement} from '@test/bodyData'
+import {fireAccessibilityAction, pressButton, pressTestId} from '@test/pressControl'
 import {renderApp} from '@test/renderApp'
 
 async function renderDetail(type, samples, {behavior, ...options} = {}) {

@@ -1,7 +1,7 @@
-import {pressTestId, pressButton} from '@test/pressControl'
 import {screen} from '@testing-library/react-native'
 
 import {createBodyServices, createMeasurement, enterText} from '@test/bodyData'
+import {pressButton, pressTestId} from '@test/pressControl'
 import {relaunchApp, renderApp} from '@test/renderApp'
 
 // The trend is 80.28 kg and falls by 0.5 kg a week.
