@@ -25,16 +25,12 @@ interface Props {
   testID?: string
 }
 
-/** A 36 pt pill inside a 44 pt target. A disabled one loses its fill, and its label stays legible. */
+/** A 36 pt pill inside a 44 pt target. */
 export function Chip(props: Props): ReactElement {
   const {label, isSelected, isDisabled, icon, trailingIcon, hasProMark, background = 'surface', role = 'button'} = props
   const {colors} = useTheme()
   const {t} = useLocalization()
-  const restingTextColor = isDisabled ? 'textMuted' : 'textSecondary'
-  const textColor = isSelected ? 'background' : restingTextColor
-  const restingStyle = isDisabled
-    ? [styles.outline, {outlineColor: colors.border}]
-    : {backgroundColor: colors[background]}
+  const textColor = isSelected ? 'background' : 'textSecondary'
   return (
     <Touchable
       testID={props.testID}
@@ -44,7 +40,7 @@ export function Chip(props: Props): ReactElement {
       disabled={isDisabled}
       onPress={props.onPress}
       style={styles.target}>
-      <View style={[styles.pill, isSelected ? {backgroundColor: colors.textPrimary} : restingStyle]}>
+      <View style={[styles.pill, {backgroundColor: colors[isSelected ? 'textPrimary' : background]}]}>
         {icon && <Icon name={icon} size={16} color={textColor} />}
         <Text variant="labelLarge" color={textColor} style={styles.label}>
           {label}
@@ -58,7 +54,6 @@ export function Chip(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   target: {justifyContent: 'center', maxWidth: '100%', paddingVertical: SPACING.xs},
-  outline: {outlineWidth: 1, outlineStyle: 'dashed'},
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -39,7 +39,12 @@ export function SegmentedControl<Value extends string>({options, value, onChange
             onPress={() => selectOption(option.value)}
             style={styles.target}>
             <View style={[styles.segment, isSelected && styles.selected]}>
-              <Text variant="labelLarge" color={isSelected ? 'textPrimary' : 'textMuted'} maxFontSizeMultiplier={1.5}>
+              <Text
+                variant="labelLarge"
+                color={isSelected ? 'textPrimary' : 'textMuted'}
+                maxFontSizeMultiplier={1.5}
+                numberOfLines={1}
+                adjustsFontSizeToFit>
                 {option.label}
               </Text>
               {option.hasProMark && <ProMark />}

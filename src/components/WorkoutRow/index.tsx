@@ -1,5 +1,5 @@
 import {memo, type ReactElement, type ReactNode} from 'react'
-import {StyleSheet, View} from 'react-native'
+import {StyleSheet, useWindowDimensions, View} from 'react-native'
 import {useNavigation} from '@react-navigation/native'
 
 import {ListRow} from '@components/ListRow'
@@ -11,6 +11,9 @@ import type {Workout} from '@data/models/workout'
 import {useIsLargeText} from '@hooks/useIsLargeText'
 import {joinQuantity, type Quantity} from '@i18n/format/quantity'
 import {type Localization, useLocalization} from '@i18n/localization'
+
+/** Below this window width, measured at the default text size, the time and the speed each take a line. */
+const MIN_SINGLE_LINE_WIDTH = 360
 
 interface Figure {
   quantity: Quantity
@@ -26,13 +29,20 @@ interface Props {
   figure?: Figure
 }
 
-function getDefaultFigure({distanceM, durationS, energyKcal, activityType}: Workout, {format}: Localization): Figure {
+function getDefaultFigure(
+  {distanceM, durationS, energyKcal, activityType}: Workout,
+  {format}: Localization,
+  separator: string
+): Figure {
   if (!distanceM || durationS <= 0) {
     const caption = energyKcal ? joinQuantity(format.metric('activeEnergy', energyKcal)) : undefined
     return {quantity: format.duration(durationS / 60), caption}
   }
   const speed = joinQuantity(format.speed(distanceM / durationS, activityType))
-  return {quantity: format.distance(distanceM, activityType), caption: `${format.stopwatch(durationS)} · ${speed}`}
+  return {
+    quantity: format.distance(distanceM, activityType),
+    caption: `${format.stopwatch(durationS)}${separator}${speed}`
+  }
 }
 
 function joinFigure({quantity, caption}: Figure): string {
@@ -58,8 +68,9 @@ export const WorkoutRow = memo(function WorkoutRow({workout, today, subtitle, fi
   const {format} = localization
   const navigation = useNavigation()
   const {icon, color} = ACTIVITIES[workout.activityType]
-
-  const shownFigure = figure ?? getDefaultFigure(workout, localization)
+  const {width, fontScale} = useWindowDimensions()
+  const separator = width / fontScale < MIN_SINGLE_LINE_WIDTH ? '\n' : ' · '
+  const shownFigure = figure ?? getDefaultFigure(workout, localization, separator)
   const figureProps = useIsLargeText() ? {value: joinFigure(shownFigure)} : {trailing: renderFigure(shownFigure)}
   return (
     <ListRow
@@ -75,4 +86,4 @@ export const WorkoutRow = memo(function WorkoutRow({workout, today, subtitle, fi
   )
 })
 
-const styles = StyleSheet.create({figure: {maxWidth: '38%', alignItems: 'flex-end'}})
+const styles = StyleSheet.create({figure: {maxWidth: '45%', alignItems: 'flex-end'}})

@@ -43,7 +43,7 @@ export function WeekComparisonCard({mainSleeps}: {mainSleeps: SleepSession[]}): 
       <View aria-hidden style={styles.row}>
         {!isLargeText && <View style={styles.label} />}
         {columns.map(({kind, title}) => (
-          <Text key={kind} variant="overline" align="right" style={styles.cell}>
+          <Text key={kind} variant="overline" align="right" numberOfLines={1} adjustsFontSizeToFit style={styles.cell}>
             {title}
           </Text>
         ))}
