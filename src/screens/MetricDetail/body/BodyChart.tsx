@@ -48,7 +48,7 @@ export function BodyChart({
       kind: 'line',
       values: toSeries(trend),
       color: fills.body,
-      hasArea: true,
+      hasArea: !usualRange,
       hasEndDot: true,
       maxGap: TREND_LOOKBACK_DAYS
     },
@@ -59,8 +59,8 @@ export function BodyChart({
     {label: t('body.trend.title'), color: fills.body, shape: 'line'}
   ]
   if (usualRange) {
-    layers.unshift(createUsualRangeLayer(type, usualRange, colors.textMuted, localization))
-    legendItems.push(createUsualRangeLegend(type, usualRange, colors.textMuted, localization))
+    layers.unshift(createUsualRangeLayer(type, usualRange, fills.body, localization))
+    legendItems.push(createUsualRangeLegend(type, usualRange, fills.body, localization))
   }
   if (goalKg !== undefined) {
     const position = getGoalPosition(goalKg, values)
