@@ -1,5 +1,6 @@
 import {bucketMergedSamples, bucketSamples} from '@domain/samples/bucketSamples'
 import {isPlausibleValue} from '@domain/samples/plausibility'
+import {sortByStart} from '@domain/time/intervals'
 
 import {EditableHistory} from '../../dev/health/EditableHistory'
 import type {FakeHealthStoreOptions} from '../../dev/health/FakeHealthStore'
@@ -33,7 +34,7 @@ export class DoubleHistory extends EditableHistory {
     const workoutSamples = this.listRecordedWorkouts(from, to)
       .flatMap(({sourceId, series}) => (series?.heartRate ?? []).map(point => ({...point, type, sourceId})))
       .filter(({sourceId, start, end}) => end >= from && start < to && !keys.has(`${sourceId}-${start}`))
-    return [...samples, ...workoutSamples].sort((first, second) => first.start - second.start)
+    return sortByStart([...samples, ...workoutSamples])
   }
 
   listRecordedWorkouts(from, to) {

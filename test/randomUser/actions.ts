@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native'
+import {bisectRight, cumsum} from 'd3-array'
 
 import {openPath, PATHS_BY_SCREEN, WORKOUT_IDS} from '../deepLinks'
 import {getText} from '../focusedScreen'
@@ -150,9 +151,6 @@ export const ACTIONS = [
 
 export function pickAction(session) {
   const actions = ACTIONS.filter(({isAvailable}) => !isAvailable || isAvailable(session))
-  let remainder = session.random.getUniform(
-    0,
-    actions.reduce((total, {weight}) => total + weight, 0)
-  )
-  return actions.find(({weight}) => (remainder -= weight) < 0)
+  const cumulativeWeights = cumsum(actions, ({weight}) => weight)
+  return actions[bisectRight(cumulativeWeights, session.random.getUniform(0, cumulativeWeights.at(-1)))]
 }

@@ -6,10 +6,10 @@ import {selectUserState, Session} from './Session'
 /** React renders between these pauses, so that a query that depends on an earlier one can start. */
 const PAUSES_MS = [100, 100, 200]
 
-async function runAction(session, trail) {
+async function runAction(session, actionLog) {
   const action = pickAction(session)
-  const step = [`${trail.length + 1}. ${session.screen.route.name}: ${action.name}`]
-  trail.push(step)
+  const step = [`${actionLog.length + 1}. ${session.screen.route.name}: ${action.name}`]
+  actionLog.push(step)
   const previousUserState =
     action.name === 'relaunch' ? session.savedUserState : selectUserState(session.store.getState())
 
@@ -28,12 +28,12 @@ async function runAction(session, trail) {
 export async function runRandomUser({seed, actionCount, isPro}) {
   jest.spyOn(console, 'error').mockClear().mockImplementation()
   const session = new Session(seed, isPro)
-  const trail = []
+  const actionLog = []
   try {
     await session.launchApp()
-    while (trail.length < actionCount) await runAction(session, trail)
+    while (actionLog.length < actionCount) await runAction(session, actionLog)
   } catch (error) {
-    const steps = trail.map(step => step.join(' | ')).join('\n')
+    const steps = actionLog.map(step => step.join(' | ')).join('\n')
     throw new Error(`After these actions of seed ${seed}:\n${steps}\n\n${error.stack}`)
   }
   return session.coverage

@@ -10,15 +10,15 @@ function createValues(norm, recent, {lastDay = TODAY, normDayCount = 28, recentD
   ]
 }
 
-const summarize = (type, values) => summarizeMetric(type, values, TODAY, TODAY)
+const summarizeToday = (type, values) => summarizeMetric(type, values, TODAY, TODAY)
 
 describe('summarizeMetric', () => {
   it('reports a change from exactly 5%', () => {
-    expect(summarize('restingHR', createValues(60, 57))).toMatchObject({kind: 'percentChange', deltaPct: -5})
+    expect(summarizeToday('restingHR', createValues(60, 57))).toMatchObject({kind: 'percentChange', deltaPct: -5})
   })
 
   it('calls a change steady that only rounds to 5%', () => {
-    expect(summarize('hrv', createValues(100, 104.9)).kind).toBe('steady')
+    expect(summarizeToday('hrv', createValues(100, 104.9)).kind).toBe('steady')
   })
 
   it.each([
@@ -26,12 +26,12 @@ describe('summarizeMetric', () => {
     [3, 14, 'insufficientData'],
     [4, 13, 'insufficientData']
   ])('with %i recent and %i earlier days is %s', (recentDayCount, normDayCount, kind) => {
-    expect(summarize('hrv', createValues(50, 60, {recentDayCount, normDayCount})).kind).toBe(kind)
+    expect(summarizeToday('hrv', createValues(50, 60, {recentDayCount, normDayCount})).kind).toBe(kind)
   })
 
   it('leaves out the incomplete total of today', () => {
     const values = [...createValues(5000, 6000, {lastDay: '2027-01-09'}), {day: TODAY, value: 12}]
-    expect(summarize('steps', values).deltaPct).toBe(20)
+    expect(summarizeToday('steps', values).deltaPct).toBe(20)
   })
 
   it('includes the total of an earlier day, which is complete', () => {
@@ -42,19 +42,19 @@ describe('summarizeMetric', () => {
     [0.3, 'degreeChange'],
     [0.29, 'steady']
   ])('calls a skin temperature change of %f degrees %s', (delta, kind) => {
-    expect(summarize('skinTempDelta', createValues(0.01, 0.01 + delta)).kind).toBe(kind)
+    expect(summarizeToday('skinTempDelta', createValues(0.01, 0.01 + delta)).kind).toBe(kind)
   })
 
   it('gives no percentage of a norm of zero', () => {
-    expect(summarize('exerciseMin', createValues(0, 30)).kind).toBe('insufficientData')
+    expect(summarizeToday('exerciseMin', createValues(0, 30)).kind).toBe('insufficientData')
   })
 
   it('gives the trend for a small change of weight', () => {
-    expect(summarize('weight', createValues(80, 80))).toEqual({kind: 'trend', trend: 80, weeklyRate: 0})
+    expect(summarizeToday('weight', createValues(80, 80))).toEqual({kind: 'trend', trend: 80, weeklyRate: 0})
   })
 
   it('gives the percentage for a large change of weight', () => {
-    expect(summarize('weight', createValues(80, 72))).toMatchObject({kind: 'percentChange', deltaPct: -10})
+    expect(summarizeToday('weight', createValues(80, 72))).toMatchObject({kind: 'percentChange', deltaPct: -10})
   })
 })
 
@@ -63,7 +63,7 @@ describe('rankChanges', () => {
     rankChanges(
       Object.entries(recentByType).map(([type, recent]) => ({
         type,
-        summary: summarize(type, createValues(100, recent))
+        summary: summarizeToday(type, createValues(100, recent))
       }))
     ).map(({type}) => type)
 

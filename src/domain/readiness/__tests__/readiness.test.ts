@@ -25,7 +25,7 @@ function createSleep(daysAgo, asleepMin = 480) {
   return {day: shiftDay(TODAY, -daysAgo), start: getTime(daysAgo + 1, 22), end: getTime(daysAgo, 7), asleepMin}
 }
 
-function calculate({hrv = [], restingHR = [], mainSleeps = [], today = TODAY}) {
+function calculateFromSamples({hrv = [], restingHR = [], mainSleeps = [], today = TODAY}) {
   const sourceIds = ['watch', 'ring']
   const series = buildReadinessSeries({
     hrv: {samples: hrv, sourceIds},
@@ -41,42 +41,42 @@ describe('the HRV term', () => {
   it('uses the sample standard deviation of the baseline', () => {
     // The mean is 50, and the sample standard deviation is 10.
     const baseline = [40, 40, 40, 50, 60, 60, 60].map((value, index) => createSample(index + 1, value))
-    expect(calculate({hrv: [...baseline, createSample(0, 70)]}).score).toBe(80)
+    expect(calculateFromSamples({hrv: [...baseline, createSample(0, 70)]}).score).toBe(80)
   })
 
   it('uses a deviation of at least 2 ms', () => {
-    expect(calculate({hrv: [...createBaseline(7, 60), createSample(0, 58)]}).score).toBe(35)
+    expect(calculateFromSamples({hrv: [...createBaseline(7, 60), createSample(0, 58)]}).score).toBe(35)
   })
 
   it('ignores days before the 30-day baseline', () => {
-    expect(calculate({hrv: [...typicalHrv, createSample(31, 200)]}).hrv.baselineMean).toBe(60)
+    expect(calculateFromSamples({hrv: [...typicalHrv, createSample(31, 200)]}).hrv.baselineMean).toBe(60)
   })
 
   it('compares sleep with sleep, whatever the daytime values', () => {
     const hrv = [...typicalHrv, ...createBaseline(10, 30, {hour: 14})]
-    const readiness = calculate({hrv, mainSleeps: range(11).map(daysAgo => createSleep(daysAgo))})
+    const readiness = calculateFromSamples({hrv, mainSleeps: range(11).map(daysAgo => createSleep(daysAgo))})
     expect(readiness).toMatchObject({score: 50, hrv: {window: 'sleep'}})
   })
 
   it('counts a sample before midnight toward the sleep that ends the next morning', () => {
     const hrv = [...createBaseline(10, 60), createSample(1, 62, {hour: 23})]
-    const readiness = calculate({hrv, mainSleeps: range(11).map(daysAgo => createSleep(daysAgo))})
+    const readiness = calculateFromSamples({hrv, mainSleeps: range(11).map(daysAgo => createSleep(daysAgo))})
     expect(readiness.hrv).toMatchObject({window: 'sleep', value: 62})
   })
 
   it('uses the morning window while fewer than 7 nights have HRV', () => {
-    const readiness = calculate({hrv: typicalHrv, mainSleeps: range(7).map(daysAgo => createSleep(daysAgo))})
+    const readiness = calculateFromSamples({hrv: typicalHrv, mainSleeps: range(7).map(daysAgo => createSleep(daysAgo))})
     expect(readiness.hrv.window).toBe('morning')
   })
 
   it('ends the morning window at 08:00 local time on a daylight saving day', () => {
     const todaySamples = [createSample(0, 62, {hour: 8}), createSample(0, 20, {hour: 8, minute: 1})]
-    expect(calculate({hrv: [...createBaseline(10, 60), ...todaySamples]}).hrv.value).toBe(62)
+    expect(calculateFromSamples({hrv: [...createBaseline(10, 60), ...todaySamples]}).hrv.value).toBe(62)
   })
 
   it('uses the second source with its own baseline when the first has no value today', () => {
     const ringSamples = [...createBaseline(7, 90, {sourceId: 'ring'}), createSample(0, 90, {sourceId: 'ring'})]
-    expect(calculate({hrv: [...createBaseline(20, 50), ...ringSamples]})).toMatchObject({
+    expect(calculateFromSamples({hrv: [...createBaseline(20, 50), ...ringSamples]})).toMatchObject({
       score: 50,
       hrv: {sourceName: 'ring'}
     })
@@ -86,37 +86,44 @@ describe('the HRV term', () => {
 describe('the resting heart rate term', () => {
   it('uses a deviation of at least 1 bpm', () => {
     const restingHR = [...createBaseline(7, 55), createSample(0, 57)]
-    expect(calculate({hrv: typicalHrv, restingHR})).toMatchObject({score: 20, isProvisional: false})
+    expect(calculateFromSamples({hrv: typicalHrv, restingHR})).toMatchObject({score: 20, isProvisional: false})
   })
 
   it("makes today's score provisional until the value arrives", () => {
-    expect(calculate({hrv: typicalHrv, restingHR: createBaseline(7, 55)})).toMatchObject({
+    expect(calculateFromSamples({hrv: typicalHrv, restingHR: createBaseline(7, 55)})).toMatchObject({
       score: 50,
       isProvisional: true
     })
   })
 
   it('is not recorded, and the score is final, on a past day', () => {
-    const readiness = calculate({hrv: typicalHrv, restingHR: createBaseline(7, 55), today: shiftDay(TODAY, 1)})
+    const readiness = calculateFromSamples({
+      hrv: typicalHrv,
+      restingHR: createBaseline(7, 55),
+      today: shiftDay(TODAY, 1)
+    })
     expect(readiness).toMatchObject({isProvisional: false, restingHR: {status: 'notRecorded'}})
   })
 
   it('gives no points before it has 7 baseline days', () => {
     const restingHR = [...createBaseline(6, 55), createSample(0, 70)]
-    expect(calculate({hrv: typicalHrv, restingHR})).toMatchObject({score: 50, restingHR: {status: 'calibrating'}})
+    expect(calculateFromSamples({hrv: typicalHrv, restingHR})).toMatchObject({
+      score: 50,
+      restingHR: {status: 'calibrating'}
+    })
   })
 })
 
 describe('without a score', () => {
   it('counts today among the calibration days', () => {
-    expect(calculate({hrv: [...createBaseline(3, 60), createSample(0, 60)]})).toMatchObject({
+    expect(calculateFromSamples({hrv: [...createBaseline(3, 60), createSample(0, 60)]})).toMatchObject({
       status: 'calibrating',
       dayCount: 4
     })
   })
 
   it('reaches 7 calibration days one day before the first score', () => {
-    expect(calculate({hrv: [...createBaseline(6, 60), createSample(0, 60)]})).toMatchObject({
+    expect(calculateFromSamples({hrv: [...createBaseline(6, 60), createSample(0, 60)]})).toMatchObject({
       status: 'calibrating',
       dayCount: 7
     })
@@ -128,20 +135,20 @@ describe('without a score', () => {
       createSample(1, 90, {sourceId: 'ring'}),
       createSample(0, 90, {sourceId: 'ring'})
     ]
-    expect(calculate({hrv})).toMatchObject({status: 'calibrating', dayCount: 2})
+    expect(calculateFromSamples({hrv})).toMatchObject({status: 'calibrating', dayCount: 2})
   })
 
   it('counts the source with the most days when none has a sample today', () => {
     const hrv = [...createBaseline(2, 50), ...createBaseline(5, 90, {sourceId: 'ring'})]
-    expect(calculate({hrv})).toMatchObject({status: 'calibrating', dayCount: 5})
+    expect(calculateFromSamples({hrv})).toMatchObject({status: 'calibrating', dayCount: 5})
   })
 
   it('reports a missing value when a baseline exists', () => {
-    expect(calculate({hrv: createBaseline(7, 60)}).status).toBe('noHrvOnDay')
+    expect(calculateFromSamples({hrv: createBaseline(7, 60)}).status).toBe('noHrvOnDay')
   })
 
   it('reports that there is no HRV at all', () => {
-    expect(calculate({restingHR: createBaseline(20, 55)}).status).toBe('noHrvData')
+    expect(calculateFromSamples({restingHR: createBaseline(20, 55)}).status).toBe('noHrvData')
   })
 })
 
@@ -160,7 +167,8 @@ describe('properties', () => {
         fc.integer({min: 180, max: 700}),
         (baseline, value, rise, asleepMin) => {
           const calculateScore = hrv =>
-            calculate({hrv: [...baseline, createSample(0, hrv)], mainSleeps: [createSleep(0, asleepMin)]}).score
+            calculateFromSamples({hrv: [...baseline, createSample(0, hrv)], mainSleeps: [createSleep(0, asleepMin)]})
+              .score
           expect(calculateScore(value + rise)).toBeGreaterThanOrEqual(calculateScore(value))
         }
       )
@@ -173,7 +181,9 @@ describe('properties', () => {
       .chain(samples => fc.tuple(fc.constant(samples), fc.shuffledSubarray(samples, {minLength: samples.length})))
     fc.assert(
       fc.property(samplesArbitrary, ([samples, shuffled]) => {
-        expect(calculate({hrv: shuffled, restingHR: shuffled})).toEqual(calculate({hrv: samples, restingHR: samples}))
+        expect(calculateFromSamples({hrv: shuffled, restingHR: shuffled})).toEqual(
+          calculateFromSamples({hrv: samples, restingHR: samples})
+        )
       })
     )
   })

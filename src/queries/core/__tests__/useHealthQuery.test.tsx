@@ -31,7 +31,7 @@ async function renderSteps(options = {}) {
     const day = requestedDay ?? today
     const {data, error} = useDailyValues('steps', {firstDay: day, lastDay: day})
     renders.push({day, total: data?.[0]?.value})
-    return {...renders.at(-1), errorCode: error?.code, refresh: useRefreshHealthData()}
+    return {...renders.at(-1), errorCode: error?.code, refreshData: useRefreshHealthData()}
   }
 
   const {result, rerender} = renderHook(useSteps, {
@@ -45,13 +45,13 @@ async function renderSteps(options = {}) {
   })
   await advanceTime()
 
-  async function refresh() {
-    act(() => void result.current.refresh())
+  async function refreshData() {
+    act(() => void result.current.refreshData())
     await advanceTime()
   }
 
   const addSteps = () => services.healthStore.addData({samples: [createSample('steps', 5, `${TODAY} 15:00`)]})
-  return {...services, store, result, rerender, renders, refresh, addSteps}
+  return {...services, store, result, rerender, renders, refreshData, addSteps}
 }
 
 afterEach(() => onlineManager.setOnline(true))
@@ -62,9 +62,9 @@ it('loads without a network', async () => {
 })
 
 it('reads the store again on a refresh', async () => {
-  const {result, refresh, addSteps} = await renderSteps()
+  const {result, refreshData, addSteps} = await renderSteps()
   addSteps()
-  await refresh()
+  await refreshData()
   expect(result.current.total).toBe(145)
 })
 
@@ -72,17 +72,17 @@ it.each([
   ['is pending', {delayMs: 20_000}],
   ['has failed', {readError: 'failed'}]
 ])('keeps the last value when a refresh %s', async (_, behavior) => {
-  const {result, refresh, addSteps, healthStore} = await renderSteps()
+  const {result, refreshData, addSteps, healthStore} = await renderSteps()
   addSteps()
   healthStore.configure(behavior)
-  await refresh()
+  await refreshData()
   expect(result.current.total).toBe(140)
 })
 
 it('hides the last value when access is revoked', async () => {
-  const {result, refresh, healthStore} = await renderSteps()
+  const {result, refreshData, healthStore} = await renderSteps()
   healthStore.configure({deniedReadTypes: ['steps']})
-  await refresh()
+  await refreshData()
   expect(result.current).toMatchObject({total: undefined, errorCode: 'notGranted'})
 })
 
@@ -97,8 +97,8 @@ it('ignores an answer from before a refresh that arrives after it', async () => 
   const {healthStore, clock} = createFakeServices({data: {samples: [createSample('steps', 140, `${TODAY} 12:00`)]}})
   let resolveFirstRead
   jest.spyOn(healthStore, 'queryStatistics').mockReturnValueOnce(new Promise(resolve => (resolveFirstRead = resolve)))
-  const {result, refresh} = await renderSteps({healthStore, clock})
-  await refresh()
+  const {result, refreshData} = await renderSteps({healthStore, clock})
+  await refreshData()
   resolveFirstRead([{start: parseTime(`${TODAY} 00:00`), end: parseTime('2027-01-11 00:00'), value: 1}])
   await advanceTime()
   expect(result.current.total).toBe(140)

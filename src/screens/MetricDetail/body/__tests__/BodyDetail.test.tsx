@@ -129,7 +129,9 @@ describe('BMI', () => {
 })
 
 test('the chart names the usual range of the previous 30 days', async () => {
-  const samples = [71, 73, 71, 73, 71, 73, 72].map((weightKg, index) => createSample('weight', weightKg, index + 1))
+  const samples = [71, 73, 71, 73, 71, 73, 72].map((weightKg, index) =>
+    createMeasurement('weight', weightKg, index + 1)
+  )
   await renderDetail('weight', samples)
   expect(screen.getByText(/^Usual range 71\.0–73\.0$/)).toBeOnTheScreen()
 })
