@@ -7,7 +7,7 @@ import {type TranslationKey, TRANSLATIONS} from './translations'
 /** `count` selects the plural form. A number is written in the locale's format, so pass a year as a string. */
 export type Translate = (key: TranslationKey, values?: Record<string, string | number>) => string
 
-/** CLDR's "one" category. Hermes has no `Intl.PluralRules`. */
+/** CLDR's "one" category. Hermes has no plural rules of its own. */
 function isSingular(language: Language, count: number): boolean {
   if (language === 'ja') return false
   return language === 'fr' || language === 'pt' ? Math.abs(count) < 2 : Math.abs(count) === 1
