@@ -6,13 +6,16 @@ const DAYS = listTrailingDays(120, '2027-03-10')
 
 export const DATED_TYPES = Object.keys(FIRST_VALUES)
 
-/** They lie in the first minute of their day, so that a day has its value as soon as the clock enters it. */
+/**
+ * They lie in the first minute of their day, so that a day has its value as soon as the clock enters it.
+ * The types take turns, so that each has days without a value, on which an earlier one must not show.
+ */
 export function createDatedSamples() {
-  return DATED_TYPES.flatMap(type =>
+  return DATED_TYPES.flatMap((type, typeIndex) =>
     DAYS.map((day, index) => {
       const start = parseTime(`${day} 00:00`)
       return {type, value: FIRST_VALUES[type] + index, start, end: start + 30_000, sourceId: 'watch'}
-    })
+    }).filter((_, dayIndex) => dayIndex % DATED_TYPES.length === typeIndex)
   )
 }
 
