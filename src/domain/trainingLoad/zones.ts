@@ -36,6 +36,10 @@ export function sumZoneDurations({startsMs, endsMs, values}: StepSeries, maxHR: 
 }
 
 /** The active time that the samples cover in each zone. */
-export function calculateZoneDurations(workout: PausableWorkout, heartRatePoints: readonly SeriesPoint[], maxHR: number): ZoneDurations {
+export function calculateZoneDurations(
+  workout: PausableWorkout,
+  heartRatePoints: readonly SeriesPoint[],
+  maxHR: number
+): ZoneDurations {
   return sumZoneDurations(createHeartRateSeries(workout, heartRatePoints), maxHR)
 }

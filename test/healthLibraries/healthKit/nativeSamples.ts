@@ -78,14 +78,12 @@ export function applyQueryOptions(samples, {filter, limit, ascending}) {
 
 export function listQuantitySamples(history, identifier, {filter, unit}) {
   const {toNative} = getUnitConversion(identifier, unit)
-  return history
-    .listAllSamples(getSampleType(identifier), ...getDateRange(filter))
-    .map(record => ({
-      ...toBaseSample(history, record),
-      quantityType: identifier,
-      unit,
-      quantity: toNative(record.value)
-    }))
+  return history.listAllSamples(getSampleType(identifier), ...getDateRange(filter)).map(record => ({
+    ...toBaseSample(history, record),
+    quantityType: identifier,
+    unit,
+    quantity: toNative(record.value)
+  }))
 }
 
 export function listCategorySamples(history, identifier, {filter}) {
