@@ -4,6 +4,8 @@ import {join} from 'node:path'
 import {test} from 'node:test'
 import {PBXCopyFilesBuildPhase, PBXNativeTarget, XcodeProject} from '@bacons/xcode'
 
+import {listFiles} from './listFiles'
+
 const APP_GROUP = 'group.app.tidemark'
 const BUNDLE_IDS = {
   Tidemark: 'app.tidemark',
@@ -63,10 +65,15 @@ test('every target but the phone app compiles all shared sources', () => {
 })
 
 test('every target is in the app group that holds the snapshot', () => {
-  assert.ok(readFileSync('targets/_shared/SnapshotFile.swift', 'utf8').includes(`"${APP_GROUP}"`))
+  assert.ok(readFileSync('targets/_shared/AppGroupFile.swift', 'utf8').includes(`"${APP_GROUP}"`))
   for (const name of Object.keys(BUNDLE_IDS)) {
     assert.ok(readEntitlements(name).includes(`<string>${APP_GROUP}</string>`), name)
   }
+})
+
+test('no Swift file uses UserDefaults, which backups include', () => {
+  const paths = listFiles('*.swift').filter(path => /UserDefaults|@AppStorage/.test(readFileSync(path, 'utf8')))
+  assert.deepEqual(paths, [])
 })
 
 test('no target has the push entitlement', () => {

@@ -5,7 +5,7 @@ import {createNotice, type GeneratedFiles} from './generatedFile'
 import {generateModelFiles} from './models'
 import {generateStringFiles} from './strings'
 
-const SNAPSHOT_FILE_PATH = 'targets/_shared/SnapshotFile.swift'
+const APP_GROUP_FILE_PATH = 'targets/_shared/AppGroupFile.swift'
 
 /** Every native file that follows from another file of the project. */
 export async function generateFiles(): Promise<GeneratedFiles> {
@@ -14,6 +14,6 @@ export async function generateFiles(): Promise<GeneratedFiles> {
     ...generateColorFiles(),
     ...generateStringFiles(),
     // A pod compiles only the files inside its own directory.
-    'modules/widget-bridge/ios/SnapshotFile.swift': `// ${createNotice(SNAPSHOT_FILE_PATH)}\n\n${readFileSync(SNAPSHOT_FILE_PATH, 'utf8')}`
+    'modules/widget-bridge/ios/AppGroupFile.swift': `// ${createNotice(APP_GROUP_FILE_PATH)}\n\n${readFileSync(APP_GROUP_FILE_PATH, 'utf8')}`
   }
 }
