@@ -45,6 +45,13 @@ test('the module declares the three widget receivers', async () => {
   assert.deepEqual(names, ['.TodayWidget', '.TrendsWidget', '.LastWorkoutWidget'])
 })
 
+test('every widget opts out of the lock screen', () => {
+  const categories = listFiles(`${MODULE_DIRECTORY}/res/xml`).map(
+    path => /widgetCategory="(.*)"/.exec(readFileSync(path, 'utf8'))?.[1]
+  )
+  assert.deepEqual(new Set(categories), new Set(['home_screen|not_keyguard']))
+})
+
 for (const [directory, packagePath] of [
   [MODULE_DIRECTORY, 'app/tidemark/widgets'],
   [WEAR_DIRECTORY, 'app/tidemark/wear']
@@ -80,6 +87,13 @@ test('neither app allows backups', async () => {
   for (const directory of ['android/app/src/main', WEAR_DIRECTORY]) {
     assert.equal((await readApplication(directory)).$['android:allowBackup'], 'false', directory)
   }
+})
+
+test('the phone app excludes its storage from device-to-device transfer', async () => {
+  const application = await readApplication('android/app/src/main')
+  const rules = readFileSync('android/app/src/main/res/xml/data_extraction_rules.xml', 'utf8')
+  assert.equal(application.$['android:dataExtractionRules'], '@xml/data_extraction_rules')
+  assert.match(rules, /<device-transfer>\s*<exclude domain="root" path="\."\/>/)
 })
 
 test('Firebase Messaging does not initialize itself', async () => {
