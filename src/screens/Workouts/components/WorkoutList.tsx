@@ -1,19 +1,13 @@
 import {memo, type ReactElement, type ReactNode, useCallback, useMemo} from 'react'
-import {View} from 'react-native'
-import {FlashList} from '@shopify/flash-list'
+import {StyleSheet, View} from 'react-native'
 import {replaceEqualDeep} from '@tanstack/react-query'
 
-import {Divider} from '@components/Divider'
-import {HealthRefreshControl} from '@components/HealthRefreshControl'
-import {useScreenContentStyle} from '@components/Screen'
-import {SectionHeader} from '@components/SectionHeader'
+import {MonthList} from '@components/MonthList'
 import {WorkoutRow} from '@components/WorkoutRow'
 import type {Workout} from '@data/models/workout'
-import {createHistoryItems, type HistoryItem} from '@domain/workoutHistory/listItems'
-import {useLocalization} from '@i18n/localization'
+import {createMonthListItems} from '@domain/time/monthList'
 import {useToday} from '@queries/core/useToday'
-import {RADIUS, SPACING} from '@styles/layout'
-import {createStyles} from '@styles/theme'
+import {SPACING} from '@styles/layout'
 
 import {useVisibleWorkouts} from '../hooks/useVisibleWorkouts'
 
@@ -31,45 +25,20 @@ interface Props {
 const ValueMemoizedRow = memo(WorkoutRow, (previous, next) => replaceEqualDeep(previous, next) === previous)
 
 export function WorkoutList({workouts, title, header, footer, onVisibleChange}: Props): ReactElement {
-  const styles = useStyles()
-  const contentStyle = useScreenContentStyle()
-  const {format} = useLocalization()
   const today = useToday()
-  const items = useMemo(() => createHistoryItems(workouts), [workouts])
+  const items = useMemo(() => createMonthListItems(workouts, ({start}) => start), [workouts])
   const reportVisibleWorkouts = useVisibleWorkouts(items, onVisibleChange)
-
-  const renderItem = useCallback(
-    ({item}: {item: HistoryItem}) =>
-      item.kind === 'month' ? (
-        <View style={styles.month}>
-          <SectionHeader variant="overline" title={title ?? format.date(item.firstDay, 'monthYear')} />
-        </View>
-      ) : (
-        <View style={[styles.row, item.isFirst && styles.firstRow, item.isLast && styles.lastRow]}>
-          <ValueMemoizedRow workout={item.workout} today={today} />
-          {!item.isLast && (
-            <View style={styles.divider}>
-              <Divider />
-            </View>
-          )}
-        </View>
-      ),
-    [styles, title, format, today]
-  )
+  const renderRow = useCallback((workout: Workout) => <ValueMemoizedRow workout={workout} today={today} />, [today])
 
   return (
-    <FlashList
+    <MonthList
       testID="workout-list"
       data={items}
-      renderItem={renderItem}
-      keyExtractor={item => item.key}
-      getItemType={item => item.kind}
-      contentContainerStyle={contentStyle}
-      refreshControl={<HealthRefreshControl />}
+      title={title}
+      getKey={workout => workout.id}
+      renderRow={renderRow}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      // The default would follow a row when the filter changes, and scroll the search field away.
-      maintainVisibleContentPosition={{disabled: true}}
       onViewableItemsChanged={reportVisibleWorkouts}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListFooterComponent={<View style={styles.footer}>{footer}</View>}
@@ -77,13 +46,7 @@ export function WorkoutList({workouts, title, header, footer, onVisibleChange}: 
   )
 }
 
-const useStyles = createStyles(({colors}) => ({
+const styles = StyleSheet.create({
   header: {gap: SPACING.sm},
-  footer: {gap: SPACING.md, paddingTop: SPACING.md},
-  month: {paddingVertical: SPACING.sm},
-  // FlashList ignores a height change of one pixel, so neither the divider nor a late caption may cause one.
-  row: {minHeight: 64, justifyContent: 'center', backgroundColor: colors.surface, paddingHorizontal: SPACING.lg},
-  divider: {position: 'absolute', bottom: 0, left: SPACING.lg, right: SPACING.lg},
-  firstRow: {borderTopLeftRadius: RADIUS.lg, borderTopRightRadius: RADIUS.lg},
-  lastRow: {borderBottomLeftRadius: RADIUS.lg, borderBottomRightRadius: RADIUS.lg}
-}))
+  footer: {gap: SPACING.md, paddingTop: SPACING.md}
+})

@@ -2,12 +2,13 @@ import {useCallback, useEffect, useRef} from 'react'
 import type {ViewToken} from '@shopify/flash-list'
 
 import type {Workout} from '@data/models/workout'
-import type {HistoryItem} from '@domain/workoutHistory/listItems'
+import type {MonthListItem} from '@domain/time/monthList'
 
+type HistoryItem = MonthListItem<Workout>
 type ViewabilityHandler = (change: {viewableItems: ViewToken<HistoryItem>[]}) => void
 
 function selectWorkouts(items: (HistoryItem | undefined)[]): Workout[] {
-  return items.flatMap(item => (item?.kind === 'workout' ? item.workout : []))
+  return items.flatMap(item => (item?.kind === 'row' ? item.value : []))
 }
 
 /** Calls `onChange` with the workouts on screen. The result is FlashList's `onViewableItemsChanged`. */
