@@ -5,28 +5,37 @@ import {Text} from '@components/Text'
 import type {AccentColor} from '@data/models/appearance'
 import {clamp} from '@domain/statistics/clamp'
 import {RADIUS} from '@styles/layout'
+import type {ColorName} from '@styles/palette'
 import {createStyles, useTheme} from '@styles/theme'
 
 const BAR_HEIGHT = 8
 const MARKER_SIZE = 18
-const LABEL_WIDTH = 44
+const LABEL_WIDTH = 48
 
 interface Props {
   /** The scale's minimum, each boundary between two bands, and its maximum. */
   stops: number[]
-  /** One per band. */
-  colors: readonly AccentColor[]
+  /** One per band. Null is a neutral track. */
+  colors: readonly (AccentColor | null)[]
   /** Clamped to the scale. Null shows no marker. */
   value: number | null
   /** The band that is drawn at full strength. */
   activeIndex: number | null
+  markerColor?: ColorName
   formatStop: (stop: number) => string
 }
 
 /** A value on a row of bands, with the boundaries labelled. The text beside it carries the meaning for screen readers. */
-export function BandScale({stops, colors, value, activeIndex, formatStop}: Props): ReactElement {
+export function BandScale({
+  stops,
+  colors,
+  value,
+  activeIndex,
+  markerColor = 'textPrimary',
+  formatStop
+}: Props): ReactElement {
   const styles = useStyles()
-  const {fills} = useTheme()
+  const theme = useTheme()
   const [minimum, maximum] = [stops[0], stops[stops.length - 1]]
   const getFraction = (stop: number): number => (stop - minimum) / (maximum - minimum)
   const toPercent = (fraction: number): DimensionValue => `${fraction * 100}%`
@@ -41,8 +50,8 @@ export function BandScale({stops, colors, value, activeIndex, formatStop}: Props
             {
               left: toPercent(getFraction(stops[index])),
               right: toPercent(1 - getFraction(stops[index + 1])),
-              backgroundColor: fills[color],
-              opacity: index === activeIndex ? 1 : 0.35
+              backgroundColor: color ? theme.fills[color] : theme.colors.surfaceRaised,
+              opacity: !color || index === activeIndex ? 1 : 0.35
             }
           ]}
         />
@@ -58,13 +67,20 @@ export function BandScale({stops, colors, value, activeIndex, formatStop}: Props
           {formatStop(stop)}
         </Text>
       ))}
-      {value !== null && <View style={[styles.marker, {left: toPercent(clamp(getFraction(value), 0.03, 0.97))}]} />}
+      {value !== null && (
+        <View
+          style={[
+            styles.marker,
+            {left: toPercent(clamp(getFraction(value), 0.03, 0.97)), backgroundColor: theme.colors[markerColor]}
+          ]}
+        />
+      )}
     </View>
   )
 }
 
 const useStyles = createStyles(({colors}) => ({
-  scale: {height: MARKER_SIZE + 18, alignSelf: 'stretch'},
+  scale: {height: MARKER_SIZE + 16, alignSelf: 'stretch'},
   band: {
     position: 'absolute',
     top: (MARKER_SIZE - BAR_HEIGHT) / 2,
@@ -80,7 +96,6 @@ const useStyles = createStyles(({colors}) => ({
     marginLeft: -MARKER_SIZE / 2,
     borderRadius: RADIUS.full,
     borderWidth: 3,
-    borderColor: colors.surface,
-    backgroundColor: colors.textPrimary
+    borderColor: colors.surface
   }
 }))
