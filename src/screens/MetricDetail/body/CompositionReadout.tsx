@@ -1,16 +1,13 @@
-import {StyleSheet, View} from 'react-native'
 import type {ReactElement} from 'react'
 
-import {Legend} from '@components/charts/Legend'
 import {formatBucketLabel} from '@components/charts/periodAxis'
 import {type ChartSelection, useSelectedIndex} from '@components/charts/selection'
 import type {Series} from '@components/charts/types'
-import {Text} from '@components/Text'
-import {ValueText} from '@components/ValueText'
+import type {Quantity} from '@i18n/format/quantity'
 import {useLocalization} from '@i18n/localization'
-import {SPACING} from '@styles/layout'
 import {useTheme} from '@styles/theme'
 
+import {SeriesReadout} from '../components/SeriesReadout'
 import type {MetricView} from '../metricView'
 
 interface Props {
@@ -29,41 +26,28 @@ export function CompositionReadout({view: {period, today}, fatMasses, leanMasses
   const selectedIndex = useSelectedIndex(selection)
   const hasSelectedMass = selectedIndex !== null && fatMasses[selectedIndex] !== null
   const index = hasSelectedMass ? selectedIndex : fatMasses.findLastIndex(mass => mass !== null)
-
-  const masses = [
-    {
-      testID: 'fat-mass',
-      label: t('body.composition.fatMass'),
-      color: fills.body,
-      shape: 'line',
-      massKg: fatMasses[index]
-    },
-    {
-      testID: 'lean-mass',
-      label: t('body.composition.leanMass'),
-      color: colors.textSecondary,
-      shape: 'dashedLine',
-      massKg: leanMasses[index]
-    }
-  ] as const
+  const formatMass = (massKg: number | null): Quantity | null =>
+    massKg === null ? null : format.metric('weight', massKg)
 
   return (
-    <View style={styles.readout}>
-      <Text variant="overline">{formatBucketLabel(period, index, today, localization)}</Text>
-      <View style={styles.masses}>
-        {masses.map(({testID, massKg, ...legendItem}) => (
-          <View key={testID} accessible style={styles.mass}>
-            {massKg !== null && <ValueText testID={testID} quantity={format.metric('weight', massKg)} isTabular />}
-            <Legend items={[legendItem]} />
-          </View>
-        ))}
-      </View>
-    </View>
+    <SeriesReadout
+      label={formatBucketLabel(period, index, today, localization)}
+      figures={[
+        {
+          testID: 'fat-mass',
+          quantity: formatMass(fatMasses[index]),
+          label: t('body.composition.fatMass'),
+          color: fills.body,
+          shape: 'line'
+        },
+        {
+          testID: 'lean-mass',
+          quantity: formatMass(leanMasses[index]),
+          label: t('body.composition.leanMass'),
+          color: colors.textSecondary,
+          shape: 'dashedLine'
+        }
+      ]}
+    />
   )
 }
-
-const styles = StyleSheet.create({
-  readout: {gap: SPACING.xs},
-  masses: {flexDirection: 'row', gap: SPACING.md},
-  mass: {flex: 1, gap: SPACING.xxs}
-})
