@@ -3,7 +3,7 @@ import type {ReactElement} from 'react'
 
 import {Card} from '@components/Card'
 import {InlineHealthError} from '@components/InlineHealthError'
-import {Text} from '@components/Text'
+import {SectionHeader} from '@components/SectionHeader'
 import {SPACING} from '@styles/layout'
 
 interface Props {
@@ -16,7 +16,7 @@ interface Props {
 export function CardError({title, error, onRetry}: Props): ReactElement {
   return (
     <Card style={styles.card}>
-      <Text variant="overline">{title}</Text>
+      <SectionHeader variant="card" title={title} />
       <InlineHealthError error={error} onRetry={onRetry} />
     </Card>
   )

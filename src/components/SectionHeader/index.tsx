@@ -6,21 +6,22 @@ import {SPACING} from '@styles/layout'
 
 interface Props {
   title: string
-  /** `overline` heads a group of rows, as in Settings. */
-  variant?: 'titleMedium' | 'overline'
+  /** `overline` heads a group of rows, as in Settings. `card` is an overline inside a card, without the top margin. */
+  variant?: 'titleMedium' | 'overline' | 'card'
   hint?: string
   /** Shown at the trailing edge, such as a badge. */
   children?: ReactNode
 }
 
 export function SectionHeader({title, variant = 'titleMedium', hint, children}: Props): ReactElement {
+  const isInCard = variant === 'card'
   return (
-    <View style={styles.header}>
-      <Text role="heading" variant={variant} style={styles.text}>
+    <View style={[styles.header, !isInCard && styles.outsideCard]}>
+      <Text role="heading" variant={isInCard ? 'overline' : variant} style={styles.text}>
         {title}
       </Text>
       {hint && (
-        <Text variant="bodySmall" color="textMuted" style={styles.text}>
+        <Text variant="bodySmall" color="textMuted" isTabular={isInCard} style={styles.text}>
           {hint}
         </Text>
       )}
@@ -36,8 +37,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.md,
-    rowGap: SPACING.xxs,
-    marginTop: SPACING.md
+    rowGap: SPACING.xxs
   },
+  outsideCard: {marginTop: SPACING.md},
   text: {flexShrink: 1}
 })

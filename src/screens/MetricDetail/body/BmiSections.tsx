@@ -5,6 +5,7 @@ import {Card} from '@components/Card'
 import {Divider} from '@components/Divider'
 import {ListCard} from '@components/ListCard'
 import {ListRow} from '@components/ListRow'
+import {SectionHeader} from '@components/SectionHeader'
 import {Skeleton} from '@components/Skeleton'
 import {StatRow} from '@components/StatRow'
 import {Text} from '@components/Text'
@@ -27,7 +28,7 @@ function ScaleCard({bmi, height}: {bmi: number; height: HealthSample}): ReactEle
   const {t, format} = localization
   return (
     <Card>
-      <Text variant="overline">{t('body.bmi.scale')}</Text>
+      <SectionHeader variant="card" title={t('body.bmi.scale')} />
       <BmiScale bmi={bmi} />
       <Text variant="bodyMedium" color="textSecondary">
         {t('body.bmi.scaleDetail', {height: joinQuantity(formatMeasurement('height', height.value, localization))})}

@@ -1,11 +1,8 @@
 import type {UseQueryResult} from '@tanstack/react-query'
 import type {ReactElement, ReactNode} from 'react'
 
-import {Card} from '@components/Card'
-import {InlineHealthError} from '@components/InlineHealthError'
+import {CardError} from '@components/CardError'
 import {QueryBoundary} from '@components/QueryBoundary'
-
-import {CardHeader} from '../components/CardHeader'
 
 interface Props<Data> {
   /** Names the section in its error card. */
@@ -19,12 +16,7 @@ export function SectionBoundary<Data>({title, ...props}: Props<Data>): ReactElem
   return (
     <QueryBoundary
       {...props}
-      renderError={(error, onRetry) => (
-        <Card>
-          <CardHeader title={title} />
-          <InlineHealthError error={error} onRetry={onRetry} />
-        </Card>
-      )}
+      renderError={(error, onRetry) => <CardError title={title} error={error} onRetry={onRetry} />}
     />
   )
 }

@@ -5,6 +5,7 @@ import {Chart} from '@components/charts/Chart'
 import {formatBucketLabel, getPeriodAxis} from '@components/charts/periodAxis'
 import {type ChartSelection, useChartSelection, useSelectedIndex} from '@components/charts/selection'
 import type {ChartLayer} from '@components/charts/types'
+import {SectionHeader} from '@components/SectionHeader'
 import {Text} from '@components/Text'
 import type {SleepSession} from '@data/models/sleep'
 import {groupByBucket} from '@domain/ranges/buckets'
@@ -15,7 +16,6 @@ import {type Localization, useLocalization} from '@i18n/localization'
 import {useTheme} from '@styles/theme'
 
 import {CardFigure} from '../components/CardFigure'
-import {CardHeader} from '../components/CardHeader'
 import type {MetricView} from '../metricView'
 
 function formatSchedule(schedule: SleepSchedule | null, {t, format}: Localization): string {
@@ -39,7 +39,8 @@ function ScheduleReadout({view, periodSchedule, bucketSchedules, selection}: Rea
 
   return (
     <>
-      <CardHeader
+      <SectionHeader
+        variant="card"
         title={t('sleep.schedule.title')}
         hint={index === null ? undefined : formatBucketLabel(view.period, index, view.today, localization)}
       />

@@ -6,6 +6,7 @@ import {convertSeries, getMetricAxis} from '@components/charts/metricAxis'
 import {formatBucketLabel, getPeriodAxis} from '@components/charts/periodAxis'
 import {type ChartSelection, useChartSelection, useSelectedIndex} from '@components/charts/selection'
 import type {Series} from '@components/charts/types'
+import {SectionHeader} from '@components/SectionHeader'
 import {Text} from '@components/Text'
 import {getBucketMeans} from '@domain/ranges/buckets'
 import {hasDailyBuckets} from '@domain/ranges/periods'
@@ -15,7 +16,6 @@ import {useLocalization} from '@i18n/localization'
 import {useTheme} from '@styles/theme'
 
 import {CardFigure} from '../components/CardFigure'
-import {CardHeader} from '../components/CardHeader'
 import type {SleepCardProps} from './sleepView'
 
 /** Keeps a debt of a few minutes from filling the chart. */
@@ -36,7 +36,7 @@ function DebtReadout({view: {period, day, today}, sleepDays, means, selection}: 
     const meanMin = means[index]
     return (
       <>
-        <CardHeader title={title} hint={formatBucketLabel(period, index, today, localization)} />
+        <SectionHeader variant="card" title={title} hint={formatBucketLabel(period, index, today, localization)} />
         <CardFigure
           testID="sleep-debt"
           quantity={meanMin === null ? null : format.duration(meanMin)}
@@ -54,7 +54,7 @@ function DebtReadout({view: {period, day, today}, sleepDays, means, selection}: 
       : format.relativeDay(displayedDay, today)
   return (
     <>
-      <CardHeader title={title} hint={hint} />
+      <SectionHeader variant="card" title={title} hint={hint} />
       <CardFigure
         testID="sleep-debt"
         quantity={nightCount > 0 ? format.duration(debtMin) : null}

@@ -2,11 +2,11 @@ import type {ReactElement} from 'react'
 
 import {Chart} from '@components/charts/Chart'
 import {type ChartSelection, useChartSelection, useSelectedIndex} from '@components/charts/selection'
+import {SectionHeader} from '@components/SectionHeader'
 import type {SleepSegment, SleepSession} from '@data/models/sleep'
 import {type Localization, useLocalization} from '@i18n/localization'
 import {useTheme} from '@styles/theme'
 
-import {CardHeader} from '../components/CardHeader'
 import {listStages, STAGE_COLORS} from './stages'
 
 const ROW_HEIGHT = 26
@@ -28,7 +28,7 @@ function StageReadout({session, nightLabel, selection}: Props & {selection: Char
   const localization = useLocalization()
   const index = useSelectedIndex(selection)
   const hint = index === null ? nightLabel : describeSegment(session.segments[index], localization)
-  return <CardHeader title={localization.t('sleep.stages.title')} hint={hint} />
+  return <SectionHeader variant="card" title={localization.t('sleep.stages.title')} hint={hint} />
 }
 
 export function StageChart({session, nightLabel}: Props): ReactElement {

@@ -2,13 +2,13 @@ import type {ReactElement} from 'react'
 
 import {Card} from '@components/Card'
 import {Divider} from '@components/Divider'
+import {SectionHeader} from '@components/SectionHeader'
 import {Text} from '@components/Text'
 import type {SleepDay, SleepSession} from '@data/models/sleep'
 import {listStageTotals} from '@domain/sleep/sleepDurations'
 import {type Localization, useLocalization} from '@i18n/localization'
 import {useTheme} from '@styles/theme'
 
-import {CardHeader} from '../components/CardHeader'
 import {DurationRow} from './DurationRow'
 import {formatNight, type SleepCardProps, useSelectedSleepDay} from './sleepView'
 import {StageChart} from './StageChart'
@@ -58,7 +58,7 @@ export function StagesCard({view, sleepDays}: SleepCardProps): ReactElement | nu
           {naps.length > 0 && <Divider />}
         </>
       ) : (
-        <CardHeader title={t('sleep.stages.title')} hint={nightLabel} />
+        <SectionHeader variant="card" title={t('sleep.stages.title')} hint={nightLabel} />
       )}
       {naps.map(nap => (
         <DurationRow

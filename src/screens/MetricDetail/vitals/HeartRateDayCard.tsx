@@ -3,6 +3,7 @@ import type {ReactElement} from 'react'
 import {Card} from '@components/Card'
 import {renderInlineError} from '@components/InlineHealthError'
 import {QueryBoundary} from '@components/QueryBoundary'
+import {SectionHeader} from '@components/SectionHeader'
 import {Skeleton} from '@components/Skeleton'
 import type {DayKey} from '@data/models/time'
 import {useLocalization} from '@i18n/localization'
@@ -10,7 +11,6 @@ import {useToday} from '@queries/core/useToday'
 import {useHeartRateSlots} from '@queries/metrics/useHeartRateSlots'
 
 import {CardFigure} from '../components/CardFigure'
-import {CardHeader} from '../components/CardHeader'
 import {HeartRateDayChart} from './HeartRateDayChart'
 
 export function HeartRateDayCard({day, sourceId}: {day: DayKey; sourceId?: string}): ReactElement {
@@ -19,7 +19,7 @@ export function HeartRateDayCard({day, sourceId}: {day: DayKey; sourceId?: strin
 
   return (
     <Card testID="heart-rate-day">
-      <CardHeader title={t('sleep.heartRateDay.title')} hint={format.relativeDay(day, today)} />
+      <SectionHeader variant="card" title={t('sleep.heartRateDay.title')} hint={format.relativeDay(day, today)} />
       <QueryBoundary
         query={useHeartRateSlots(day, sourceId)}
         skeleton={

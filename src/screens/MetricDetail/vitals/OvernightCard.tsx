@@ -5,6 +5,7 @@ import {Badge} from '@components/Badge'
 import {Card} from '@components/Card'
 import {renderInlineError} from '@components/InlineHealthError'
 import {QueryBoundary} from '@components/QueryBoundary'
+import {SectionHeader} from '@components/SectionHeader'
 import {Skeleton} from '@components/Skeleton'
 import {Text} from '@components/Text'
 import {TypicalRangeBar} from '@components/TypicalRangeBar'
@@ -18,7 +19,6 @@ import {useOvernightVital} from '@queries/sleep/useOvernightVitals'
 import {SPACING} from '@styles/layout'
 
 import {CardFigure} from '../components/CardFigure'
-import {CardHeader} from '../components/CardHeader'
 import {formatNight} from '../sleep/sleepView'
 
 /** The two stores record different HRV statistics. */
@@ -75,7 +75,7 @@ export function OvernightCard({type, day, sourceId}: Props): ReactElement {
 
   return (
     <Card testID="overnight-card">
-      <CardHeader title={getTitle()} hint={formatNight(day, today, localization)} />
+      <SectionHeader variant="card" title={getTitle()} hint={formatNight(day, today, localization)} />
       <QueryBoundary
         query={useOvernightVital(type, day, sourceId)}
         skeleton={

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native'
 import {Chart} from '@components/charts/Chart'
 import {type ChartSelection, useChartSelection, useSelectedIndex} from '@components/charts/selection'
 import {Chip} from '@components/Chip'
+import {SectionHeader} from '@components/SectionHeader'
 import {Text} from '@components/Text'
 import {ValueText} from '@components/ValueText'
 import {ACTIVITIES, type ActivityType} from '@data/models/activityTable'
@@ -53,10 +54,7 @@ export function WeeklyChart({activityType, weeks, hasDistance}: Props): ReactEle
 
   return (
     <>
-      <View style={styles.header}>
-        <Text role="heading" variant="titleSmall">
-          {t('workouts.weekly.title')}
-        </Text>
+      <SectionHeader variant="card" title={t('workouts.weekly.title')}>
         {hasDistance && (
           <View role="radiogroup" style={styles.measures}>
             {WEEKLY_MEASURES.map(option => (
@@ -72,7 +70,7 @@ export function WeeklyChart({activityType, weeks, hasDistance}: Props): ReactEle
             ))}
           </View>
         )}
-      </View>
+      </SectionHeader>
       <WeekReadout weeks={weeks} series={series} selection={selection} />
       <Chart
         testID="weekly-chart"
@@ -93,13 +91,5 @@ export function WeeklyChart({activityType, weeks, hasDistance}: Props): ReactEle
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-    marginBottom: -SPACING.sm
-  },
   measures: {flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: SPACING.xs}
 })
