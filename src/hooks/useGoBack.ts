@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native'
 
-/** Goes back. Only a deep link before onboarding leaves nothing to go back to, since Tabs is the root of every other. */
+/** Goes back. Only a screen that was open when onboarding ended has none below it, and gives way to the tabs. */
 export function useGoBack(): () => void {
   const navigation = useNavigation()
-  return () => (navigation.canGoBack() ? navigation.goBack() : navigation.reset({routes: [{name: 'Onboarding'}]}))
+  return () => (navigation.canGoBack() ? navigation.goBack() : navigation.reset({routes: [{name: 'Tabs'}]}))
 }

@@ -6,7 +6,7 @@ import {useReducedMotion} from 'react-native-reanimated'
 import {useAppSelector} from '@store/hooks'
 import {useTheme} from '@styles/theme'
 
-import {LINKING} from './linking'
+import {createLinking} from './linking'
 import {STACK_ROUTES} from './routes'
 import {Tabs} from './Tabs'
 import type {RootStackParamList} from './types'
@@ -26,7 +26,7 @@ export function RootNavigator(): ReactElement {
 
   return (
     <NavigationContainer
-      linking={LINKING}
+      linking={createLinking(routes, hasCompletedOnboarding)}
       theme={{...baseTheme, colors: {...baseTheme.colors, background: colors.background}}}>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {hasCompletedOnboarding && <Stack.Screen name="Tabs" component={Tabs} />}
