@@ -39,7 +39,11 @@ const createPlatformProject = platform => ({
   transform: {'\\.mjs$': 'babel-jest'},
   testPathIgnorePatterns: [DOMAIN_DIRECTORY, '<rootDir>/scripts/'],
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
-  setupFilesAfterEnv: ['<rootDir>/test/setupPropertyTests.js', '<rootDir>/test/setupReactNative.js']
+  setupFilesAfterEnv: [
+    '<rootDir>/test/setupPropertyTests.js',
+    '<rootDir>/test/setupReactNative.js',
+    '<rootDir>/test/setupConsole.js'
+  ]
 })
 
 // These directories import no native module, so one run covers both platforms.
