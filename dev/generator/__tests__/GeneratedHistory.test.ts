@@ -95,8 +95,8 @@ it('has at least 3,000 workouts in ten years', () => {
   expect(createHistory(HISTORY_DAY_COUNTS.tenYears).listWorkouts(0, REFERENCE_TIME).length).toBeGreaterThan(3000)
 })
 
-it('has at least 150,000 heart rate samples in the first of ten years', () => {
-  const history = createHistory(HISTORY_DAY_COUNTS.tenYears)
+it('has at least 1.5 million heart rate samples in ten years', () => {
+  const samples = createHistory(HISTORY_DAY_COUNTS.tenYears).listSamples('heartRate', 0, REFERENCE_TIME)
 
-  expect(history.listSamples('heartRate', history.start, history.start + 365 * DAY_MS).length).toBeGreaterThan(150_000)
+  expect(samples.length).toBeGreaterThan(1_500_000)
 })
