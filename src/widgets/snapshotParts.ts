@@ -7,7 +7,7 @@ import type {DayKey} from '@data/models/time'
 import type {Workout} from '@data/models/workout'
 import type {MetricChange} from '@domain/metrics/summary'
 import type {Readiness} from '@domain/readiness/readiness'
-import {toDayKey} from '@domain/time/days'
+import {shiftDay, toDayKey} from '@domain/time/days'
 import {joinQuantity, type Quantity} from '@i18n/format/quantity'
 import type {Localization} from '@i18n/localization'
 import {describeChange, formatSummary} from '@i18n/metricSummary'
@@ -32,11 +32,13 @@ function describeReading(
   {reading}: MetricContent,
   today: DayKey,
   {t, format}: Localization
-): Pick<SnapshotMetric, 'value' | 'caption'> {
+): Pick<SnapshotMetric, 'value' | 'caption' | 'staleCaption'> {
   switch (reading?.kind) {
     case 'value': {
       const {value, day} = reading.value
-      return {value, caption: day === today ? undefined : format.relativeDay(day, today)}
+      if (day === today) return {value}
+      const staleCaption = day === shiftDay(today, -1) ? format.date(day, 'dayMonth') : undefined
+      return {value, caption: format.relativeDay(day, today), staleCaption}
     }
     case 'shortSleep':
     case 'inBed':
@@ -54,7 +56,7 @@ function describeReading(
 /** `value` and `unit` are canonical. `parts` is in the user's units. */
 export function buildMetric(content: MetricContent, today: DayKey, localization: Localization): SnapshotMetric {
   const {type} = content
-  const {value, caption} = describeReading(content, today, localization)
+  const {value, caption, staleCaption} = describeReading(content, today, localization)
   return {
     type,
     value,
@@ -62,6 +64,7 @@ export function buildMetric(content: MetricContent, today: DayKey, localization:
     label: localization.t(`common.metric.${type}`),
     parts: value === undefined ? [] : toParts(localization.format.metric(type, value)),
     caption,
+    staleCaption,
     color: getColor(METRICS[type].color),
     url: createLink(`metrics/${type}`)
   }

@@ -22,6 +22,8 @@ const metricSchema = z.object({
   label: z.string(),
   parts: z.array(valuePartSchema),
   caption: z.string().optional(),
+  /** Replaces a `caption` of "Yesterday" from `staleAt` on. */
+  staleCaption: z.string().optional(),
   color: colorSchema,
   url: z.string()
 })

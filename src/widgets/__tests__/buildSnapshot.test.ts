@@ -55,6 +55,10 @@ it('dates a measurement from an earlier day', () => {
   expect(createSnapshot({star: createMetric('weight', 72.5, '2027-01-09')}).star.caption).toBe('Yesterday')
 })
 
+it('replaces "Yesterday" with the date in the stale state', () => {
+  expect(createSnapshot({star: createMetric('weight', 72.5, '2027-01-09')}).star.staleCaption).toBe('9 Jan')
+})
+
 it('labels a night with only time in bed', () => {
   const {star} = createSnapshot({star: {type: 'sleep', reading: {kind: 'inBed', minutes: 480}}})
   expect(star).toMatchObject({parts: [{value: '8', unit: 'h'}], caption: 'Time in bed only'})
