@@ -16,7 +16,7 @@ const APP_GROUP = 'group.app.tidemark'
 const WEAR_PROJECT = "include ':wear'\nproject(':wear').projectDir = new File(rootDir, '../wear')\n"
 
 /** expo-notifications bundles Firebase Messaging, which would otherwise register the phone with Google at launch. */
-const FIREBASE_SWITCHES = [
+const FIREBASE_FLAGS = [
   'firebase_messaging_auto_init_enabled',
   'firebase_analytics_collection_enabled',
   'firebase_data_collection_default_enabled'
@@ -37,9 +37,7 @@ function withoutPushEntitlement(config) {
 function withoutFirebaseAutoInitialization(config) {
   return withAndroidManifest(config, modConfig => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults)
-    FIREBASE_SWITCHES.forEach(name =>
-      AndroidConfig.Manifest.addMetaDataItemToMainApplication(application, name, 'false')
-    )
+    FIREBASE_FLAGS.forEach(name => AndroidConfig.Manifest.addMetaDataItemToMainApplication(application, name, 'false'))
     return modConfig
   })
 }
@@ -52,8 +50,8 @@ function withWearProject(config) {
 }
 
 /**
- * @bacons/apple-targets adds `targets/_shared` to every target and also lists its files as membership exceptions,
- * which Xcode reads as exclusions. This keeps the files in the three targets and out of the phone app.
+ * @bacons/apple-targets adds `targets/_shared` to the phone app too, whose deployment target is too low for those
+ * files. This removes it there, along with the group's membership exceptions.
  */
 function withSharedSources(config) {
   return withFinalizedMod(config, [

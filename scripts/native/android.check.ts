@@ -4,8 +4,8 @@ import {basename, dirname} from 'node:path'
 import {test} from 'node:test'
 import {AndroidConfig, XML} from 'expo/config-plugins'
 
-import {SHARED_ANDROID_DIRECTORY} from './generatedFile'
 import {listFiles} from './listFiles'
+import {SHARED_ANDROID_DIRECTORY} from './rendering'
 
 const MODULE_DIRECTORY = 'modules/widget-bridge/android/src/main'
 const WEAR_DIRECTORY = 'wear/src/main'

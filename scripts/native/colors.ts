@@ -6,34 +6,24 @@ import {
   renderAndroidResources,
   SHARED_ANDROID_DIRECTORY,
   toAndroidResourceName
-} from './generatedFile'
+} from './rendering'
 
 const SOURCE = 'src/styles/palette.ts'
-const COLOR_NAMES: ColorName[] = [
-  'surface',
-  'surfaceRaised',
-  'border',
-  'textPrimary',
-  'textSecondary',
-  'textMuted',
-  'accent',
-  'warning',
-  'energy',
-  'exercise',
-  'body',
-  'heart',
-  'sleep'
-]
+const SHARED_COLORS: ColorName[] = ['surface', 'textPrimary', 'textSecondary', 'textMuted', 'accent', 'warning']
+/** For the icon tiles and the images in the widget picker. */
+const ANDROID_COLORS: ColorName[] = ['surfaceRaised', 'border', 'energy', 'exercise', 'body', 'heart', 'sleep']
 
 function renderSwiftPalette(): string {
-  const constants = COLOR_NAMES.map(
+  const constants = SHARED_COLORS.map(
     name => `  static let ${name} = SnapshotColor(dark: "${DARK_PALETTE[name]}", light: "${LIGHT_PALETTE[name]}")`
   )
   return [`// ${createNotice(SOURCE)}`, '', 'enum Palette {', ...constants, '}', ''].join('\n')
 }
 
 function renderAndroidColors(palette: Palette): string {
-  const elements = COLOR_NAMES.map(name => `<color name="${toAndroidResourceName(name)}">${palette[name]}</color>`)
+  const elements = [...SHARED_COLORS, ...ANDROID_COLORS].map(
+    name => `<color name="${toAndroidResourceName(name)}">${palette[name]}</color>`
+  )
   return renderAndroidResources(SOURCE, elements)
 }
 

@@ -1,8 +1,8 @@
 import {readFileSync} from 'node:fs'
 
 import {generateColorFiles} from './colors'
-import {createNotice, type GeneratedFiles} from './generatedFile'
 import {generateModelFiles} from './models'
+import {createNotice, type GeneratedFiles} from './rendering'
 import {generateStringFiles} from './strings'
 
 const APP_GROUP_FILE_PATH = 'targets/_shared/AppGroupFile.swift'

@@ -3,7 +3,7 @@ import {zodToJsonSchema} from 'zod-to-json-schema'
 
 import {SNAPSHOT_DEFINITIONS, SNAPSHOT_VERSION, widgetSnapshotSchema} from '@data/models/snapshot'
 
-import {createNotice, type GeneratedFiles, SHARED_ANDROID_DIRECTORY} from './generatedFile'
+import {createNotice, type GeneratedFiles, SHARED_ANDROID_DIRECTORY} from './rendering'
 
 const HEADER = `// ${createNotice('src/data/models/snapshot.ts')}`
 

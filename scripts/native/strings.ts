@@ -1,12 +1,7 @@
 import {type Language, LANGUAGES} from '@data/models/config'
 import {createTranslator} from '@i18n/createTranslator'
 
-import {
-  type GeneratedFiles,
-  renderAndroidResources,
-  SHARED_ANDROID_DIRECTORY,
-  toAndroidResourceName
-} from './generatedFile'
+import {type GeneratedFiles, renderAndroidResources, SHARED_ANDROID_DIRECTORY, toAndroidResourceName} from './rendering'
 
 /** The texts that show before any snapshot exists. */
 const KEYS = [
