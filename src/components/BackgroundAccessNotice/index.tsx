@@ -1,6 +1,7 @@
 import {type ReactElement, useState} from 'react'
 
-import {PermissionNotice} from '@components/PermissionNotice'
+import {Button} from '@components/Button'
+import {StateView} from '@components/StateView'
 import {useOpenAccessSettings} from '@hooks/useOpenAccessSettings'
 import {useRequestBackgroundAccess} from '@hooks/useRequestBackgroundAccess'
 import {useLocalization} from '@i18n/localization'
@@ -16,12 +17,12 @@ export function BackgroundAccessNotice({message}: {message: string}): ReactEleme
 
   if (status?.availability !== 'available' || status.canReadInBackground) return null
   return (
-    <PermissionNotice
-      icon="sync-off"
-      title={t('widgets.backgroundAccess.title')}
-      message={message}
-      actionLabel={t(isRefused ? 'common.openSettings' : 'widgets.backgroundAccess.allow')}
-      onPress={isRefused ? openAccessSettings : async () => setIsRefused(!(await requestAccess()))}
-    />
+    <StateView icon="sync-off" color="warning" title={t('widgets.backgroundAccess.title')} message={message}>
+      <Button
+        variant="secondary"
+        label={t(isRefused ? 'common.openSettings' : 'widgets.backgroundAccess.allow')}
+        onPress={isRefused ? openAccessSettings : async () => setIsRefused(!(await requestAccess()))}
+      />
+    </StateView>
   )
 }

@@ -22,7 +22,7 @@ interface Props {
 export function StateView({icon, color = 'accent', title, message, children, testID}: Props): ReactElement {
   return (
     <Card style={styles.card}>
-      <View style={styles.summary}>
+      <View aria-live="polite" style={styles.summary}>
         <IconTile icon={icon} color={color} size={52} />
         <Text testID={testID} role="heading" variant="titleMedium" align="center" style={styles.title}>
           {title}
@@ -37,7 +37,7 @@ export function StateView({icon, color = 'accent', title, message, children, tes
 }
 
 const styles = StyleSheet.create({
-  card: {padding: SPACING.xl},
+  card: {paddingTop: SPACING.xl},
   summary: {alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.xs},
   title: {marginTop: SPACING.xs}
 })

@@ -1,12 +1,13 @@
 import type {ReactElement} from 'react'
 
 import {BackgroundAccessNotice} from '@components/BackgroundAccessNotice'
+import {Button} from '@components/Button'
 import {Disclaimer} from '@components/Disclaimer'
 import {ListCard} from '@components/ListCard'
-import {PermissionNotice} from '@components/PermissionNotice'
 import {Screen} from '@components/Screen'
 import {ScreenHeader} from '@components/ScreenHeader'
 import {SectionHeader} from '@components/SectionHeader'
+import {StateView} from '@components/StateView'
 import {SwitchRow} from '@components/SwitchRow'
 import {Text} from '@components/Text'
 import {useLocalization} from '@i18n/localization'
@@ -42,13 +43,13 @@ export function StressAlertsScreen(): ReactElement {
         />
       </ListCard>
       {areNotificationsRefused && (
-        <PermissionNotice
+        <StateView
           icon="bell-off-outline"
+          color="warning"
           title={t('widgets.stress.notificationsRefused.title')}
-          message={t('widgets.stress.notificationsRefused.message')}
-          actionLabel={t('common.openSettings')}
-          onPress={() => notifications.openSettings()}
-        />
+          message={t('widgets.stress.notificationsRefused.message')}>
+          <Button variant="secondary" label={t('common.openSettings')} onPress={() => notifications.openSettings()} />
+        </StateView>
       )}
       {isOn && <BackgroundAccessNotice message={t('widgets.stress.backgroundRefused')} />}
 
