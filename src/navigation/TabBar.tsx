@@ -36,7 +36,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactEle
             onPress={() => openTab(index)}
             style={styles.tab}>
             <Icon name={icon} size={24} color={color} />
-            <Text variant="labelSmall" weight="semiBold" color={color} maxFontSizeMultiplier={1.4}>
+            <Text variant="labelSmall" weight="semiBold" color={color} maxFontSizeMultiplier={1.25}>
               {t(`common.tab.${name}`)}
             </Text>
           </Touchable>
@@ -47,6 +47,12 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactEle
 }
 
 const useStyles = createStyles(({colors}) => ({
-  bar: {flexDirection: 'row', backgroundColor: colors.background, borderTopWidth: 1, borderTopColor: colors.border},
+  bar: {
+    flexDirection: 'row',
+    paddingHorizontal: SPACING.xs,
+    backgroundColor: colors.background,
+    borderTopWidth: 1,
+    borderTopColor: colors.border
+  },
   tab: {flex: 1, alignItems: 'center', gap: SPACING.xxs, paddingVertical: SPACING.sm}
 }))

@@ -6,6 +6,7 @@ import {ProMark} from '@components/ProMark'
 import {Text} from '@components/Text'
 import {Touchable} from '@components/Touchable'
 import type {IconName} from '@data/models/appearance'
+import {useIsLargeText} from '@hooks/useIsLargeText'
 import {useLocalization} from '@i18n/localization'
 import {RADIUS, SPACING} from '@styles/layout'
 import type {ColorName} from '@styles/palette'
@@ -23,6 +24,7 @@ interface Props {
   onPress: () => void
   /** A screen has at most one `primary` button. */
   variant?: keyof typeof VARIANTS
+  /** Left out at large text sizes, where long words need the width. */
   icon?: IconName
   isDisabled?: boolean
   /** Shows a spinner and ignores presses. */
@@ -36,6 +38,7 @@ export function Button(props: Props): ReactElement {
   const {label, onPress, variant = 'primary', icon, isDisabled, isBusy, hasProMark, style, testID} = props
   const {colors} = useTheme()
   const {t} = useLocalization()
+  const isLargeText = useIsLargeText()
   const {background, text} = VARIANTS[variant]
   const textColor = isDisabled ? 'textMuted' : text
   return (
@@ -50,7 +53,8 @@ export function Button(props: Props): ReactElement {
         background && [styles.filled, {backgroundColor: colors[isDisabled ? 'surfaceRaised' : background]}],
         style
       ]}>
-      {isBusy ? <ActivityIndicator color={colors[textColor]} /> : icon && <Icon name={icon} color={textColor} />}
+      {isBusy && <ActivityIndicator color={colors[textColor]} />}
+      {icon && !isBusy && !isLargeText && <Icon name={icon} color={textColor} />}
       <Text variant={background ? 'titleMedium' : 'titleSmall'} color={textColor} align="center" style={styles.label}>
         {label}
       </Text>
@@ -66,8 +70,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.sm,
     borderRadius: RADIUS.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm
+    padding: SPACING.sm
   },
   filled: {minHeight: 52},
   label: {flexShrink: 1}

@@ -7,9 +7,8 @@ import {createStyles} from '@styles/theme'
 
 interface Props {
   children: ReactNode
-  /** Makes the whole card one control, whose label is its text . */
+  /** Makes the whole card one control, whose label is its text. */
   onPress?: () => void
-
   style?: StyleProp<ViewStyle>
   testID?: string
 }

@@ -7,7 +7,6 @@ import {Touchable} from '@components/Touchable'
 interface Props {
   label: string
   onPress: () => void
-
   testID?: string
 }
 

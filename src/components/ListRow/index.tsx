@@ -20,6 +20,8 @@ export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checke
   value?: string
   /** Replaces the chevron that a pressable row has. */
   trailing?: ReactNode
+  /** At large text sizes, moves `trailing` below a text that needs the whole width. */
+  canTrailingWrap?: boolean
   hasProMark?: boolean
   /** A bold title, for rows of data as opposed to settings. */
   isEmphasized?: boolean
@@ -27,8 +29,21 @@ export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checke
 }
 
 export function ListRow(props: ListRowProps): ReactElement {
-  const {title, subtitle, icon, color = 'accent', value, trailing, hasProMark, isEmphasized, ...pressableProps} = props
+  const {
+    title,
+    subtitle,
+    icon,
+    color = 'accent',
+    value,
+    trailing,
+    canTrailingWrap,
+    hasProMark,
+    isEmphasized,
+    ...pressableProps
+  } = props
   const isLargeText = useIsLargeText()
+  const shouldWrap = canTrailingWrap && isLargeText
+  const rowStyle = [styles.row, shouldWrap && styles.wrappingRow]
   const valueText = value !== undefined && (
     <Text
       variant="bodyMedium"
@@ -41,7 +56,7 @@ export function ListRow(props: ListRowProps): ReactElement {
   const content = (
     <>
       {icon && !isLargeText && <IconTile icon={icon} color={color} size={subtitle ? 36 : 32} />}
-      <View style={styles.text}>
+      <View style={shouldWrap ? styles.wrappingText : styles.text}>
         <Text variant={isEmphasized ? 'titleSmall' : 'bodyLarge'}>{title}</Text>
         {subtitle && (
           <Text variant="bodySmall" color="textMuted">
@@ -58,13 +73,13 @@ export function ListRow(props: ListRowProps): ReactElement {
 
   if (props.onPress) {
     return (
-      <Touchable {...pressableProps} style={styles.row}>
+      <Touchable {...pressableProps} style={rowStyle}>
         {content}
       </Touchable>
     )
   }
   return (
-    <View testID={props.testID} style={styles.row}>
+    <View testID={props.testID} style={rowStyle}>
       {content}
     </View>
   )
@@ -72,6 +87,9 @@ export function ListRow(props: ListRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: 56, paddingVertical: SPACING.md},
+  wrappingRow: {flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: SPACING.xs},
   text: {flex: 1, gap: 1},
+  // Its own width decides whether the row wraps.
+  wrappingText: {flexGrow: 1, flexShrink: 1, gap: 1},
   value: {maxWidth: '40%'}
 })

@@ -3,13 +3,14 @@ import {KeyboardAvoidingView, ScrollView, type ScrollViewProps, View} from 'reac
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs'
 import {useSafeAreaInsets} from 'react-native-safe-area-context'
 
+import {useIsLargeText} from '@hooks/useIsLargeText'
 import {SCREEN_MARGIN, SPACING} from '@styles/layout'
 import {createStyles} from '@styles/theme'
 
 interface Props extends Pick<ScrollViewProps, 'refreshControl' | 'testID'> {
   /** A ScreenHeader or TabHeader. It is fixed while the content scrolls. */
   header?: ReactNode
-  /** Stays above the keyboard and the home indicator. */
+  /** Stays above the keyboard and the home indicator. At large text sizes it scrolls, since it would hide the content. */
   footer?: ReactNode
   /** Drawn behind everything, under the status bar too. */
   backdrop?: ReactNode
@@ -43,22 +44,27 @@ export function Screen({
   const {top} = useSafeAreaInsets()
   const bottomInset = useBottomInset()
   const contentStyle = useScreenContentStyle()
+  const isLargeText = useIsLargeText()
+  const hasFixedFooter = Boolean(footer) && !(isScrollable && isLargeText)
   return (
     <KeyboardAvoidingView testID={testID} behavior="padding" style={styles.screen}>
       {backdrop}
       <View style={{paddingTop: top}}>{header}</View>
       {isScrollable ? (
         <ScrollView
-          contentContainerStyle={[styles.content, contentStyle, Boolean(footer) && styles.contentAboveFooter]}
+          contentContainerStyle={[styles.content, contentStyle, hasFixedFooter && styles.contentAboveFooter]}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           refreshControl={refreshControl}>
           {children}
+          {footer && !hasFixedFooter && <View style={styles.scrollingFooter}>{footer}</View>}
         </ScrollView>
       ) : (
         <View style={styles.body}>{children}</View>
       )}
-      {footer && <View style={[styles.footer, {paddingBottom: Math.max(bottomInset, SPACING.lg)}]}>{footer}</View>}
+      {hasFixedFooter && (
+        <View style={[styles.fixedFooter, {paddingBottom: Math.max(bottomInset, SPACING.lg)}]}>{footer}</View>
+      )}
     </KeyboardAvoidingView>
   )
 }
@@ -68,5 +74,6 @@ const useStyles = createStyles(({colors}) => ({
   body: {flex: 1},
   content: {flexGrow: 1, gap: SPACING.md},
   contentAboveFooter: {paddingBottom: SPACING.md},
-  footer: {paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm, gap: SPACING.xs}
+  fixedFooter: {paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm, gap: SPACING.xs},
+  scrollingFooter: {marginTop: 'auto', gap: SPACING.xs}
 }))

@@ -22,6 +22,7 @@ export function SwitchRow({isOn, onChange, ...rowProps}: Props): ReactElement {
   return (
     <ListRow
       {...rowProps}
+      canTrailingWrap
       role="switch"
       aria-checked={isOn}
       onPress={() => onChange(!isOn)}

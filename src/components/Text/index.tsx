@@ -15,8 +15,14 @@ export interface TextProps extends NativeTextProps {
   isTabular?: boolean
 }
 
-/** Large figures are legible already, so they grow less than the 200% of other text. */
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {display: 1.2, headlineLarge: 1.4, headlineSmall: 1.5}
+/** Styles above the body size grow less than its 200%, as in both platforms' own text scaling. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.2,
+  headlineLarge: 1.4,
+  headlineSmall: 1.5,
+  titleLarge: 1.65,
+  titleMedium: 1.75
+}
 
 export function Text({
   variant = 'bodyLarge',

@@ -3,12 +3,14 @@ import {type TextInputProps, View} from 'react-native'
 
 import {Text} from '@components/Text'
 import {TextInput} from '@components/TextInput'
+import {useIsLargeText} from '@hooks/useIsLargeText'
 import {RADIUS, SPACING} from '@styles/layout'
 import {createStyles} from '@styles/theme'
 import {TEXT_STYLES} from '@styles/typography'
 
 interface Props extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string
+  /** At large text sizes it gives way to the placeholder of an empty field. */
   unit?: string
   hint?: string
   /** Replaces `hint`. */
@@ -17,7 +19,7 @@ interface Props extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
 
 export function TextField({label, unit, hint, error, ...inputProps}: Props): ReactElement {
   const styles = useStyles()
-
+  const isLargeText = useIsLargeText()
   const [isFocused, setIsFocused] = useState(false)
   const message = error ?? hint
   return (
@@ -28,13 +30,12 @@ export function TextField({label, unit, hint, error, ...inputProps}: Props): Rea
       <View style={[styles.box, isFocused && styles.focused, error !== undefined && styles.invalid]}>
         <TextInput
           aria-label={label}
-
           {...inputProps}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={styles.input}
         />
-        {unit && <Text color="textMuted">{unit}</Text>}
+        {unit && !(isLargeText && inputProps.value === '') && <Text color="textMuted">{unit}</Text>}
       </View>
       {message && (
         <Text aria-live="polite" variant="bodySmall" color={error ? 'danger' : 'textMuted'}>
