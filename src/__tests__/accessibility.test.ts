@@ -1,13 +1,11 @@
-import {Platform} from 'react-native'
-import {fireEvent, screen} from '@testing-library/react-native'
+import {screen} from '@testing-library/react-native'
 
 import {describeControls} from '@test/accessibilityAudit'
 import {openPath, PATHS_BY_SCREEN} from '@test/deepLinks'
 import {layOutFocusedScreen} from '@test/focusedScreen'
-import {advanceTime, renderApp} from '@test/renderApp'
-
-import {REFERENCE_TIME} from '../../dev/fakes/createFakeServices'
-import {GeneratedHistory} from '../../dev/generator/GeneratedHistory'
+import {createGeneratedStoreOptions} from '@test/generatedStore'
+import {pressElement} from '@test/pressControl'
+import {renderApp} from '@test/renderApp'
 
 const PATHS = Object.values(PATHS_BY_SCREEN).flat()
 const FIRST_PATHS = Object.values(PATHS_BY_SCREEN).map(([path]) => path)
@@ -40,9 +38,7 @@ function recordControls(location) {
 }
 
 async function launchApp({behavior, ...options}) {
-  const platform = Platform.OS === 'ios' ? 'healthKit' : 'healthConnect'
-  const history = new GeneratedHistory(REFERENCE_TIME, 45)
-  await renderApp({history, behavior: {platform, ...behavior}, ...options})
+  await renderApp({...createGeneratedStoreOptions(behavior), ...options})
 }
 
 async function recordScreens(paths, options) {
@@ -57,10 +53,7 @@ async function recordScreens(paths, options) {
 
 async function recordSheetOrView([path, ...testIds], behavior = {}) {
   await launchApp({path, behavior, isPro: true})
-  for (const testId of testIds) {
-    fireEvent.press(screen.getAllByTestId(testId)[0])
-    await advanceTime()
-  }
+  for (const testId of testIds) await pressElement(screen.getAllByTestId(testId)[0])
   recordControls([path, ...testIds].join(' > '))
   screen.unmount()
 }

@@ -3,10 +3,8 @@ import {useReducedMotion} from 'react-native-reanimated'
 
 import {openPath, PATHS_BY_SCREEN} from '@test/deepLinks'
 import {layOutFocusedScreen} from '@test/focusedScreen'
+import {createGeneratedStoreOptions} from '@test/generatedStore'
 import {renderApp} from '@test/renderApp'
-
-import {REFERENCE_TIME} from '../../dev/fakes/createFakeServices'
-import {GeneratedHistory} from '../../dev/generator/GeneratedHistory'
 
 jest.mock('react-native-reanimated', () => ({
   __esModule: true,
@@ -17,7 +15,7 @@ jest.mock('react-native-reanimated', () => ({
 /** The text and the number of drawn shapes on each screen. */
 async function readScreens(isMotionReduced) {
   jest.mocked(useReducedMotion).mockReturnValue(isMotionReduced)
-  await renderApp({history: new GeneratedHistory(REFERENCE_TIME, 45), isPro: true})
+  await renderApp({...createGeneratedStoreOptions(), isPro: true})
   const contents = {}
   for (const [path] of Object.values(PATHS_BY_SCREEN)) {
     await openPath(path)
