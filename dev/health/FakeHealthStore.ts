@@ -94,8 +94,8 @@ export class FakeHealthStore implements HealthStore {
     return (await this.beginRead(type)).listSamples(type, from, to, sourceIds)
   }
 
-  async getLatestSample(type: SampleType, before: number, sourceIds?: string[]): Promise<HealthSample | null> {
-    return (await this.beginRead(type)).findLatestSample(type, before, sourceIds)
+  async listLatestSamples(type: SampleType, before: number, sourceIds?: string[]): Promise<HealthSample[]> {
+    return (await this.beginRead(type)).listLatestSamples(type, before, sourceIds)
   }
 
   async queryStatistics(

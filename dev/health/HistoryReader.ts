@@ -1,5 +1,3 @@
-import {greatest} from 'd3-array'
-
 import type {SampleType} from '@data/models/metric'
 import type {HealthSample, HealthSource, StatisticsBucket, StatisticsInterval} from '@data/models/sample'
 import type {SleepInterval} from '@data/models/sleep'
@@ -8,7 +6,7 @@ import type {RoutePoint, SeriesPoint, SeriesType, Workout} from '@data/models/wo
 import {bucketMergedSamples, bucketSamples} from '@domain/samples/bucketSamples'
 import {isPlausibleInterval, isPlausibleSample} from '@domain/samples/plausibility'
 import {overlapsRange} from '@domain/time/intervals'
-import type {SourceSelection} from '@service/healthStore/HealthStore'
+import {LATEST_SAMPLE_COUNT, type SourceSelection} from '@service/healthStore/HealthStore'
 
 import type {SampleRecord, WorkoutRecord} from './HealthData'
 import type {HealthHistory} from './HealthHistory'
@@ -39,9 +37,8 @@ export class HistoryReader {
     }))
   }
 
-  findLatestSample(type: SampleType, before: number, sourceIds?: string[]): HealthSample | null {
-    const samples = this.searchBackwards(before, from => this.listSamples(type, from, before, sourceIds))
-    return greatest(samples, sample => sample.end) ?? null
+  listLatestSamples(type: SampleType, before: number, sourceIds?: string[]): HealthSample[] {
+    return this.searchBackwards(before, from => this.listSamples(type, from, before, sourceIds), LATEST_SAMPLE_COUNT)
   }
 
   listStatistics(
@@ -55,7 +52,10 @@ export class HistoryReader {
     const samples = this.listSampleRecords(type, from - 1, to, selection === 'all' ? undefined : selection)
     const mergeOrder = this.history.sources.map(source => source.id)
     const buckets = selection
-      ? bucketSamples(type, samples, interval)
+      ? bucketSamples(type, samples, interval).map(bucket => ({
+          ...bucket,
+          sourceName: this.getSourceName(bucket.sourceId)
+        }))
       : bucketMergedSamples(type, samples, interval, mergeOrder)
     return buckets.filter(bucket => overlapsRange(bucket, from, to))
   }
@@ -114,11 +114,11 @@ export class HistoryReader {
   }
 
   /** Doubles the window that ends at `before` until it holds a record or covers the whole history. */
-  private searchBackwards<Item>(before: number, listSince: (from: number) => Item[]): Item[] {
+  private searchBackwards<Item>(before: number, listSince: (from: number) => Item[], count = 1): Item[] {
     for (let windowMs = DAY_MS; ; windowMs *= 2) {
       const from = Math.min(before, this.now) - windowMs
       const records = listSince(from)
-      if (records.length > 0 || from <= this.start) return records
+      if (records.length >= count || from <= this.start) return records.slice(-count)
     }
   }
 

@@ -17,7 +17,14 @@ jest.mock('react-native-view-shot')
 
 const NETWORK_APIS = ['fetch', 'XMLHttpRequest', 'WebSocket']
 const LOG_METHODS = ['log', 'info', 'debug', 'warn', 'error'] as const
-const RECORD_READS = ['query', 'getLatestSample', 'listSleepIntervals', 'getWorkoutSeries', 'getRoute', 'requestRoute']
+const RECORD_READS = [
+  'query',
+  'listLatestSamples',
+  'listSleepIntervals',
+  'getWorkoutSeries',
+  'getRoute',
+  'requestRoute'
+]
 
 const services = createFakeServices({...createGeneratedStoreOptions(), fileSharing: expoFileSharing})
 const sharedFiles = mockFileSharingLibraries({pickedText: serializeConfig({...DEFAULT_CONFIG, stressAlerts: true})})

@@ -1,5 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native'
 
+import {METRIC_TYPES} from '@data/models/metric'
 import {DAY_MS} from '@data/models/time'
 import {MAX_CONCURRENT_READS} from '@queries/core/readCache'
 import {createHealthConnectDouble} from '@test/healthLibraries/healthConnect/createHealthConnectDouble'
@@ -26,6 +27,11 @@ function createHistoryWithOldMeasurements() {
   return history
 }
 
+/** The user has ordered the sources of every metric. */
+const sourcePriority = Object.fromEntries(
+  METRIC_TYPES.filter(type => type !== 'bmi').map(type => [type, tenYearHistory.listSourceIds(type)])
+)
+
 describe.each([
   ['HealthKit', createHealthKitDouble, [...SHARED_AGGREGATED_TYPES, 'daylightMin', 'hrv', 'spo2', 'respRate']],
   ['Health Connect', createHealthConnectDouble, SHARED_AGGREGATED_TYPES]
@@ -33,8 +39,12 @@ describe.each([
   const createStore = history => createDouble({clock, history})
 
   /** The library usage of a second launch, which has cached scores and a new adapter, with stress alerts on. */
-  async function measureLaunch(history, isPro = true) {
-    const {services} = await renderApp({healthStore: createStore(history).store, isPro, config: {stressAlerts: true}})
+  async function measureLaunch({history = tenYearHistory, isPro = true, config = {}} = {}) {
+    const {services} = await renderApp({
+      healthStore: createStore(history).store,
+      isPro,
+      config: {...config, stressAlerts: true}
+    })
     const {store, usage} = createStore(history)
     usage.delayMs = 10
     services.snapshotPublisher.snapshots.length = 0
@@ -49,19 +59,24 @@ describe.each([
   }
 
   it.each([
-    ['a free user', tenYearHistory, false],
-    ['a Pro user', tenYearHistory, true],
-    ['a Pro user whose last measurements are months old', createHistoryWithOldMeasurements(), true]
-  ])('launches the dashboard of %s within the budget', async (_, history, isPro) => {
-    const {callCount, rowCount, maxPendingCallCount} = await measureLaunch(history, isPro)
+    ['without Pro', {isPro: false}],
+    ['with Pro', {}],
+    ['with a source turned off', {config: {disabledSources: {steps: ['phone'], exerciseMin: ['phone']}}}],
+    ['with a custom source order', {config: {sourcePriority}}],
+    [
+      'with that order and months-old measurements',
+      {config: {sourcePriority}, history: createHistoryWithOldMeasurements()}
+    ]
+  ])('launches the dashboard %s within the budget', async (_, options) => {
+    const {callCount, rowCount, maxPendingCallCount} = await measureLaunch(options)
     expect(callCount).toBeLessThanOrEqual(40)
     expect(rowCount).toBeLessThanOrEqual(10_000)
     expect(maxPendingCallCount).toBeLessThanOrEqual(MAX_PENDING_CALL_COUNT)
   })
 
   it('launches at the same cost with one year of history as with ten', async () => {
-    const tenYearUsage = await measureLaunch(tenYearHistory)
-    const usage = await measureLaunch(new GeneratedHistory(REFERENCE_TIME, HISTORY_DAY_COUNTS.full))
+    const tenYearUsage = await measureLaunch()
+    const usage = await measureLaunch({history: new GeneratedHistory(REFERENCE_TIME, HISTORY_DAY_COUNTS.full)})
     expect(usage).toEqual(tenYearUsage)
   })
 

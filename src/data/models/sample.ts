@@ -31,8 +31,9 @@ export interface StatisticsBucket extends TimeInterval {
   value: number
   min?: number
   max?: number
-  /** Absent when the store merged its sources. */
+  /** Both are absent when the store merged its sources. */
   sourceId?: string
+  sourceName?: string
 }
 
 /** A metric's value on one day. A day without data has no entry. */

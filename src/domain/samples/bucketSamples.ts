@@ -14,6 +14,7 @@ interface TimedValue extends TimeInterval {
 
 interface SourceValue extends TimedValue {
   sourceId: string
+  sourceName?: string
 }
 
 /** The local hour or day that contains `time`. */
@@ -64,11 +65,15 @@ export function bucketSamples(
   type: SampleType,
   samples: readonly SourceValue[],
   interval: StatisticsInterval
-): StatisticsBucket[] {
+): (StatisticsBucket & {sourceId: string})[] {
   const bucketValues = isCumulativeType(type) ? bucketTotals : bucketReadings
   return sortByStart(
     groups(samples, sample => sample.sourceId).flatMap(([sourceId, sourceSamples]) =>
-      bucketValues(sourceSamples, interval).map(bucket => ({...bucket, sourceId}))
+      bucketValues(sourceSamples, interval).map(bucket => ({
+        ...bucket,
+        sourceId,
+        sourceName: sourceSamples[0].sourceName
+      }))
     )
   )
 }

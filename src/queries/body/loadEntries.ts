@@ -34,8 +34,8 @@ async function findEarlierWindow(
   range: DayRange
 ): Promise<DayRange | null> {
   const rangeStart = getDayStart(range.firstDay)
-  const sample = await reader.getLatestSample(type, rangeStart)
-  return sample && getTrailingRange(toDayKey(Math.min(sample.end, rangeStart - 1)), WINDOW_DAY_COUNT)
+  const sample = (await reader.listLatestSamples(type, rangeStart)).at(-1)
+  return sample ? getTrailingRange(toDayKey(Math.min(sample.end, rangeStart - 1)), WINDOW_DAY_COUNT) : null
 }
 
 /** The latest `entryCount` entries. The reader holds the windows it has read, so a larger count reads only older ones. */

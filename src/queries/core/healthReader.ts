@@ -42,7 +42,8 @@ export function createHealthReader(store: HealthStore): HealthReader {
     getHistoryStart: () => readOnce(['getHistoryStart'], () => store.getHistoryStart()),
     listSources: type => readType(type, ['listSources', type], () => store.listSources(type)),
     query: (...args) => readType(args[0], ['query', args], () => store.query(...args)),
-    getLatestSample: (...args) => readType(args[0], ['getLatestSample', args], () => store.getLatestSample(...args)),
+    listLatestSamples: (...args) =>
+      readType(args[0], ['listLatestSamples', args], () => store.listLatestSamples(...args)),
     queryStatistics: (...args) => readType(args[0], ['queryStatistics', args], () => store.queryStatistics(...args)),
     listSleepIntervals: (...args) =>
       readType('sleep', ['listSleepIntervals', args], () => store.listSleepIntervals(...args)),

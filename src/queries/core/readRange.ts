@@ -13,8 +13,11 @@ export function getRecentRange(type: SampleType | 'sleep', today: DayKey): DayRa
   return getTrailingRange(today, isMeasurement ? RECENT_MEASUREMENT_DAY_COUNT : SUMMARY_DAY_COUNT)
 }
 
+export function isRecentRange(type: SampleType | 'sleep', range: DayRange, today: DayKey): boolean {
+  return range.firstDay >= getRecentRange(type, today).firstDay
+}
+
 /** Widens a range inside the recent range to all of it, so that loaders make equal calls and share one read. */
 export function getReadRange(type: SampleType | 'sleep', range: DayRange, today: DayKey): DayRange {
-  const recentRange = getRecentRange(type, today)
-  return range.firstDay >= recentRange.firstDay ? recentRange : range
+  return isRecentRange(type, range, today) ? getRecentRange(type, today) : range
 }

@@ -6,7 +6,7 @@ import {getSourcePreferences} from '@domain/sources/sourcePreferences'
 import {toTimeInterval} from '@domain/time/days'
 
 import type {HealthContext} from '../core/healthContext'
-import {getReadRange} from '../core/readRange'
+import {getReadRange, isRecentRange} from '../core/readRange'
 import {loadSourceOrder} from '../sources/loadSourceOrder'
 import {readSourceBuckets} from '../sources/storeReads'
 
@@ -28,19 +28,34 @@ export async function loadFirstSourceBuckets(
   return mergeBucketsBySource(selectBucketsInRange(read.rows, range), sourceIds)
 }
 
-/** The number of enabled sources, or null with default settings. Ids that this phone lacks change nothing. */
-async function countCustomizedSources(context: HealthContext, type: CumulativeType): Promise<number | null> {
+/**
+ * The interval in which to read each source of a total, or null with default settings.
+ * Ids that this phone lacks change nothing.
+ */
+async function loadSourceInterval(
+  context: HealthContext,
+  type: CumulativeType,
+  range: DayRange,
+  interval: StatisticsInterval
+): Promise<StatisticsInterval | null> {
   const {priorityIds, disabledIds} = getSourcePreferences(context.settings, type)
-  if (priorityIds.length === 0 && disabledIds.length === 0) return null
+  const listedIds = [...priorityIds, ...disabledIds]
+  if (listedIds.length === 0) return null
+
+  // The recent hours usually show a listed source, so a launch needs no source list.
+  if (isRecentRange(type, range, context.today)) {
+    const {records} = await readSourceBuckets(context, type, range, 'hour')
+    if (records.some(({sourceId}) => listedIds.includes(sourceId))) return 'hour'
+  }
 
   const sourceIds = (await context.reader.listSources(type)).map(({id}) => id)
-  const isCustomized = sourceIds.some(id => priorityIds.includes(id) || disabledIds.includes(id))
-  return isCustomized ? sourceIds.filter(id => !disabledIds.includes(id)).length : null
+  if (!sourceIds.some(id => listedIds.includes(id))) return null
+  return sourceIds.filter(id => !disabledIds.includes(id)).length > 1 ? 'hour' : interval
 }
 
 /**
  * Buckets that add up to the totals of `range`: the store's own merge by default, else the user's source order.
- * They are hours even for an `interval` of days when several sources must be merged.
+ * They can be hours for an `interval` of days, since that order applies hour by hour.
  */
 export async function loadTotalBuckets(
   context: HealthContext,
@@ -49,10 +64,8 @@ export async function loadTotalBuckets(
   interval: StatisticsInterval,
   sourceId?: string
 ): Promise<StatisticsBucket[]> {
-  const sourceCount = sourceId === undefined ? await countCustomizedSources(context, type) : 1
-  if (sourceCount !== null) {
-    return loadFirstSourceBuckets(context, type, range, sourceCount > 1 ? 'hour' : interval, sourceId)
-  }
+  const sourceInterval = sourceId === undefined ? await loadSourceInterval(context, type, range, interval) : interval
+  if (sourceInterval) return loadFirstSourceBuckets(context, type, range, sourceInterval, sourceId)
 
   const {start, end} = toTimeInterval(interval === 'day' ? getReadRange(type, range, context.today) : range)
   return selectBucketsInRange(await context.reader.queryStatistics(type, start, end, interval), range)

@@ -7,6 +7,8 @@ import {getDayEnd, isDayInRange, padDayRange, shiftDay, toDayKey} from '@domain/
 
 import type {HealthContext} from '../core/healthContext'
 import {getRecentRange} from '../core/readRange'
+import {loadSourceOrder} from '../sources/loadSourceOrder'
+import {readLatestSamples} from '../sources/storeReads'
 import {loadSamples} from './loadSamples'
 
 /** The measurements in `range`, ascending. One that several sources wrote is listed once. */
@@ -41,13 +43,8 @@ export async function loadLatestMeasurement(
   if (recentMeasurement) return recentMeasurement
 
   const sourceIds = sourceId === undefined ? await loadEnabledSourceIds(context, type) : [sourceId]
-  const latestSample = await context.reader.getLatestSample(type, getDayEnd(day), sourceIds)
-  if (!latestSample) return null
-
-  // The latest sample may duplicate one from an earlier source in the order.
-  const sampleDay = toDayKey(latestSample.end)
-  const range = {firstDay: shiftDay(sampleDay, -1), lastDay: sampleDay}
-  return (await loadMeasurements(context, type, range, sourceId)).at(-1) ?? null
+  const read = await readLatestSamples(context, type, day, sourceIds)
+  return mergeMeasurements(read.rows, await loadSourceOrder(context, read, sourceId)).at(-1) ?? null
 }
 
 /** Every height, ascending. BMI may need the earliest one, and people record few. */

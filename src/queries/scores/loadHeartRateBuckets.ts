@@ -22,12 +22,14 @@ export async function loadHeartRateBuckets(
   const [firstDay, lastDay] = extent(intervals.flatMap(({start, end}) => [toDayKey(start), toDayKey(end)]))
   if (firstDay === undefined || lastDay === undefined) return () => []
 
-  const {start: todayStart, end: todayEnd} = toTimeInterval(toDayRange(today))
-  const [dayRead, hourBuckets] = await Promise.all([
-    loadIfGranted(readSourceBuckets(context, 'heartRate', {firstDay, lastDay}, 'day')),
-    lastDay >= today ? loadIfGranted(reader.queryStatistics('heartRate', todayStart, todayEnd, 'hour', 'all')) : null
-  ])
-  const bucketsByDay = group(dayRead?.rows ?? [], bucket => toDayKey(bucket.start)).set(today, hourBuckets ?? [])
+  const dayRead = await loadIfGranted(readSourceBuckets(context, 'heartRate', {firstDay, lastDay}, 'day'))
+  const bucketsByDay = group(dayRead?.rows ?? [], bucket => toDayKey(bucket.start))
+
+  const todaySourceIds = bucketsByDay.get(today)?.flatMap(bucket => bucket.sourceId ?? [])
+  if (todaySourceIds && lastDay >= today) {
+    const {start, end} = toTimeInterval(toDayRange(today))
+    bucketsByDay.set(today, await reader.queryStatistics('heartRate', start, end, 'hour', todaySourceIds))
+  }
 
   return ({start, end}) =>
     listDays({firstDay: toDayKey(start), lastDay: toDayKey(end)})

@@ -1,5 +1,5 @@
 import type {DayKey, DayRange} from '@data/models/time'
-import {getDayStart, toDayRange} from '@domain/time/days'
+import {toDayRange} from '@domain/time/days'
 import {
   calculateDailyLoads,
   calculateTrainingLoad,
@@ -9,6 +9,7 @@ import {
   type TrainingLoad
 } from '@domain/trainingLoad/trainingLoad'
 import type {HealthContext} from '@queries/core/healthContext'
+import {loadHasWorkoutBefore} from '@queries/workoutList/loadWorkouts'
 
 import {loadScoredWorkouts} from './loadScoredWorkouts'
 
@@ -27,7 +28,7 @@ export async function loadTrainingHistory(context: HealthContext, range: DayRang
   const inputRange = getLoadInputRange(range)
   const [workouts, hasEarlierWorkout] = await Promise.all([
     loadScoredWorkouts(context, inputRange),
-    context.reader.hasWorkoutBefore(getDayStart(inputRange.firstDay))
+    loadHasWorkoutBefore(context, inputRange.firstDay)
   ])
   return {dailyLoads: calculateDailyLoads(workouts, range), workouts, hasEarlierWorkout}
 }

@@ -1,5 +1,7 @@
+import {sort} from 'd3-array'
+
 import {orderSources, SOURCE_ACTIVITY_DAY_COUNT} from '@domain/sources/orderSources'
-import {getSourcePreferences} from '@domain/sources/sourcePreferences'
+import {getPriorityRank, getSourcePreferences} from '@domain/sources/sourcePreferences'
 import {getTrailingRange} from '@domain/time/days'
 
 import type {HealthContext} from '../core/healthContext'
@@ -16,19 +18,16 @@ export async function loadSourceOrder(
 ): Promise<string[]> {
   if (selectedId !== undefined) return [selectedId]
 
-  const {reader, settings, today} = context
+  const {settings, today} = context
   const {priorityIds, disabledIds} = getSourcePreferences(settings, type)
   const namesById = new Map(records.map(record => [record.sourceId, record.sourceName]))
   const enabledIds = [...namesById.keys()].filter(id => !disabledIds.includes(id))
-  if (enabledIds.length <= 1) return enabledIds
-
-  // Statistics buckets carry no source name.
-  if (enabledIds.some(id => namesById.get(id) === undefined)) {
-    for (const {id, name} of await reader.listSources(type)) namesById.set(id, name)
-  }
+  const unlistedIds = enabledIds.filter(id => !priorityIds.includes(id))
+  // The recent records decide only between unlisted sources.
+  if (unlistedIds.length <= 1) return sort(enabledIds, id => getPriorityRank(priorityIds, id))
 
   const hasRecentRecords =
-    range.firstDay <= getTrailingRange(today, SOURCE_ACTIVITY_DAY_COUNT).firstDay && range.lastDay >= today
+    range && range.firstDay <= getTrailingRange(today, SOURCE_ACTIVITY_DAY_COUNT).firstDay && range.lastDay >= today
   const recentRecords = hasRecentRecords ? records : await readRecentRecords(context, type)
   const sources = enabledIds.map(id => ({id, name: namesById.get(id) ?? id}))
   return orderSources(sources, priorityIds, recentRecords, today).map(source => source.id)

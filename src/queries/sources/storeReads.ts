@@ -3,21 +3,26 @@ import {weakMapMemoize} from '@reduxjs/toolkit'
 import type {SampleType} from '@data/models/metric'
 import type {HealthSample, StatisticsBucket, StatisticsInterval} from '@data/models/sample'
 import type {InBedPeriod, SleepInterval, SleepSession} from '@data/models/sleep'
-import type {DayRange} from '@data/models/time'
+import type {DayKey, DayRange} from '@data/models/time'
 import {isCumulativeType} from '@domain/metrics/metricTypes'
 import {buildInBedPeriods, buildSleepSessions} from '@domain/sleep/sleepSessions'
 import type {SourceRecord} from '@domain/sources/orderSources'
-import {padDayRange, toDayKey, toTimeInterval} from '@domain/time/days'
+import {getDayEnd, padDayRange, toDayKey, toTimeInterval} from '@domain/time/days'
 
 import type {HealthContext} from '../core/healthContext'
 import {getReadRange, getRecentRange} from '../core/readRange'
 
-/** The rows of every source, enabled or not. `range` is the range that was read, which may exceed the requested one. */
+/** The rows of every source, enabled or not. */
 export interface StoreRead<Rows> {
   type: SampleType | 'sleep'
-  range: DayRange
+  /** The days that `rows` cover completely, which may exceed the requested ones. */
+  range?: DayRange
   rows: Rows
   records: SourceRecord[]
+}
+
+function toSourceRecord({sourceId, sourceName, end}: HealthSample): SourceRecord {
+  return {sourceId, sourceName, day: toDayKey(end)}
 }
 
 export async function readSamples(
@@ -29,8 +34,18 @@ export async function readSamples(
   const {start, end} = toTimeInterval(range)
   // A sample that ends exactly at `start` belongs to the first day without overlapping it.
   const rows = await reader.query(type, start - 1, end)
-  const records = rows.map(row => ({sourceId: row.sourceId, sourceName: row.sourceName, day: toDayKey(row.end)}))
-  return {type, range, rows, records}
+  return {type, range, rows, records: rows.map(toSourceRecord)}
+}
+
+/** The newest samples up to `day`, however old. */
+export async function readLatestSamples(
+  {reader}: HealthContext,
+  type: SampleType,
+  day: DayKey,
+  sourceIds?: string[]
+): Promise<StoreRead<HealthSample[]>> {
+  const rows = await reader.listLatestSamples(type, getDayEnd(day), sourceIds)
+  return {type, rows, records: rows.map(toSourceRecord)}
 }
 
 export async function readSourceBuckets(
@@ -42,7 +57,9 @@ export async function readSourceBuckets(
   const range = getReadRange(type, requestedRange, today)
   const {start, end} = toTimeInterval(range)
   const rows = await reader.queryStatistics(type, start, end, interval, 'all')
-  const records = rows.flatMap(row => (row.sourceId ? {sourceId: row.sourceId, day: toDayKey(row.start)} : []))
+  const records = rows.flatMap(({sourceId, sourceName, start}) =>
+    sourceId ? {sourceId, sourceName, day: toDayKey(start)} : []
+  )
   return {type, range, rows, records}
 }
 

@@ -20,8 +20,8 @@ async function loadLastDataDay(context: HealthContext, type: StoredMetricType, i
   const recentDay = max(records, record => (record.sourceId === id ? record.day : undefined))
   if (recentDay !== undefined || type === 'sleep') return recentDay ?? null
 
-  const sample = await context.reader.getLatestSample(type, getDayEnd(context.today), [id])
-  return sample && toDayKey(sample.end)
+  const sample = (await context.reader.listLatestSamples(type, getDayEnd(context.today), [id])).at(-1)
+  return sample ? toDayKey(sample.end) : null
 }
 
 export function useSourceDetails(type: StoredMetricType): UseQueryResult<SourceDetails[]> {

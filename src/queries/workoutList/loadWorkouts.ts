@@ -1,6 +1,14 @@
-import type {DayRange} from '@data/models/time'
+import type {DayKey, DayRange} from '@data/models/time'
 import type {Workout} from '@data/models/workout'
-import {getTrailingRange, isDayInRange, padDayRange, toDayKey, toDayRange, toTimeInterval} from '@domain/time/days'
+import {
+  getDayStart,
+  getTrailingRange,
+  isDayInRange,
+  padDayRange,
+  toDayKey,
+  toDayRange,
+  toTimeInterval
+} from '@domain/time/days'
 import {
   findDuplicatePairs,
   listSourceNames,
@@ -35,6 +43,13 @@ export async function loadUnmergedWorkouts(context: HealthContext, range: DayRan
     ...workout,
     effortSaved: workout.effortSaved ?? effortRatings[workout.id]
   }))
+}
+
+/** The recent workouts, which the dashboard reads anyway, usually answer this without a call of its own. */
+export async function loadHasWorkoutBefore(context: HealthContext, day: DayKey): Promise<boolean> {
+  const dayStart = getDayStart(day)
+  const recentWorkouts = await loadUnmergedWorkouts(context, getTrailingRange(context.today, RECENT_DAY_COUNT))
+  return recentWorkouts.some(workout => workout.start < dayStart) || context.reader.hasWorkoutBefore(dayStart)
 }
 
 /** The ids of the paired workouts that have some content. `loadFlags` answers for those whose list row does not say. */

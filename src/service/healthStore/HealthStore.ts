@@ -6,6 +6,9 @@ import type {RouteResult, SeriesPoint, SeriesType, Workout, WorkoutTotals} from 
 
 export type SourceSelection = string[] | 'all'
 
+/** Enough to reach past implausible samples and past the copies that other sources saved. */
+export const LATEST_SAMPLE_COUNT = 10
+
 /**
  * The phone's health store. Times are epoch milliseconds, `from` is included and `to` is excluded.
  * Lists are in ascending time order, hold canonical units and omit implausible samples.
@@ -25,7 +28,8 @@ export interface HealthStore {
   listSources(type: SampleType | 'sleep'): Promise<HealthSource[]>
   /** Samples that overlap the range. `skinTempDelta` is a delta on both platforms. */
   query(type: SampleType, from: number, to: number, sourceIds?: string[]): Promise<HealthSample[]>
-  getLatestSample(type: SampleType, before: number, sourceIds?: string[]): Promise<HealthSample | null>
+  /** The newest samples that start before `before`, however old. At most `LATEST_SAMPLE_COUNT`. */
+  listLatestSamples(type: SampleType, before: number, sourceIds?: string[]): Promise<HealthSample[]>
   /**
    * Non-empty buckets on local hours or days, for cumulative types and vitals.
    * With `sourceIds` there is one row per bucket and source; without, the store merges its sources.

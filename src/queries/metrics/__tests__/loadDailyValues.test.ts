@@ -33,6 +33,13 @@ describe('a total', () => {
     expect(await loadValues('steps', createSteps(), {config})).toEqual(expected)
   })
 
+  it('follows the priority when its first source has no recent data', async () => {
+    const samples = [...createSteps(), createSample('steps', 50, '2026-06-01 09:10', 'ring')]
+    const config = {sourcePriority: {steps: ['ring']}}
+    // The unlisted sources follow by name, so the phone comes before the watch.
+    expect(await loadValues('steps', samples, {config})).toEqual([2500])
+  })
+
   it('can come from one source', async () => {
     expect(await loadValues('steps', createSteps(), {sourceId: 'phone'})).toEqual([2500])
   })

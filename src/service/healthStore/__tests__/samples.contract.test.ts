@@ -79,23 +79,31 @@ describe.each(STORES)('samples of %s', (_, createStore) => {
     it.each([[[]], [['unknown']]])('matches nothing with the source ids %j', async sourceIds => {
       const store = createWeightStore()
       expect(await store.query('weight', ...getWeek(), sourceIds)).toEqual([])
-      expect(await store.getLatestSample('weight', parseTime('01-11'), sourceIds)).toBeNull()
+      expect(await store.listLatestSamples('weight', parseTime('01-11'), sourceIds)).toEqual([])
     })
 
-    it('finds the latest sample before a time', async () => {
-      expect(await createWeightStore().getLatestSample('weight', parseTime('01-09 08:00'))).toMatchObject({value: 71})
+    it('lists the latest samples before a time', async () => {
+      const samples = await createWeightStore().listLatestSamples('weight', parseTime('01-09 08:00'))
+      expect(getValues(samples)).toEqual([70, 71])
     })
 
-    it('finds the latest sample of a source', async () => {
-      expect(await createWeightStore().getLatestSample('weight', parseTime('01-11'), [PHONE])).toMatchObject({
-        value: 70
-      })
+    it('lists the latest samples of a source', async () => {
+      expect(getValues(await createWeightStore().listLatestSamples('weight', parseTime('01-11'), [PHONE]))).toEqual([
+        70
+      ])
     })
   })
 
   it('finds a latest sample that is years old, behind an implausible one', async () => {
     const samples = [createSample('height', 1.8, '2019-05-01'), createSample('height', -1, '01-09')]
-    expect(await createStore({samples}).getLatestSample('height', parseTime('01-11'))).toMatchObject({value: 1.8})
+    expect(await createStore({samples}).listLatestSamples('height', parseTime('01-11'))).toMatchObject([{value: 1.8}])
+  })
+
+  it('lists only the ten latest samples', async () => {
+    const values = [61, 62, 63, 64, 65, 66, 67, 68, 69, 70, 71, 72]
+    const samples = values.map(value => createSample('weight', value, `01-09 08:${value - 50}`))
+    const latestSamples = await createStore({samples}).listLatestSamples('weight', parseTime('01-11'))
+    expect(getValues(latestSamples)).toEqual(values.slice(2))
   })
 
   it('reads an empty range as empty', async () => {

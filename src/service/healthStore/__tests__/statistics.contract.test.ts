@@ -30,8 +30,20 @@ describe.each(STORES)('statistics of %s', (_, createStore) => {
 
   it('returns the hours of the selected source', async () => {
     expect(await createStepStore().queryStatistics('steps', ...getWeek(), 'hour', [PHONE])).toEqual([
-      {start: parseTime('01-09 08:00'), end: parseTime('01-09 09:00'), value: 900, sourceId: PHONE},
-      {start: parseTime('01-09 12:00'), end: parseTime('01-09 13:00'), value: 300, sourceId: PHONE}
+      {
+        start: parseTime('01-09 08:00'),
+        end: parseTime('01-09 09:00'),
+        value: 900,
+        sourceId: PHONE,
+        sourceName: 'Google Fit'
+      },
+      {
+        start: parseTime('01-09 12:00'),
+        end: parseTime('01-09 13:00'),
+        value: 300,
+        sourceId: PHONE,
+        sourceName: 'Google Fit'
+      }
     ])
   })
 
@@ -47,7 +59,7 @@ describe.each(STORES)('statistics of %s', (_, createStore) => {
   it.each(['heartRate', 'restingHR', 'hrv', 'spo2', 'respRate'])('gives the mean and extremes of %s', async type => {
     const samples = [createSample(type, 50, '01-09 08:00'), createSample(type, 75, '01-09 20:00')]
     expect(await createStore({samples}).queryStatistics(type, ...getWeek(), 'day', 'all')).toEqual([
-      createDay('01-09', '01-10', {value: 62.5, min: 50, max: 75, sourceId: WATCH})
+      createDay('01-09', '01-10', {value: 62.5, min: 50, max: 75, sourceId: WATCH, sourceName: 'Oura'})
     ])
   })
 

@@ -52,7 +52,7 @@ export function createAdapter<Client extends {getTime(): number}>(
     getProfile: () => platform.getProfile(client),
     getHistoryStart: () => platform.getHistoryStart(client),
     listSources: type => platform.listSources(client, type),
-    getLatestSample: (type, before, sourceIds) => platform.getLatestSample(client, type, before, sourceIds),
+    listLatestSamples: (type, before, sourceIds) => platform.listLatestSamples(client, type, before, sourceIds),
     deleteSample: (type, id) => platform.deleteSample(client, type, id),
     hasWorkoutBefore: time => platform.hasWorkoutBefore(client, time),
     getWorkout: id => platform.getWorkout(client, id),

@@ -4,10 +4,7 @@ import type {TimeInterval} from '@data/models/time'
 import {isPlausibleInterval, isPlausibleSample} from '@domain/samples/plausibility'
 import {overlapsRange, sortByStart} from '@domain/time/intervals'
 
-import type {SourceSelection} from '../HealthStore'
-
-/** How many of the newest records `getLatestSample` reads, so that it can skip implausible ones. */
-export const LATEST_CANDIDATE_COUNT = 10
+import {LATEST_SAMPLE_COUNT, type SourceSelection} from '../HealthStore'
 
 export function isSourceSelected(sourceId: string, selection: SourceSelection = 'all'): boolean {
   return selection === 'all' || selection.includes(sourceId)
@@ -24,7 +21,7 @@ export function selectInRange<T extends TimeInterval>(intervals: T[], range: Tim
   )
 }
 
-export function findLatestSample(samples: HealthSample[], before: number, sourceIds?: string[]): HealthSample | null {
+export function selectLatestSamples(samples: HealthSample[], before: number, sourceIds?: string[]): HealthSample[] {
   const candidates = samples.filter(sample => sample.start < before && isSourceSelected(sample.sourceId, sourceIds))
-  return sortByStart(candidates).at(-1) ?? null
+  return sortByStart(candidates).slice(-LATEST_SAMPLE_COUNT)
 }

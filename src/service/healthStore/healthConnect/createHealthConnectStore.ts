@@ -6,7 +6,7 @@ import {HealthConnectClient} from './HealthConnectClient'
 import type {HealthConnectDependencies} from './HealthConnectLibrary'
 import {getHistoryStart} from './historyLimit'
 import {getRoute, requestRoute} from './routes'
-import {getLatestSample, readSamples} from './samples'
+import {listLatestSamples, readSamples} from './samples'
 import {listSleepIntervals} from './sleep'
 import {listSources} from './sources'
 import {queryStatistics} from './statistics'
@@ -25,7 +25,7 @@ export function createHealthConnectStore(dependencies: HealthConnectDependencies
     getHistoryStart,
     listSources,
     query: readSamples,
-    getLatestSample,
+    listLatestSamples,
     queryStatistics,
     listSleepIntervals,
     saveSample,

@@ -4,7 +4,8 @@ import type {SampleType} from '@data/models/metric'
 import type {HealthSample} from '@data/models/sample'
 import type {TimeInterval} from '@data/models/time'
 
-import {findLatestSample, keepPlausibleSamples, LATEST_CANDIDATE_COUNT, selectInRange} from '../common/samples'
+import {keepPlausibleSamples, selectInRange, selectLatestSamples} from '../common/samples'
+import {LATEST_SAMPLE_COUNT} from '../HealthStore'
 import type {HealthConnectClient} from './HealthConnectClient'
 import {padRange, readNewestRecords, readRecords} from './records'
 import {isSupportedType, RECORD_TYPES} from './recordTypes'
@@ -39,16 +40,16 @@ export async function readSamples(
   return selectInRange(toSamples(client, type, records), range, client.getTime())
 }
 
-export async function getLatestSample(
+export async function listLatestSamples(
   client: HealthConnectClient,
   type: SampleType,
   before: number,
   sourceIds?: string[]
-): Promise<HealthSample | null> {
-  if (!isSupportedType(type) || sourceIds?.length === 0) return null
+): Promise<HealthSample[]> {
+  if (!isSupportedType(type) || sourceIds?.length === 0) return []
   const range = {start: 0, end: Math.min(before, client.getTime() + 1)}
   // The phone's origins are not known in advance, so they cannot be filtered natively.
   const dataOrigins = sourceIds?.includes(PHONE_SOURCE_ID) ? [] : sourceIds
-  const records = await readNewestRecords(client, RECORD_TYPES[type], range, LATEST_CANDIDATE_COUNT, dataOrigins)
-  return findLatestSample(toSamples(client, type, records), before, sourceIds)
+  const records = await readNewestRecords(client, RECORD_TYPES[type], range, LATEST_SAMPLE_COUNT, dataOrigins)
+  return selectLatestSamples(toSamples(client, type, records), before, sourceIds)
 }

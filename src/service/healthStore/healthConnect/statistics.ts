@@ -87,7 +87,7 @@ async function readNativeBuckets(client: HealthConnectClient, request: Aggregate
   const bucketsBySource = await Promise.all(
     [...group(origins, origin => toSource(origin).id)].map(async ([sourceId, sourceOrigins]) => {
       const buckets = await readBuckets(client, request, sourceOrigins)
-      return buckets.map(bucket => ({...bucket, sourceId}))
+      return buckets.map(bucket => ({...bucket, sourceId, sourceName: toSource(sourceId).name}))
     })
   )
   return bucketsBySource.flat()

@@ -4,7 +4,7 @@ import {getAccessStatus, getHistoryStart, openAccessSettings, requestAccess} fro
 import {HealthKitClient} from './HealthKitClient'
 import type {HealthKitDependencies} from './HealthKitLibrary'
 import {getProfile} from './profile'
-import {getLatestSample, readSamples} from './samples'
+import {listLatestSamples, readSamples} from './samples'
 import {listSleepIntervals} from './sleep'
 import {listSources} from './sources'
 import {queryStatistics} from './statistics'
@@ -23,7 +23,7 @@ export function createHealthKitStore(dependencies: HealthKitDependencies): Healt
     getHistoryStart,
     listSources,
     query: readSamples,
-    getLatestSample,
+    listLatestSamples,
     queryStatistics,
     listSleepIntervals,
     saveSample,

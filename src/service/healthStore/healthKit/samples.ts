@@ -5,7 +5,8 @@ import type {HealthSample} from '@data/models/sample'
 import {DAY_MS, type TimeInterval} from '@data/models/time'
 import {TEMPERATURE_BASELINE_NIGHTS, toTemperatureDeltas} from '@domain/temperature/temperatureDeltas'
 
-import {findLatestSample, keepPlausibleSamples, LATEST_CANDIDATE_COUNT, selectInRange} from '../common/samples'
+import {keepPlausibleSamples, selectInRange, selectLatestSamples} from '../common/samples'
+import {LATEST_SAMPLE_COUNT} from '../HealthStore'
 import {toDateFilter} from './dateFilter'
 import type {HealthKitClient} from './HealthKitClient'
 import {QUANTITIES, type QuantitySampleType, STAND_HOUR} from './identifiers'
@@ -64,24 +65,23 @@ export async function readSamples(
   return selectInRange(isTemperature ? toTemperatureDeltas(samples) : samples, range, client.getTime())
 }
 
-export async function getLatestSample(
+export async function listLatestSamples(
   client: HealthKitClient,
   type: SampleType,
   before: number,
   sourceIds?: string[]
-): Promise<HealthSample | null> {
+): Promise<HealthSample[]> {
   const filter: FilterForSamples = {date: {endDate: new Date(Math.min(before, client.getTime() + 1))}}
   if (sourceIds) {
     filter.sources = (await querySources(client, type)).filter(source => sourceIds.includes(source.bundleIdentifier))
     // The library reads an empty `sources` as every source.
-    if (filter.sources.length === 0) return null
+    if (filter.sources.length === 0) return []
   }
 
-  const latest = findLatestSample(
-    await readStoredSamples(client, type, {filter, limit: LATEST_CANDIDATE_COUNT}),
-    before
-  )
-  if (!latest || type !== 'skinTempDelta') return latest
-  const deltas = await readSamples(client, type, {start: latest.start, end: latest.end + 1})
-  return findLatestSample(deltas, before, sourceIds)
+  const storedSamples = await readStoredSamples(client, type, {filter, limit: LATEST_SAMPLE_COUNT})
+  const samples = selectLatestSamples(storedSamples, before)
+  if (samples.length === 0 || type !== 'skinTempDelta') return samples
+
+  const deltas = await readSamples(client, type, {start: samples[0].start, end: samples[samples.length - 1].end + 1})
+  return selectLatestSamples(deltas, before, sourceIds)
 }

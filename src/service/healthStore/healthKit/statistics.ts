@@ -50,7 +50,9 @@ async function readNativeBuckets(
   const rows = await client.read(identifier, library =>
     library.queryStatisticsCollectionForQuantitySeparateBySource(...query)
   )
-  return rows.flatMap(row => toBuckets(row, scale).map(bucket => ({...bucket, sourceId: row.source.bundleIdentifier})))
+  return rows.flatMap(({source, ...row}) =>
+    toBuckets(row, scale).map(bucket => ({...bucket, sourceId: source.bundleIdentifier, sourceName: source.name}))
+  )
 }
 
 export async function queryStatistics(

@@ -20,7 +20,7 @@ describe('before a permission request', () => {
       store.getProfile(),
       store.listSources('steps'),
       store.query('steps', ...getWeek()),
-      store.getLatestSample('weight', getWeek()[1]),
+      store.listLatestSamples('weight', getWeek()[1]),
       store.queryStatistics('steps', ...getWeek(), 'day'),
       store.listSleepIntervals(...getWeek()),
       store.listWorkouts(...getWeek()),

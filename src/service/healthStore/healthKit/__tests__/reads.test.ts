@@ -14,7 +14,7 @@ it('counts a stood hour once across sources, and no idle hour', async () => {
 it('gives the latest wrist temperature as a delta', async () => {
   const baseline = [1, 2, 3, 4, 5].map(day => createSample('skinTempDelta', 1, `01-0${day} 06:00`))
   const {store} = createHealthKit({samples: [...baseline, createSample('skinTempDelta', 1.5, '01-09 06:00')]})
-  expect(await store.getLatestSample('skinTempDelta', getWeek()[1])).toMatchObject({value: 0.5})
+  expect(await store.listLatestSamples('skinTempDelta', getWeek()[1])).toMatchObject([{value: 0.5}])
 })
 
 it("does not take another app's sync identifier for a client id", async () => {
