@@ -68,10 +68,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
+    maxWidth: '100%',
     gap: SPACING.sm,
     borderRadius: RADIUS.md,
-    padding: SPACING.sm
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.sm
   },
-  filled: {minHeight: 52},
+  filled: {minHeight: 52, paddingHorizontal: SPACING.sm},
   label: {flexShrink: 1}
 })

@@ -7,7 +7,7 @@ export const useStyles = createStyles(({colors}) => ({
   header: {alignItems: 'flex-start', paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.sm},
   titles: {gap: SPACING.xxs},
   benefits: {gap: SPACING.sm, marginBottom: SPACING.sm},
-  benefit: {flexDirection: 'row', gap: SPACING.md},
+  benefit: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
   grow: {flex: 1},
   plans: {gap: SPACING.sm},
   plan: {
@@ -23,5 +23,6 @@ export const useStyles = createStyles(({colors}) => ({
     borderColor: colors.surface
   },
   selectedPlan: {borderColor: colors.accent},
-  terms: {marginBottom: SPACING.xs}
+  terms: {marginBottom: SPACING.xs},
+  links: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly'}
 }))

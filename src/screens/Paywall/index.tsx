@@ -1,9 +1,9 @@
 import {type ReactElement, useEffect, useState} from 'react'
+import {View} from 'react-native'
 
 import {Button} from '@components/Button'
 import {Text} from '@components/Text'
 import type {PlanId} from '@data/models/entitlement'
-import {useIsLargeText} from '@hooks/useIsLargeText'
 import {useIsPro} from '@hooks/useIsPro'
 import {useRestorePurchases} from '@hooks/useRestorePurchases'
 import {useLocalization} from '@i18n/localization'
@@ -22,7 +22,6 @@ export function PaywallScreen({navigation}: ScreenProps<'Paywall'>): ReactElemen
   const styles = useStyles()
   const {t} = useLocalization()
   const isPro = useIsPro()
-  const isLargeText = useIsLargeText()
   const plans = usePlans()
   const [selectedId, setSelectedId] = useState<PlanId>()
   const {purchasePlan, isPurchasing, isPurchased} = usePurchase()
@@ -44,31 +43,38 @@ export function PaywallScreen({navigation}: ScreenProps<'Paywall'>): ReactElemen
   }
 
   const plan = plans.data?.find(({id}) => id === selectedId) ?? plans.data?.at(0)
-  const terms = plan && (
-    <Text testID="paywall-terms" variant="bodySmall" color="textSecondary" align="center" style={styles.terms}>
-      {describePlan(plan, t).terms}
-    </Text>
-  )
   const footer = (
     <>
-      {!isLargeText && terms}
       {plan && (
-        <Button
-          testID="paywall-purchase"
-          label={describePlan(plan, t).action}
-          isBusy={isPurchasing || isUnlocked}
-          isDisabled={isRestoring}
-          onPress={() => purchasePlan(plan.id)}
-        />
+        <>
+          <Text testID="paywall-terms" variant="bodySmall" color="textSecondary" align="center" style={styles.terms}>
+            {describePlan(plan, t).terms}
+          </Text>
+          <Button
+            testID="paywall-purchase"
+            label={describePlan(plan, t).action}
+            isBusy={isPurchasing || isUnlocked}
+            isDisabled={isRestoring}
+            onPress={() => purchasePlan(plan.id)}
+          />
+        </>
       )}
-      <Button
-        testID="paywall-restore"
-        variant="plain"
-        label={t('settings.restore.action')}
-        isBusy={isRestoring}
-        isDisabled={isPurchasing}
-        onPress={restorePurchases}
-      />
+      <View style={styles.links}>
+        <Button
+          testID="paywall-restore"
+          variant="plain"
+          label={t('settings.restore.action')}
+          isBusy={isRestoring}
+          isDisabled={isPurchasing}
+          onPress={restorePurchases}
+        />
+        <Button
+          variant="plain"
+          label={t('settings.privacy.title')}
+          isDisabled={isBusy}
+          onPress={() => navigation.navigate('Privacy')}
+        />
+      </View>
     </>
   )
 
@@ -76,13 +82,6 @@ export function PaywallScreen({navigation}: ScreenProps<'Paywall'>): ReactElemen
     <PaywallFrame footer={footer}>
       <Benefits title={t('settings.paywall.title')} />
       <PlanList query={plans} selectedId={plan?.id} isDisabled={isBusy} onSelect={setSelectedId} />
-      {isLargeText && terms}
-      <Button
-        variant="plain"
-        label={t('settings.privacy.title')}
-        isDisabled={isBusy}
-        onPress={() => navigation.navigate('Privacy')}
-      />
     </PaywallFrame>
   )
 }
