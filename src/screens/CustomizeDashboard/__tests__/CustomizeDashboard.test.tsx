@@ -38,7 +38,7 @@ test('a goal typed with digit grouping reaches the rings', async () => {
 test('a goal out of range cannot be saved, and the message gives the limits', async () => {
   await renderApp({path})
   typeGoal('standHours', '25')
-  expect(screen.getByText('Enter a whole number between 1 and 24')).toBeOnTheScreen()
+  expect(screen.getByText('Enter a whole number from 1 to 24.')).toBeOnTheScreen()
   expect(screen.getByRole('button', {name: 'Save'})).toBeDisabled()
 })
 

@@ -31,7 +31,7 @@ export function RingGoalForm({type, goal, onSave}: Props): ReactElement {
         unit={format.metricUnit(type)}
         inputMode="numeric"
         value={text}
-        error={result.success ? undefined : t('dashboard.customize.goalLimits', RING_GOAL_LIMITS[type])}
+        error={result.success ? undefined : t('common.integerLimits', RING_GOAL_LIMITS[type])}
         onChangeText={setText}
         onSubmitEditing={submitGoal}
       />

@@ -21,7 +21,7 @@ export function useIntegerField(savedValue: number | undefined, {min, max}: {min
 
   if (value === null || (value !== undefined && (value < min || value > max))) {
     // Strings, so that a year gets no digit grouping.
-    const error = t('settings.zones.limits', {min: String(min), max: String(max)})
+    const error = t('common.integerLimits', {min: String(min), max: String(max)})
     return {text, setText, value: savedValue, error, isDirty}
   }
   return {text, setText, value, error: undefined, isDirty}
