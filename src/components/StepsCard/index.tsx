@@ -3,9 +3,10 @@ import type {ReactElement} from 'react'
 
 import {Card} from '@components/Card'
 import {Text} from '@components/Text'
+import {RADIUS, SPACING} from '@styles/layout'
+import {createStyles} from '@styles/theme'
 
-import {useStyles} from '../index.styled'
-
+/** Numbered instructions for something that the user does outside the app. */
 export function StepsCard({title, steps}: {title: string; steps: string[]}): ReactElement {
   const styles = useStyles()
   return (
@@ -14,13 +15,13 @@ export function StepsCard({title, steps}: {title: string; steps: string[]}): Rea
         {title}
       </Text>
       {steps.map((step, index) => (
-        <View key={step} accessible style={styles.iconRow}>
-          <View style={styles.stepNumber}>
-            <Text variant="labelLarge" color="accent">
+        <View key={step} accessible style={styles.step}>
+          <View style={styles.number}>
+            <Text variant="labelLarge" color="accent" maxFontSizeMultiplier={1.4}>
               {index + 1}
             </Text>
           </View>
-          <Text variant="bodyMedium" color="textSecondary" style={styles.grow}>
+          <Text variant="bodyMedium" color="textSecondary" style={styles.text}>
             {step}
           </Text>
         </View>
@@ -28,3 +29,16 @@ export function StepsCard({title, steps}: {title: string; steps: string[]}): Rea
     </Card>
   )
 }
+
+const useStyles = createStyles(({tints}) => ({
+  step: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
+  number: {
+    width: 26,
+    height: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.full,
+    backgroundColor: tints.accent
+  },
+  text: {flex: 1}
+}))

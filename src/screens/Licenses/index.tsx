@@ -12,9 +12,7 @@ export function LicensesScreen(): ReactElement {
   const {t} = useLocalization()
   return (
     <Screen header={<ScreenHeader title={t('settings.licenses.title')} />}>
-      <Text variant="bodyMedium" color="textSecondary">
-        {t('settings.licenses.introduction')}
-      </Text>
+      <Text color="textSecondary">{t('settings.licenses.introduction')}</Text>
       {licenseGroups.map(group => (
         <LicenseCard key={group.id} {...group} />
       ))}

@@ -61,7 +61,7 @@ export function SettingsScreen(): ReactElement {
           testID="settings-restore"
           icon="restore"
           title={t('settings.restore.action')}
-          trailing={isRestoring ? <ActivityIndicator color={colors.textMuted} /> : undefined}
+          trailing={isRestoring && <ActivityIndicator color={colors.textMuted} />}
           disabled={isRestoring}
           onPress={restorePurchases}
         />

@@ -5,7 +5,7 @@ export const WIDGET_HEIGHT = 160
 export const WATCH_HEIGHT = 196
 export const WATCH_RADIUS = 36
 
-export const useStyles = createStyles(({colors, tints}) => ({
+export const useStyles = createStyles(({colors}) => ({
   row: {flexDirection: 'row', gap: SPACING.md},
   column: {gap: SPACING.md},
   cell: {flexGrow: 1, flexShrink: 1, gap: SPACING.sm},
@@ -14,7 +14,7 @@ export const useStyles = createStyles(({colors, tints}) => ({
   name: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', alignItems: 'center', gap: SPACING.xs},
   widgetHeader: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACING.xs},
   route: {width: 64, height: 56},
-  iconRow: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
+  trend: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
   trends: {flexGrow: 1, gap: SPACING.sm},
   grow: {flex: 1},
   watch: {
@@ -33,13 +33,5 @@ export const useStyles = createStyles(({colors, tints}) => ({
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.md,
     backgroundColor: colors.surface
-  },
-  stepNumber: {
-    minWidth: 26,
-    minHeight: 26,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.full,
-    backgroundColor: tints.accent
   }
 }))

@@ -1,10 +1,8 @@
 import type {ReactElement} from 'react'
 
 import {Button} from '@components/Button'
-import {ListCard} from '@components/ListCard'
-import {ListRow} from '@components/ListRow'
-import {SectionHeader} from '@components/SectionHeader'
 import {StateView} from '@components/StateView'
+import {StepsCard} from '@components/StepsCard'
 import {StoreUnavailableView} from '@components/StoreUnavailableView'
 import type {AccessStatus} from '@data/models/access'
 import {getAccessLevel, listSupportedTypes} from '@domain/access/accessLevel'
@@ -14,11 +12,7 @@ import {useLocalization} from '@i18n/localization'
 
 import {TypeList} from './TypeList'
 
-const HEALTH_APP_STEPS = [
-  {name: 'step1', icon: 'account-circle-outline'},
-  {name: 'step2', icon: 'apps'},
-  {name: 'step3', icon: 'toggle-switch-outline'}
-] as const
+const HEALTH_APP_STEPS = ['step1', 'step2', 'step3'] as const
 
 export function AccessDetails({status}: {status: AccessStatus}): ReactElement {
   const {t} = useLocalization()
@@ -53,14 +47,10 @@ export function AccessDetails({status}: {status: AccessStatus}): ReactElement {
         />
       </StateView>
       {isHealthKit && (
-        <>
-          <SectionHeader variant="overline" title={t('settings.access.steps')} />
-          <ListCard>
-            {HEALTH_APP_STEPS.map(({name, icon}) => (
-              <ListRow key={name} icon={icon} title={t(`settings.access.${name}`)} />
-            ))}
-          </ListCard>
-        </>
+        <StepsCard
+          title={t('settings.access.steps')}
+          steps={HEALTH_APP_STEPS.map(step => t(`settings.access.${step}`))}
+        />
       )}
       <TypeList
         testID="denied-reads"

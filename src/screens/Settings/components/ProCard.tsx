@@ -7,6 +7,7 @@ import {Glow} from '@components/Glow'
 import {Icon} from '@components/Icon'
 import {Logo} from '@components/Logo'
 import {Text} from '@components/Text'
+import {useIsLargeText} from '@hooks/useIsLargeText'
 import {useIsPro} from '@hooks/useIsPro'
 import {useLocalization} from '@i18n/localization'
 import {useAppSelector} from '@store/hooks'
@@ -18,14 +19,17 @@ export function ProCard(): ReactElement {
   const {colors} = useTheme()
   const {t} = useLocalization()
   const navigation = useNavigation()
+  const isLargeText = useIsLargeText()
   const isPro = useIsPro()
   const plan = useAppSelector(state => state.entitlement.cached.plan)
   return (
     <Card testID="settings-pro" onPress={() => navigation.navigate('Paywall')} style={styles.card}>
       <Glow color="accent" radius={1.3} />
-      <View style={styles.logo}>
-        <Logo size={28} color={colors.accent} />
-      </View>
+      {!isLargeText && (
+        <View style={styles.logo}>
+          <Logo size={28} color={colors.accent} />
+        </View>
+      )}
       <View style={styles.text}>
         <Text variant="titleMedium">{t('settings.pro.name')}</Text>
         <Text variant="bodyMedium" color="textSecondary">

@@ -42,7 +42,7 @@ function WatchPages({snapshot: {rings, readiness, recentWorkouts, vitals, texts}
       <PreviewRow>
         <WatchFrame title={texts.today} testID="watch-today">
           <View style={styles.watchCenter}>
-            <ActivityRings size={GRAPHIC_SIZE} fractions={rings.map(ring => ring.fraction)} />
+            {rings.length > 0 && <ActivityRings size={GRAPHIC_SIZE} fractions={rings.map(ring => ring.fraction)} />}
             <Text variant="bodySmall" color="textSecondary" align="center">
               {texts.steps}
             </Text>

@@ -90,7 +90,7 @@ function Trends({snapshot: {isPro, trends, texts}}: Props): ReactElement {
         </Text>
       </View>
       {trends.map(({type, label, changeText, sentence}) => (
-        <View key={type} accessible accessibilityLabel={sentence} style={styles.iconRow}>
+        <View key={type} accessible accessibilityLabel={sentence} style={styles.trend}>
           <IconTile icon={METRICS[type].icon} color={METRICS[type].color} size={30} />
           <Text maxFontSizeMultiplier={MAX_TREND_FONT_SCALE} style={styles.grow}>
             {label}
