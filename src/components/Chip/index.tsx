@@ -40,7 +40,12 @@ export function Chip(props: Props): ReactElement {
       disabled={isDisabled}
       onPress={props.onPress}
       style={styles.target}>
-      <View style={[styles.pill, {backgroundColor: colors[isSelected ? 'textPrimary' : background]}]}>
+      <View
+        style={[
+          styles.pill,
+          {backgroundColor: colors[isSelected ? 'textPrimary' : background]},
+          trailingIcon && styles.pillWithTrailingIcon
+        ]}>
         {icon && <Icon name={icon} size={16} color={textColor} />}
         <Text variant="labelLarge" color={textColor} style={styles.label}>
           {label}
@@ -64,5 +69,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: SPACING.xs
   },
+  pillWithTrailingIcon: {gap: SPACING.xxs, paddingRight: SPACING.sm},
   label: {flexShrink: 1}
 })

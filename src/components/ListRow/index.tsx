@@ -17,7 +17,7 @@ export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checke
   icon?: IconName
   color?: AccentColor
   /** A setting's current value. */
-  value?: string
+  value?: ReactNode
   /** Replaces the chevron that a pressable row has. */
   trailing?: ReactNode
   /** At large text sizes, moves `trailing` below a text that needs the whole width. */

@@ -1,4 +1,4 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native'
+import {StyleSheet, View} from 'react-native'
 import type {ReactElement} from 'react'
 
 import {ActivityRings, RING_COLORS} from '@components/ActivityRings'
@@ -6,20 +6,20 @@ import {Skeleton} from '@components/Skeleton'
 import {Text} from '@components/Text'
 import {ValueText} from '@components/ValueText'
 import {useIsLargeText} from '@hooks/useIsLargeText'
+import {useIsNarrow} from '@hooks/useIsNarrow'
 import {joinQuantity, MISSING_VALUE} from '@i18n/format/quantity'
 import {useLocalization} from '@i18n/localization'
 import type {ActivityRing} from '@queries/metrics/loadActivityRings'
 import {RADIUS, SPACING} from '@styles/layout'
 
 const RINGS_SIZE = 100
-/** Below this window width, measured at the default text size, each value moves under its label. */
+/** In a narrower window, each value moves under its label. */
 const MIN_ROW_LAYOUT_WIDTH = 360
 
 /** The three rings beside their values and goals. */
 export function RingSummary({rings}: {rings: ActivityRing[]}): ReactElement {
   const {t, format} = useLocalization()
-  const {width, fontScale} = useWindowDimensions()
-  const isStacked = width / fontScale < MIN_ROW_LAYOUT_WIDTH
+  const isStacked = useIsNarrow(MIN_ROW_LAYOUT_WIDTH)
   const isLargeText = useIsLargeText()
   return (
     <View style={isLargeText ? styles.column : styles.summary}>

@@ -1,5 +1,5 @@
 import {memo, type ReactElement, type ReactNode} from 'react'
-import {StyleSheet, useWindowDimensions, View} from 'react-native'
+import {StyleSheet, View} from 'react-native'
 import {useNavigation} from '@react-navigation/native'
 
 import {ListRow} from '@components/ListRow'
@@ -9,10 +9,11 @@ import {ACTIVITIES} from '@data/models/activityTable'
 import type {DayKey} from '@data/models/time'
 import type {Workout} from '@data/models/workout'
 import {useIsLargeText} from '@hooks/useIsLargeText'
+import {useIsNarrow} from '@hooks/useIsNarrow'
 import {joinQuantity, type Quantity} from '@i18n/format/quantity'
 import {type Localization, useLocalization} from '@i18n/localization'
 
-/** Below this window width, measured at the default text size, the time and the speed each take a line. */
+/** In a narrower window, the time and the speed each take a line. */
 const MIN_SINGLE_LINE_WIDTH = 360
 
 interface Figure {
@@ -45,11 +46,16 @@ function getDefaultFigure(
   }
 }
 
-function joinFigure({quantity, caption}: Figure): string {
-  return [joinQuantity(quantity), caption].filter(Boolean).join('\n')
+function renderInlineFigure({quantity, caption}: Figure): ReactNode {
+  return (
+    <>
+      <ValueText quantity={quantity} variant="titleSmall" />
+      {caption && <Text variant="bodySmall" color="textMuted">{`\n${caption}`}</Text>}
+    </>
+  )
 }
 
-function renderFigure({quantity, caption}: Figure): ReactNode {
+function renderTrailingFigure({quantity, caption}: Figure): ReactNode {
   return (
     <View style={styles.figure}>
       <ValueText quantity={quantity} variant="titleMedium" align="right" />
@@ -68,10 +74,10 @@ export const WorkoutRow = memo(function WorkoutRow({workout, today, subtitle, fi
   const {format} = localization
   const navigation = useNavigation()
   const {icon, color} = ACTIVITIES[workout.activityType]
-  const {width, fontScale} = useWindowDimensions()
-  const separator = width / fontScale < MIN_SINGLE_LINE_WIDTH ? '\n' : ' · '
+  const isLargeText = useIsLargeText()
+  const isNarrow = useIsNarrow(MIN_SINGLE_LINE_WIDTH)
+  const separator = isNarrow && !isLargeText ? '\n' : ' · '
   const shownFigure = figure ?? getDefaultFigure(workout, localization, separator)
-  const figureProps = useIsLargeText() ? {value: joinFigure(shownFigure)} : {trailing: renderFigure(shownFigure)}
   return (
     <ListRow
       isEmphasized
@@ -80,7 +86,8 @@ export const WorkoutRow = memo(function WorkoutRow({workout, today, subtitle, fi
       color={color}
       title={format.workoutTitle(workout)}
       subtitle={subtitle ?? format.dayAndTime(workout.start, today)}
-      {...figureProps}
+      value={isLargeText ? renderInlineFigure(shownFigure) : undefined}
+      trailing={!isLargeText && renderTrailingFigure(shownFigure)}
       onPress={() => navigation.navigate('WorkoutDetail', {workoutId: workout.id})}
     />
   )

@@ -21,7 +21,6 @@ interface Props {
 
 export function CustomRangeForm({value, onChange}: Props): ReactElement {
   const {t, format, firstWeekday} = useLocalization()
-
   const today = useToday()
   const [range, setRange] = useState(() =>
     resolveDateFilter(value === 'allTime' ? 'thisYear' : value, today, firstWeekday)
@@ -49,7 +48,6 @@ export function CustomRangeForm({value, onChange}: Props): ReactElement {
               <InlineDateTimePicker
                 mode="date"
                 value={getDayStart(range[bound])}
-
                 accessibilityLabel={t(`workouts.dates.${bound}`)}
                 onChange={selectTime}
                 onClose={closePicker}

@@ -4,15 +4,19 @@ import type {ReactElement} from 'react'
 import {Icon} from '@components/Icon'
 import {IconButton} from '@components/IconButton'
 import {TextInput} from '@components/TextInput'
+import {useIsNarrow} from '@hooks/useIsNarrow'
 import {useLocalization} from '@i18n/localization'
 import {RADIUS, SPACING} from '@styles/layout'
 import {createStyles} from '@styles/theme'
 import {TEXT_STYLES} from '@styles/typography'
 
+/** The window width that the longest translation of the label needs as a placeholder. */
+const MIN_FULL_PLACEHOLDER_WIDTH = 290
+
 export function SearchField({text, onChange}: {text: string; onChange: (text: string) => void}): ReactElement {
   const styles = useStyles()
-
   const {t} = useLocalization()
+  const isNarrow = useIsNarrow(MIN_FULL_PLACEHOLDER_WIDTH)
   return (
     <View style={styles.field}>
       <Icon name="magnify" color="textMuted" />
@@ -20,8 +24,7 @@ export function SearchField({text, onChange}: {text: string; onChange: (text: st
         testID="workout-search"
         role="searchbox"
         aria-label={t('workouts.search.label')}
-        placeholder={t('workouts.search.label')}
-
+        placeholder={t(isNarrow ? 'workouts.search.shortLabel' : 'workouts.search.label')}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

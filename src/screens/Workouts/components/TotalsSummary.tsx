@@ -6,6 +6,7 @@ import {Text} from '@components/Text'
 import {ValueText} from '@components/ValueText'
 import {ACTIVITIES} from '@data/models/activityTable'
 import type {ActivityTotals} from '@domain/workoutHistory/totals'
+import {useIsLargeText} from '@hooks/useIsLargeText'
 import {joinQuantity} from '@i18n/format/quantity'
 import {useLocalization} from '@i18n/localization'
 import {SPACING} from '@styles/layout'
@@ -19,6 +20,7 @@ interface Props {
 export function TotalsSummary({totals, variant}: Props): ReactElement {
   const {activityType, count, durationS, distanceM, energyKcal} = totals
   const {t, format} = useLocalization()
+  const separator = useIsLargeText() ? '\n' : ' · '
   const {icon, color} = ACTIVITIES[activityType]
   const [headline, ...details] = [
     distanceM ? format.distance(distanceM, activityType) : null,
@@ -40,7 +42,7 @@ export function TotalsSummary({totals, variant}: Props): ReactElement {
       <ValueText quantity={headline} variant={variant} />
       {details.length > 0 && (
         <Text variant="bodySmall" color="textMuted">
-          {details.map(joinQuantity).join(' · ')}
+          {details.map(joinQuantity).join(separator)}
         </Text>
       )}
     </View>

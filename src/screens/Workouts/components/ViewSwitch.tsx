@@ -1,8 +1,8 @@
-import {useWindowDimensions} from 'react-native'
 import type {ReactElement} from 'react'
 
 import {IconButton} from '@components/IconButton'
 import {SegmentedControl} from '@components/SegmentedControl'
+import {useIsNarrow} from '@hooks/useIsNarrow'
 import {useLocalization} from '@i18n/localization'
 
 const VIEWS = ['list', 'calendar'] as const
@@ -16,9 +16,9 @@ export type HistoryView = (typeof VIEWS)[number]
 /** Two segments, or one button for the other view where they would leave the title too little width. */
 export function ViewSwitch({view, onChange}: {view: HistoryView; onChange: (view: HistoryView) => void}): ReactElement {
   const {t} = useLocalization()
-  const {width, fontScale} = useWindowDimensions()
+  const isNarrow = useIsNarrow(MIN_SEGMENTS_WIDTH)
 
-  if (width / fontScale >= MIN_SEGMENTS_WIDTH) {
+  if (!isNarrow) {
     const options = VIEWS.map(value => ({value, label: t(`workouts.view.${value}`)}))
     return <SegmentedControl options={options} value={view} onChange={onChange} />
   }
