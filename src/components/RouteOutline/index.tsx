@@ -8,9 +8,10 @@ import {useViewSize} from '@hooks/useViewSize'
 import {useTheme} from '@styles/theme'
 
 import {MARKER_SIZE, RouteMarker} from './components/RouteMarker'
-import {listMarkers, listStrokes} from './index.util'
+import {listMarkers, listStrokes, ROUTE_STROKE_WIDTH} from './index.util'
 
 interface RouteOutlineProps extends RouteDrawing {
+  /** Markers scale with it. */
   strokeWidth?: number
 }
 
@@ -19,7 +20,7 @@ export function RouteOutline({
   lines,
   highlightedLines,
   padding,
-  strokeWidth,
+  strokeWidth = ROUTE_STROKE_WIDTH,
   ...markers
 }: RouteOutlineProps): ReactElement {
   const {colors} = useTheme()
@@ -58,7 +59,12 @@ export function RouteOutline({
             <View
               key={key}
               testID={`route-marker-${kind}`}
-              style={{position: 'absolute', left: x - MARKER_SIZE / 2, top: y - MARKER_SIZE / 2}}>
+              style={{
+                position: 'absolute',
+                left: x - MARKER_SIZE / 2,
+                top: y - MARKER_SIZE / 2,
+                transform: [{scale: strokeWidth / ROUTE_STROKE_WIDTH}]
+              }}>
               <RouteMarker kind={kind} label={label} />
             </View>
           )

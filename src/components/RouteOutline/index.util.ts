@@ -1,7 +1,7 @@
 import type {Coordinate, RouteDrawing, RouteLine} from '@data/models/route'
 import {applyOpacity} from '@styles/theme'
 
-const ROUTE_STROKE_WIDTH = 4
+export const ROUTE_STROKE_WIDTH = 4
 
 const DIMMED_OPACITY = 0.4
 const HIGHLIGHT_WIDTH_RATIO = 1.5

@@ -1,4 +1,3 @@
-import {StyleSheet, View} from 'react-native'
 import type {ReactElement, ReactNode} from 'react'
 
 import {Card} from '@components/Card'
@@ -9,7 +8,6 @@ import {SECOND_MS} from '@data/models/time'
 import type {Split} from '@domain/workouts/splits'
 import {useLocalization} from '@i18n/localization'
 import {useMaxHeartRate} from '@queries/scores/useMaxHeartRate'
-import {SPACING} from '@styles/layout'
 import {useTheme} from '@styles/theme'
 
 import {createValueScale, getChartName} from './chartDefinitions'
@@ -49,10 +47,7 @@ export function WorkoutChart({chart, activityType, highlightedSplit, height, acc
         <SectionHeader title={name} />
       )}
       <Card>
-        <View style={styles.header}>
-          <ChartReadout chart={chart} context={context} />
-          {accessory}
-        </View>
+        <ChartReadout chart={chart} context={context} accessory={accessory} />
         <Chart
           testID="workout-chart"
           height={height}
@@ -73,5 +68,3 @@ export function WorkoutChart({chart, activityType, highlightedSplit, height, acc
     </>
   )
 }
-
-const styles = StyleSheet.create({header: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm}})

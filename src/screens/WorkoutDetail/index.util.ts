@@ -1,5 +1,6 @@
 import type {AccentColor} from '@data/models/appearance'
 import type {WorkoutMetricKey} from '@i18n/format/workoutMetrics'
+import type {Localization} from '@i18n/localization'
 
 export const METRIC_TEST_IDS: Partial<Record<WorkoutMetricKey, string>> = {
   distanceM: 'workout-distance',
@@ -19,4 +20,8 @@ export function getEffortLevel(effort: number): EffortLevel {
   if (effort <= 3) return {name: 'easy', color: 'body'}
   if (effort <= 6) return {name: 'moderate', color: 'accent'}
   return effort <= 8 ? {name: 'hard', color: 'warning'} : {name: 'allOut', color: 'heart'}
+}
+
+export function getEffortLabel(effort: number, {t}: Localization): string {
+  return t(`workoutDetail.effort.level.${getEffortLevel(effort).name}`)
 }

@@ -5,7 +5,7 @@ import {SECOND_MS} from '@data/models/time'
 import {METRES_PER_FOOT} from '@domain/units/conversions'
 import {getSplitLengthM} from '@domain/workouts/distanceUnit'
 import {findFastestSplit, type Split} from '@domain/workouts/splits'
-import {joinQuantity, MISSING_VALUE} from '@i18n/format/quantity'
+import {joinQuantity, MISSING_VALUE, type Quantity} from '@i18n/format/quantity'
 import type {Localization} from '@i18n/localization'
 
 /** The texts of one line of the table. A column that the workout lacks is undefined in every line. */
@@ -22,6 +22,10 @@ export interface SplitRowModel {
   split: Split
   number: number
   cells: SplitCells
+  /** The row's parts with their units, for a window that is too narrow for the columns. */
+  title: string
+  speed: Quantity
+  details: string[]
   /** The whole row in words. */
   description: string
   /** The split's speed as a fraction of the highest. */
@@ -57,16 +61,15 @@ export function createSplitTable(splits: Split[], activityType: ActivityType, lo
     const time = format.stopwatch((split.endMs - split.startMs) / SECOND_MS)
     const heartRate = avgHR === undefined ? MISSING_VALUE : format.number(avgHR)
     const elevation = format.signedNumber(elevationChangeM / elevationUnitM)
-    const descriptionParts = [
-      split.isPartial
-        ? t('workoutDetail.splits.partial', {distance: joinQuantity(format.distance(split.distanceM, activityType))})
-        : t('workoutDetail.splits.split', {number: index + 1}),
+    const title = split.isPartial
+      ? t('workoutDetail.splits.partial', {distance: joinQuantity(format.distance(split.distanceM, activityType))})
+      : t('workoutDetail.splits.split', {number: index + 1})
+    const details = [
       showsSpeed && time,
-      joinQuantity(speed),
       avgHR !== undefined && joinQuantity([{value: heartRate, unit: t('common.unit.bpm')}]),
       hasElevation && joinQuantity([{...format.elevation(0)[0], value: elevation}]),
       split === fastestSplit && t('workoutDetail.splits.fastest')
-    ]
+    ].filter(detail => detail !== false)
     return {
       split,
       number: index + 1,
@@ -77,7 +80,10 @@ export function createSplitTable(splits: Split[], activityType: ActivityType, lo
         heartRate: hasHeartRate ? heartRate : undefined,
         elevation: hasElevation ? elevation : undefined
       },
-      description: descriptionParts.filter(Boolean).join(', '),
+      title,
+      speed,
+      details,
+      description: [title, joinQuantity(speed), ...details].join(', '),
       speedRatio: (speedMps ?? 0) / highestSpeedMps,
       isFastest: split === fastestSplit
     }

@@ -93,10 +93,24 @@ describe('splits', () => {
     expect(listTexts(/^split-duration-/)).toEqual(['5:00', '5:00', '5:00', '5:00'])
   })
 
-  it('writes a split as wrapping text at large text sizes', async () => {
+  it('writes the parts of a split with their units at large text sizes', async () => {
     await renderWorkout({}, {fontScale: 2})
 
-    expect(screen.getByText('Last 0.20 km, 5:00 /km, 170 bpm, +2 m')).toBeOnTheScreen()
+    expect(screen.getByRole('button', {name: /^Last/})).toHaveTextContent('Last 0.20 km5:00 /km170 bpm · +2 m')
+  })
+
+  it("shows a ride's speed without its time where both do not fit", async () => {
+    await renderWorkout({activityType: 'cycling'}, {fontScale: 1.2})
+
+    expect(screen.getByRole('button', {name: /^Split 2,/})).toHaveTextContent(/^212\.0/)
+  })
+
+  it('says when a selected split took place', async () => {
+    await renderWorkout()
+
+    fireEvent.press(screen.getByRole('button', {name: /^Split 2,/}))
+
+    expect(screen.getByText('5:20 – 10:20 into the workout')).toBeOnTheScreen()
   })
 
   it('deselects a split on a second tap', async () => {

@@ -12,11 +12,12 @@ import {useLocalization} from '@i18n/localization'
 import {useSuggestedEffort} from '@queries/scores/useSuggestedEffort'
 import {useSavedEffort} from '@queries/workoutDetail/useEffortRating'
 
-import {getEffortLevel} from '../index.util'
+import {getEffortLabel} from '../index.util'
 import {EffortForm} from './EffortForm'
 
 export function EffortCard({workout}: {workout: Workout}): ReactElement {
-  const {t, format} = useLocalization()
+  const localization = useLocalization()
+  const {t, format} = localization
   const [isSheetOpen, setIsSheetOpen] = useState(false)
   // Shows a new rating at once, until the store is read again.
   const [lastSave, setLastSave] = useState<{workout: Workout; effort: number}>()
@@ -25,7 +26,7 @@ export function EffortCard({workout}: {workout: Workout}): ReactElement {
   const {data: suggestion, error, refetch} = useSuggestedEffort(workout)
 
   function formatEffort(effort: number): Quantity {
-    return [{value: format.number(effort), unit: t(`workoutDetail.effort.level.${getEffortLevel(effort).name}`)}]
+    return [{value: format.number(effort), unit: getEffortLabel(effort, localization)}]
   }
 
   function finishRating(effort: number): void {

@@ -8,7 +8,7 @@ import {useLocalization} from '@i18n/localization'
 import {RADIUS, SPACING} from '@styles/layout'
 import {useTheme} from '@styles/theme'
 
-import {getEffortLevel} from '../index.util'
+import {getEffortLabel, getEffortLevel} from '../index.util'
 
 /** Two rows keep every option 44 pt wide on the narrowest phone. */
 const EFFORT_ROWS = [
@@ -23,9 +23,9 @@ interface Props {
 }
 
 export function EffortPicker({effort, suggestedEffort, onChange}: Props): ReactElement {
-  const {t} = useLocalization()
+  const localization = useLocalization()
+  const {t} = localization
   const {colors, tints} = useTheme()
-  const getLevelName = (value: number): string => t(`workoutDetail.effort.level.${getEffortLevel(value).name}`)
 
   function renderOption(value: number): ReactElement {
     const {color} = getEffortLevel(value)
@@ -35,7 +35,7 @@ export function EffortPicker({effort, suggestedEffort, onChange}: Props): ReactE
         key={value}
         testID={`effort-${value}`}
         role="radio"
-        aria-label={t('workoutDetail.effort.option', {effort: value, level: getLevelName(value)})}
+        aria-label={t('workoutDetail.effort.option', {effort: value, level: getEffortLabel(value, localization)})}
         aria-checked={isSelected}
         onPress={() => {
           void selectionAsync()
@@ -57,7 +57,7 @@ export function EffortPicker({effort, suggestedEffort, onChange}: Props): ReactE
     <View style={styles.picker}>
       <View style={styles.summary}>
         <Text variant="titleMedium" color={effort ? getEffortLevel(effort).color : 'textPrimary'} align="center">
-          {effort ? getLevelName(effort) : t('workoutDetail.effort.question')}
+          {effort ? getEffortLabel(effort, localization) : t('workoutDetail.effort.question')}
         </Text>
         {suggestedEffort !== undefined && (
           <Text variant="bodyMedium" color="textSecondary" align="center">

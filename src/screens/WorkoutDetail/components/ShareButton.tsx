@@ -4,7 +4,7 @@ import type {ReactElement} from 'react'
 import {IconButton} from '@components/IconButton'
 import {ProMark} from '@components/ProMark'
 import {useLocalization} from '@i18n/localization'
-import {SPACING} from '@styles/layout'
+import {SPACING, TOUCH_TARGET} from '@styles/layout'
 
 interface Props {
   isOverMap: boolean
@@ -34,5 +34,6 @@ export function ShareButton({isOverMap, hasProMark, onPress}: Props): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  mark: {position: 'absolute', top: -SPACING.xs, right: -SPACING.xs, pointerEvents: 'none'}
+  // Anchored at its bottom, so that larger text grows away from the icon.
+  mark: {position: 'absolute', bottom: TOUCH_TARGET - SPACING.md, right: -SPACING.sm, pointerEvents: 'none'}
 })

@@ -5,11 +5,11 @@ import {Icon} from '@components/Icon'
 import {RouteOutline} from '@components/RouteOutline'
 import {Text} from '@components/Text'
 import {Touchable} from '@components/Touchable'
+import {ValueText} from '@components/ValueText'
 import type {WorkoutDrawing} from '@components/WorkoutRouteMap/useRouteDrawing'
 import type {AccentColor} from '@data/models/appearance'
 import {SECOND_MS} from '@data/models/time'
 import type {Split} from '@domain/workouts/splits'
-import {useIsLargeText} from '@hooks/useIsLargeText'
 import {useLocalization} from '@i18n/localization'
 import {RADIUS, SPACING} from '@styles/layout'
 import {applyOpacity, createStyles, useTheme} from '@styles/theme'
@@ -24,16 +24,24 @@ interface Props {
   row: SplitRowModel
   color: AccentColor
   isSelected: boolean
+  /** Puts the parts on several lines instead of in columns. */
+  isStacked: boolean
   /** The route with this split highlighted. It is shown in the row, because the map has scrolled out of view. */
   preview: WorkoutDrawing | null
   onPress: (split: Split) => void
 }
 
-export const SplitRow = memo(function SplitRow({row, color, isSelected, preview, onPress}: Props): ReactElement {
-  const {split, number, cells, description, speedRatio, isFastest} = row
+export const SplitRow = memo(function SplitRow({
+  row,
+  color,
+  isSelected,
+  isStacked,
+  preview,
+  onPress
+}: Props): ReactElement {
+  const {split, number, cells, title, speed, details, description, speedRatio, isFastest} = row
   const styles = useStyles()
   const {t, format} = useLocalization()
-  const isLargeText = useIsLargeText()
   const fill = useTheme().fills[color]
   const backgroundColor = isFastest ? fill : applyOpacity(fill, BAR_OPACITY)
   const bar = (
@@ -44,14 +52,25 @@ export const SplitRow = memo(function SplitRow({row, color, isSelected, preview,
 
   return (
     <Touchable
+      testID={`split-${number}`}
       aria-label={description}
       aria-selected={isSelected}
       onPress={() => onPress(split)}
       style={[styles.row, isSelected && styles.selectedRow]}>
-      {isLargeText ? (
+      {isStacked ? (
         <>
-          <Text isTabular>{description}</Text>
+          <View style={styles.heading}>
+            <Text variant="bodyMedium" color="textSecondary">
+              {title}
+            </Text>
+            <ValueText variant="titleSmall" quantity={speed} />
+          </View>
           {bar}
+          {details.length > 0 && (
+            <Text variant="bodySmall" color="textMuted">
+              {details.join(' · ')}
+            </Text>
+          )}
         </>
       ) : (
         <SplitColumns cells={cells} bar={bar} durationTestID={`split-duration-${number}`} />
@@ -63,7 +82,7 @@ export const SplitRow = memo(function SplitRow({row, color, isSelected, preview,
       )}
       {isSelected && (
         <Text variant="bodySmall" color="textSecondary" align="center" isTabular>
-          {t('common.range', {
+          {t('workoutDetail.splits.activeRange', {
             from: format.stopwatch(split.startMs / SECOND_MS),
             to: format.stopwatch(split.endMs / SECOND_MS)
           })}
@@ -76,6 +95,13 @@ export const SplitRow = memo(function SplitRow({row, color, isSelected, preview,
 const useStyles = createStyles(({colors}) => ({
   row: {gap: SPACING.xs, paddingHorizontal: SPACING.sm, paddingVertical: SPACING.md, borderRadius: RADIUS.md},
   selectedRow: {backgroundColor: colors.surfaceRaised},
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm
+  },
   bar: {
     height: 18,
     minWidth: SPACING.xs,

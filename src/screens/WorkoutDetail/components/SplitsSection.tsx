@@ -8,7 +8,7 @@ import {SectionHeader} from '@components/SectionHeader'
 import type {WorkoutDrawing} from '@components/WorkoutRouteMap/useRouteDrawing'
 import {ACTIVITIES} from '@data/models/activityTable'
 import {isNegativeSplit, type Split} from '@domain/workouts/splits'
-import {useIsLargeText} from '@hooks/useIsLargeText'
+import {useIsNarrow} from '@hooks/useIsNarrow'
 import {useLocalization} from '@i18n/localization'
 import type {WorkoutDetails} from '@queries/workoutDetail/loadWorkoutDetails'
 import {SPACING} from '@styles/layout'
@@ -19,6 +19,7 @@ import {SplitRow} from './SplitRow'
 
 /** A marathon fits on the first page. */
 const PAGE_SIZE = 50
+const MIN_TABLE_WIDTH = 285
 
 interface Props {
   details: WorkoutDetails
@@ -33,7 +34,7 @@ export function SplitsSection({details, splits, selectedSplit, drawing, onPressS
   const {distance} = details.analysis
   const localization = useLocalization()
   const {t} = localization
-  const isLargeText = useIsLargeText()
+  const isStacked = useIsNarrow(MIN_TABLE_WIDTH)
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE)
   const {header, rows} = useMemo(
     () => createSplitTable(splits, activityType, localization),
@@ -49,7 +50,7 @@ export function SplitsSection({details, splits, selectedSplit, drawing, onPressS
         )}
       </SectionHeader>
       <Card style={styles.card}>
-        {!isLargeText && (
+        {!isStacked && (
           <View aria-hidden style={styles.header}>
             <SplitColumns cells={header} isHeader />
           </View>
@@ -60,6 +61,7 @@ export function SplitsSection({details, splits, selectedSplit, drawing, onPressS
             row={row}
             color={ACTIVITIES[activityType].color}
             isSelected={row.split === selectedSplit}
+            isStacked={isStacked}
             preview={row.split === selectedSplit ? drawing : null}
             onPress={onPressSplit}
           />

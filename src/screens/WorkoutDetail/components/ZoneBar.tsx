@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native'
+import {StyleSheet, type TextStyle, useWindowDimensions, View} from 'react-native'
 import {sum} from 'd3-array'
 import type {ReactElement} from 'react'
 
@@ -8,10 +8,17 @@ import {getZoneFill, getZoneName, getZoneTextColor} from '@components/zoneAppear
 import type {ZoneDurations} from '@data/models/scores'
 import {roundPreservingSum} from '@domain/statistics/roundPreservingSum'
 import {getZoneRanges} from '@domain/trainingLoad/zones'
-import {useIsLargeText} from '@hooks/useIsLargeText'
+import {useIsNarrow} from '@hooks/useIsNarrow'
 import {useLocalization} from '@i18n/localization'
 import {SPACING} from '@styles/layout'
 import {useTheme} from '@styles/theme'
+
+const COLUMN_WIDTHS = {name: 56, range: 54, duration: 52, share: 38}
+
+/** In a narrower window, a zone's own bar would be too short to compare, so it is left out. */
+const MIN_TRACK_LAYOUT_WIDTH = 350
+/** In a narrower window, each zone takes three lines. */
+const MIN_ROW_LAYOUT_WIDTH = 285
 
 interface Props {
   zoneDurations: ZoneDurations
@@ -22,7 +29,12 @@ interface Props {
 export function ZoneBar({zoneDurations, maxHR}: Props): ReactElement {
   const theme = useTheme()
   const {t, format} = useLocalization()
-  const isLargeText = useIsLargeText()
+  const {fontScale} = useWindowDimensions()
+  const isStacked = useIsNarrow(MIN_ROW_LAYOUT_WIDTH)
+  const hasTrack = !useIsNarrow(MIN_TRACK_LAYOUT_WIDTH) || isStacked
+  const getColumnStyle = (column: keyof typeof COLUMN_WIDTHS): TextStyle => ({
+    minWidth: COLUMN_WIDTHS[column] * fontScale
+  })
   const totalS = Math.max(sum(zoneDurations), 1)
   const sharesPct = roundPreservingSum(zoneDurations.map(durationS => (100 * durationS) / totalS))
   const longestS = Math.max(...zoneDurations)
@@ -45,25 +57,29 @@ export function ZoneBar({zoneDurations, maxHR}: Props): ReactElement {
         )}
       </View>
       {rows.map(row => (
-        <View key={row.zone} accessible style={[styles.row, isLargeText && styles.wrappingRow]}>
-          <Text variant="labelLarge" color={getZoneTextColor(row.zone)} style={styles.name}>
+        <View key={row.zone} accessible style={[styles.row, isStacked && styles.stackedRow]}>
+          <Text variant="labelLarge" color={getZoneTextColor(row.zone)} style={getColumnStyle('name')}>
             {getZoneName(t, row.zone)}
           </Text>
-          <Text variant="bodySmall" color="textMuted" isTabular style={styles.range}>
+          <Text
+            variant="bodySmall"
+            color="textMuted"
+            align={isStacked ? 'right' : 'left'}
+            isTabular
+            style={getColumnStyle('range')}>
             {formatRange(row)}
           </Text>
-          <ProgressBar
-            fraction={row.durationS > 0 ? row.durationS / longestS : null}
-            color={row.fill}
-            height={6}
-            style={[styles.track, isLargeText && styles.wideTrack]}
-          />
+          <View style={isStacked ? styles.stackedTrack : styles.track}>
+            {hasTrack && (
+              <ProgressBar fraction={row.durationS > 0 ? row.durationS / longestS : null} color={row.fill} height={6} />
+            )}
+          </View>
           <Text
             testID={`zone-duration-${row.zone}`}
             variant="labelLarge"
-            align="right"
+            align={isStacked ? 'left' : 'right'}
             isTabular
-            style={styles.duration}>
+            style={getColumnStyle('duration')}>
             {format.stopwatch(row.durationS)}
           </Text>
           <Text
@@ -72,7 +88,7 @@ export function ZoneBar({zoneDurations, maxHR}: Props): ReactElement {
             color="textMuted"
             align="right"
             isTabular
-            style={styles.share}>
+            style={getColumnStyle('share')}>
             {format.percent(sharesPct[row.zone] / 100)}
           </Text>
         </View>
@@ -86,12 +102,7 @@ const styles = StyleSheet.create({
   bar: {flexDirection: 'row', gap: SPACING.xxs, height: 14, marginBottom: SPACING.xxs},
   barPart: {flexBasis: 0, minWidth: 3, borderRadius: SPACING.xs},
   row: {flexDirection: 'row', alignItems: 'center', columnGap: SPACING.sm},
-  wideTrack: {flex: 0, flexBasis: 'auto', width: '100%'},
-  wrappingRow: {flexWrap: 'wrap'},
-  name: {minWidth: 56},
-  range: {minWidth: 54},
+  stackedRow: {flexWrap: 'wrap', justifyContent: 'space-between', rowGap: SPACING.xs, paddingVertical: SPACING.xs},
   track: {flex: 1},
-
-  duration: {minWidth: 52},
-  share: {minWidth: 38}
+  stackedTrack: {width: '100%'}
 })
