@@ -32,7 +32,7 @@ export function Gauge({size, fraction, color, children}: Props): ReactElement {
           fraction={fraction}
           sweepDegrees={SWEEP_DEGREES}
           color={color ? fills[color] : colors.textMuted}
-          trackColor={colors.surfaceRaised}
+          trackColor={colors.border}
         />
       </Svg>
       <View style={[styles.center, {width: size, height: size}]}>{children}</View>

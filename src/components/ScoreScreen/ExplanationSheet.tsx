@@ -10,6 +10,7 @@ import {SectionHeader} from '@components/SectionHeader'
 import {Sheet} from '@components/Sheet'
 import {Text} from '@components/Text'
 import type {AccentColor, IconName} from '@data/models/appearance'
+import {useIsLargeText} from '@hooks/useIsLargeText'
 import {useLocalization} from '@i18n/localization'
 import {SPACING} from '@styles/layout'
 
@@ -24,13 +25,14 @@ export interface Explanation {
 
 function ExplanationContent({intro, parts, levelsTitle, levels, limits}: Explanation): ReactElement {
   const {t} = useLocalization()
+  const isLargeText = useIsLargeText()
   return (
     <>
       <Text color="textSecondary">{intro}</Text>
       <ListCard>
         {parts.map(({title, text, icon, color}) => (
           <View key={title} accessible style={styles.part}>
-            <IconTile icon={icon} color={color} />
+            {!isLargeText && <IconTile icon={icon} color={color} />}
             <MessageText title={title} message={text} />
           </View>
         ))}
@@ -76,12 +78,12 @@ export function ExplanationSheet({explanation}: {explanation: Explanation}): Rea
 
 const styles = StyleSheet.create({
   part: {flexDirection: 'row', gap: SPACING.md, paddingVertical: SPACING.md},
-
   level: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: SPACING.md,
+    gap: SPACING.sm,
     paddingVertical: SPACING.sm
   }
 })

@@ -1,11 +1,11 @@
-import {type ReactElement, type ReactNode} from 'react'
+import type {ReactElement, ReactNode} from 'react'
 
 import {Disclaimer} from '@components/Disclaimer'
 import {HealthRefreshControl} from '@components/HealthRefreshControl'
 import {Screen} from '@components/Screen'
 import {ScreenHeader} from '@components/ScreenHeader'
 import {Text} from '@components/Text'
-import {type DayKey} from '@data/models/time'
+import type {DayKey} from '@data/models/time'
 import {useLocalization} from '@i18n/localization'
 import {useToday} from '@queries/core/useToday'
 

@@ -7,7 +7,7 @@ import {useLocalization} from '@i18n/localization'
 import type {ScreenProps} from '@navigation/types'
 import {useReadiness} from '@queries/scores/useReadiness'
 
-import {Breakdown} from './components/Breakdown'
+import {BreakdownSection} from './components/Breakdown'
 import {DayContext} from './components/DayContext'
 import {History} from './components/History'
 import {OvernightVitals} from './components/OvernightVitals'
@@ -17,7 +17,6 @@ import {getReadinessExplanation} from './explanation'
 
 export function ReadinessScreen({route}: ScreenProps<'Readiness'>): ReactElement {
   const localization = useLocalization()
-
   const day = useRouteDay(route.params?.day)
   const query = useReadiness(day)
 
@@ -32,7 +31,7 @@ export function ReadinessScreen({route}: ScreenProps<'Readiness'>): ReactElement
             {readiness.status === 'scored' ? (
               <>
                 <ScoreSummary readiness={readiness} />
-                <Breakdown readiness={readiness} />
+                <BreakdownSection readiness={readiness} />
               </>
             ) : (
               <MissingScoreSummary readiness={readiness} />

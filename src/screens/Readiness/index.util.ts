@@ -38,7 +38,12 @@ export function describeTerm(
   })
 }
 
-export function describeHrvWindow({hrv}: ScoredReadiness, {t, format}: Localization): string {
+export function listBreakdownNotes(readiness: ScoredReadiness, {t, format}: Localization): string[] {
+  const {hrv, score, unclampedScore, isProvisional} = readiness
   const time = format.timeOfDay(MORNING_CUTOFF_HOUR * 60)
-  return t(`scores.readiness.breakdown.window.${hrv.window}`, {source: hrv.sourceName, time})
+  return [
+    score !== unclampedScore && t('scores.readiness.breakdown.clamped', {total: format.number(unclampedScore), score}),
+    isProvisional && t('scores.readiness.provisionalNote'),
+    t(`scores.readiness.breakdown.window.${hrv.window}`, {source: hrv.sourceName, time})
+  ].filter(note => note !== false)
 }

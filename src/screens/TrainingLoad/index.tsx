@@ -17,7 +17,7 @@ import {TrendSkeleton} from './components/TrendCard'
 import {WorkoutList} from './components/WorkoutList'
 import {getLoadExplanation} from './explanation'
 
-function Content({load}: {load: TrainingLoadDetails}): ReactElement {
+function LoadSections({load}: {load: TrainingLoadDetails}): ReactElement {
   if (load.workouts.length === 0) {
     return (
       <>
@@ -39,7 +39,6 @@ function Content({load}: {load: TrainingLoadDetails}): ReactElement {
 
 export function TrainingLoadScreen({route}: ScreenProps<'TrainingLoad'>): ReactElement {
   const localization = useLocalization()
-
   const day = useRouteDay(route.params?.day)
   const query = useTrainingLoad(day)
 
@@ -53,7 +52,7 @@ export function TrainingLoadScreen({route}: ScreenProps<'TrainingLoad'>): ReactE
             <TrendSkeleton />
           </>
         }>
-        {load => <Content load={load} />}
+        {load => <LoadSections load={load} />}
       </QueryBoundary>
     </ScoreScreen>
   )

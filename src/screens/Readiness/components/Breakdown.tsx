@@ -1,6 +1,7 @@
-import {StyleSheet} from 'react-native'
+import {StyleSheet, View} from 'react-native'
 import type {ReactElement} from 'react'
 
+import {Divider} from '@components/Divider'
 import {ListCard} from '@components/ListCard'
 import {SectionHeader} from '@components/SectionHeader'
 import {Text} from '@components/Text'
@@ -10,46 +11,62 @@ import {useLocalization} from '@i18n/localization'
 import {useToday} from '@queries/core/useToday'
 import {SPACING} from '@styles/layout'
 
-import {describeHrvWindow} from '../index.util'
+import {listBreakdownNotes} from '../index.util'
 import {TermRow} from './TermRow'
 
 interface Props {
   readiness: ScoredReadiness
-  /** Heads the breakdown with its date, as for a day that is selected in the history. */
-  isDated?: boolean
 }
 
-/** The points that lead from 50 to the score. */
-export function Breakdown({readiness, isDated}: Props): ReactElement {
-  const localization = useLocalization()
-  const {t, format} = localization
-  const {day, score, unclampedScore, isProvisional} = readiness
-  const title = t(day === useToday() ? 'scores.readiness.breakdown.titleToday' : 'scores.readiness.breakdown.title')
-  const notes = [
-    score !== unclampedScore && t('scores.readiness.breakdown.clamped', {total: format.number(unclampedScore), score}),
-    isProvisional && t('scores.readiness.provisionalNote'),
-    describeHrvWindow(readiness, localization)
-  ].filter(note => note !== false)
+function renderTermRows(readiness: ScoredReadiness): ReactElement[] {
+  return READINESS_TERMS.map(term => <TermRow key={term} term={term} readiness={readiness} />)
+}
 
+function Notes({readiness}: Props): ReactElement {
   return (
-    <>
-      <SectionHeader
-        title={isDated ? format.date(day, 'long') : title}
-        variant={isDated ? 'overline' : 'titleMedium'}
-        hint={t('scores.readiness.breakdown.startsAt', {score: BASE_SCORE})}
-      />
-      <ListCard>
-        {READINESS_TERMS.map(term => (
-          <TermRow key={term} term={term} readiness={readiness} />
-        ))}
-      </ListCard>
-      {notes.map(note => (
-        <Text key={note} variant="bodySmall" color="textMuted" style={styles.note}>
+    <View style={styles.notes}>
+      {listBreakdownNotes(readiness, useLocalization()).map(note => (
+        <Text key={note} variant="bodySmall" color="textMuted">
           {note}
         </Text>
       ))}
+    </View>
+  )
+}
+
+/** The points that lead from 50 to the score. */
+export function BreakdownSection({readiness}: Props): ReactElement {
+  const {t} = useLocalization()
+  const isToday = readiness.day === useToday()
+  return (
+    <>
+      <SectionHeader
+        title={t(isToday ? 'scores.readiness.breakdown.titleToday' : 'scores.readiness.breakdown.title')}
+        hint={t('scores.readiness.breakdown.startsAt', {score: BASE_SCORE})}
+      />
+      <ListCard>{renderTermRows(readiness)}</ListCard>
+      <Notes readiness={readiness} />
     </>
   )
 }
 
-const styles = StyleSheet.create({note: {paddingHorizontal: SPACING.xs, marginTop: -SPACING.xs}})
+/** The same points at the end of the history's card, which sets them apart from the sections of the screen's day. */
+export function DatedBreakdown({readiness}: Props): ReactElement {
+  const {t, format} = useLocalization()
+  return (
+    <>
+      <Divider />
+      <View>
+        <SectionHeader
+          variant="card"
+          title={format.date(readiness.day, 'long')}
+          hint={t('scores.readiness.breakdown.startsAt', {score: BASE_SCORE})}
+        />
+        {renderTermRows(readiness)}
+        <Notes readiness={readiness} />
+      </View>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({notes: {gap: SPACING.sm}})

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native'
 import type {ReactElement} from 'react'
 
 import {Card} from '@components/Card'
-import {InlineHealthError} from '@components/InlineHealthError'
+import {CardError} from '@components/CardError'
 import {ListCard} from '@components/ListCard'
 import {ListRow} from '@components/ListRow'
 import {QueryBoundary} from '@components/QueryBoundary'
@@ -16,11 +16,8 @@ import {useLocalization} from '@i18n/localization'
 import {useDailyScores} from '@queries/scores/useDailyScores'
 
 /** A value of 0 also means missing data, so only the values that are present get a row. */
-function ContextRows({
-  scores: {date, sleepDebtMin, acuteLoad, stressFlag}
-}: {
-  scores: DailyScores
-}): ReactElement | null {
+function ContextRows({scores}: {scores: DailyScores}): ReactElement | null {
+  const {date, sleepDebtMin, acuteLoad, stressFlag} = scores
   const {t, format} = useLocalization()
   const navigation = useNavigation()
   if (sleepDebtMin === 0 && acuteLoad === 0 && !stressFlag) return null
@@ -79,12 +76,7 @@ export function DayContext({day}: {day: DayKey}): ReactElement {
         </Card>
       }
       renderError={(error, onRetry) => (
-        <>
-          <SectionHeader title={t('scores.readiness.context.title')} />
-          <Card>
-            <InlineHealthError error={error} onRetry={onRetry} />
-          </Card>
-        </>
+        <CardError title={t('scores.readiness.context.title')} error={error} onRetry={onRetry} />
       )}>
       {scores => <ContextRows scores={scores} />}
     </QueryBoundary>

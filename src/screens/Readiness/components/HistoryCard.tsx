@@ -18,7 +18,7 @@ import {useLocalization} from '@i18n/localization'
 import {useToday} from '@queries/core/useToday'
 import {useTheme} from '@styles/theme'
 
-import {Breakdown} from './Breakdown'
+import {DatedBreakdown} from './Breakdown'
 import {HistoryReadout} from './HistoryReadout'
 
 const CHART_HEIGHT = 150
@@ -27,6 +27,11 @@ interface Props {
   period: Period
   /** One entry per day of `period`. */
   history: Readiness[]
+}
+
+interface SelectedDayProps {
+  history: Readiness[]
+  selection: ChartSelection
 }
 
 export function HistorySkeleton(): ReactElement {
@@ -40,16 +45,10 @@ export function HistorySkeleton(): ReactElement {
   )
 }
 
-function SelectedDayBreakdown({
-  history,
-  selection
-}: {
-  history: Readiness[]
-  selection: ChartSelection
-}): ReactElement | null {
+function SelectedDayBreakdown({history, selection}: SelectedDayProps): ReactElement | null {
   const index = useSelectedIndex(selection)
   const readiness = index === null ? undefined : history[index]
-  return readiness?.status === 'scored' ? <Breakdown isDated readiness={readiness} /> : null
+  return readiness?.status === 'scored' ? <DatedBreakdown readiness={readiness} /> : null
 }
 
 export function HistoryCard({period, history}: Props): ReactElement {
@@ -66,46 +65,44 @@ export function HistoryCard({period, history}: Props): ReactElement {
   const toQuantity = (score?: number): Quantity | null => (score === undefined ? null : [{value: format.number(score)}])
 
   return (
-    <>
-      <Card>
-        <HistoryReadout period={period} scores={scores} selection={selection} />
-        <Chart
-          testID="readiness-chart"
-          height={CHART_HEIGHT}
-          xAxis={getPeriodAxis(period, localization)}
-          yAxis={{
-            formatTick: tick => format.number(tick),
-            domain: {low: 0, high: MAX_SCORE},
-            ticks: [0, BASE_SCORE, MAX_SCORE]
-          }}
-          layers={[
-            {
-              kind: 'bars',
-              values: scores,
-              color: scores.map(score => fills[getReadinessColor(score ?? 0)]),
-              highlightedIndex: scores.findLastIndex(score => score !== null)
-            }
-          ]}
-          selection={selection}
-          accessibilityLabel={t('scores.readiness.history.summary', {range: format.dayRange(period)})}
-          describeIndex={index =>
-            t('scores.readiness.history.spokenScore', {
-              date: formatBucketLabel(period, index, today, localization),
-              score: scores[index] ?? 0,
-              level: getReadinessLabel(scores[index] ?? 0, localization)
-            })
+    <Card>
+      <HistoryReadout period={period} scores={scores} selection={selection} />
+      <Chart
+        testID="readiness-chart"
+        height={CHART_HEIGHT}
+        xAxis={getPeriodAxis(period, localization)}
+        yAxis={{
+          formatTick: tick => format.number(tick),
+          domain: {low: 0, high: MAX_SCORE},
+          ticks: [0, BASE_SCORE, MAX_SCORE]
+        }}
+        layers={[
+          {
+            kind: 'bars',
+            values: scores,
+            color: scores.map(score => fills[getReadinessColor(score ?? 0)]),
+            highlightedIndex: scores.findLastIndex(score => score !== null)
           }
-        />
-        <Divider />
-        <StatRow
-          stats={[
-            {label: t('common.average'), quantity: toQuantity(statistics?.mean), testID: 'readiness-average'},
-            {label: t('scores.readiness.history.lowest'), quantity: toQuantity(statistics?.min)},
-            {label: t('scores.readiness.history.highest'), quantity: toQuantity(statistics?.max)}
-          ]}
-        />
-      </Card>
+        ]}
+        selection={selection}
+        accessibilityLabel={t('scores.readiness.history.summary', {range: format.dayRange(period)})}
+        describeIndex={index =>
+          t('scores.readiness.history.spokenScore', {
+            date: formatBucketLabel(period, index, today, localization),
+            score: scores[index] ?? 0,
+            level: getReadinessLabel(scores[index] ?? 0, localization)
+          })
+        }
+      />
+      <Divider />
+      <StatRow
+        stats={[
+          {label: t('common.average'), quantity: toQuantity(statistics?.mean), testID: 'readiness-average'},
+          {label: t('scores.readiness.history.lowest'), quantity: toQuantity(statistics?.min)},
+          {label: t('scores.readiness.history.highest'), quantity: toQuantity(statistics?.max)}
+        ]}
+      />
       {hasDailyBuckets(period) && <SelectedDayBreakdown history={history} selection={selection} />}
-    </>
+    </Card>
   )
 }

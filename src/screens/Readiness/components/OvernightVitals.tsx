@@ -1,3 +1,4 @@
+import {range} from 'd3-array'
 import type {ReactElement} from 'react'
 
 import {Badge} from '@components/Badge'
@@ -14,8 +15,6 @@ import type {OvernightVital} from '@queries/sleep/loadOvernightVitals'
 import {useOvernightVitals} from '@queries/sleep/useOvernightVitals'
 
 import {VitalRow} from './VitalRow'
-
-const SKELETON_ROWS = [0, 1, 2, 3]
 
 function StatusBadge({vitals}: {vitals: OvernightVital[]}): ReactElement | null {
   const {t} = useLocalization()
@@ -60,8 +59,8 @@ export function OvernightVitals({day}: {day: DayKey}): ReactElement {
         query={query}
         skeleton={
           <Card>
-            {SKELETON_ROWS.map(row => (
-              <Skeleton key={row} height={38} />
+            {range(4).map(index => (
+              <Skeleton key={index} height={38} />
             ))}
           </Card>
         }

@@ -15,6 +15,7 @@ import {Text} from '@components/Text'
 import type {ScoredReadiness, UnscoredReadiness} from '@domain/readiness/readiness'
 import {getReadinessReason} from '@domain/readiness/readinessReason'
 import {useOpenAccessSettings} from '@hooks/useOpenAccessSettings'
+import {MISSING_VALUE} from '@i18n/format/quantity'
 import {useLocalization} from '@i18n/localization'
 import {useToday} from '@queries/core/useToday'
 import {useMetricSources} from '@queries/sources/useMetricSources'
@@ -70,7 +71,7 @@ export function MissingScoreSummary({readiness}: {readiness: UnscoredReadiness})
     <SummaryLayout>
       <Gauge size={GAUGE_SIZE} fraction={getReadinessFraction(readiness)}>
         <Text variant="display" color="textMuted" aria-hidden>
-          –
+          {MISSING_VALUE}
         </Text>
       </Gauge>
       <Text testID="readiness-score" role="heading" variant="headlineSmall" align="center">

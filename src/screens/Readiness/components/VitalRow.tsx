@@ -1,4 +1,4 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native'
+import {StyleSheet, View} from 'react-native'
 import type {ReactElement} from 'react'
 
 import {Text} from '@components/Text'
@@ -6,23 +6,25 @@ import {TypicalRangeBar} from '@components/TypicalRangeBar'
 import {ValueText} from '@components/ValueText'
 import {MIN_BASELINE_DAY_COUNT} from '@domain/statistics/baseline'
 import {useIsLargeText} from '@hooks/useIsLargeText'
+import {useIsNarrow} from '@hooks/useIsNarrow'
 import {joinQuantity} from '@i18n/format/quantity'
 import {useLocalization} from '@i18n/localization'
 import type {OvernightVital} from '@queries/sleep/loadOvernightVitals'
 import {SPACING} from '@styles/layout'
 
-/** On a narrower screen the range bar moves below the name. */
+/** In a narrower window, the range bar moves below the name. */
 const MIN_ROW_LAYOUT_WIDTH = 360
 
 export function VitalRow({vital}: {vital: OvernightVital}): ReactElement {
   const {type, value, typicalRange, position, baselineNightCount} = vital
   const {t, format} = useLocalization()
-  const {width} = useWindowDimensions()
   const isLargeText = useIsLargeText()
-  const isStacked = isLargeText || width < MIN_ROW_LAYOUT_WIDTH
+  const isStacked = useIsNarrow(MIN_ROW_LAYOUT_WIDTH) || isLargeText
   const name = t(`common.metric.${type}`)
   const quantity = value === undefined ? null : format.metric(type, value)
-  const progressText = t('sleep.vitals.progress', {nights: baselineNightCount, required: MIN_BASELINE_DAY_COUNT})
+  // Includes this night, as the calibration count of Readiness does.
+  const nightCount = baselineNightCount + (value === undefined ? 0 : 1)
+  const progressText = t('sleep.vitals.progress', {nights: nightCount, required: MIN_BASELINE_DAY_COUNT})
   const labelParts = [
     name,
     quantity ? joinQuantity(quantity) : t('common.state.noData'),

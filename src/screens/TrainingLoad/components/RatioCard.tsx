@@ -50,6 +50,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: SPACING.md
+    gap: SPACING.sm
   }
 })

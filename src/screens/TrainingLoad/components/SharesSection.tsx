@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native'
+import {StyleSheet, useWindowDimensions, View} from 'react-native'
 import type {ReactElement} from 'react'
 
 import {Card} from '@components/Card'
@@ -16,6 +16,8 @@ import {useLocalization} from '@i18n/localization'
 import {SPACING} from '@styles/layout'
 import {useTheme} from '@styles/theme'
 
+const PERCENT_WIDTH = 42
+
 interface Share {
   label: string
   color: string
@@ -25,6 +27,7 @@ interface Share {
 function ShareBars({title, shares}: {title: string; shares: Share[]}): ReactElement {
   const {format} = useLocalization()
   const isLargeText = useIsLargeText()
+  const {fontScale} = useWindowDimensions()
   return (
     <View style={styles.group}>
       <Text role="heading" variant="overline">
@@ -36,7 +39,7 @@ function ShareBars({title, shares}: {title: string; shares: Share[]}): ReactElem
             {label}
           </Text>
           <ProgressBar fraction={percent / 100} color={color} style={styles.bar} />
-          <Text variant="labelLarge" align="right" isTabular style={styles.percent}>
+          <Text variant="labelLarge" align="right" isTabular style={{minWidth: PERCENT_WIDTH * fontScale}}>
             {format.percent(percent / 100)}
           </Text>
         </View>
@@ -78,6 +81,5 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm},
   label: {flex: 6},
   labelAbove: {width: '100%'},
-  bar: {flex: 5},
-  percent: {minWidth: 42}
+  bar: {flex: 6}
 })
