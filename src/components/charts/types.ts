@@ -32,6 +32,8 @@ export type XAxis = BucketAxis | ContinuousAxis
 export interface YAxis extends Axis {
   /** Puts low values at the top, as for pace or bedtime. */
   isInverted?: boolean
+  /** Reserves this label's width, so that stacked charts share their x positions. */
+  widestLabel?: string
 }
 
 interface BarStyle {

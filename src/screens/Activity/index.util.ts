@@ -3,7 +3,7 @@ import {range} from 'd3-array'
 import type {StatisticsBucket} from '@data/models/sample'
 import {type DayKey, HOUR_MS} from '@data/models/time'
 import {getDayEnd, getDayStart} from '@domain/time/days'
-import {type Localization} from '@i18n/localization'
+import type {Localization} from '@i18n/localization'
 
 export interface HourValue {
   start: number

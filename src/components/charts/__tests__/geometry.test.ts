@@ -96,6 +96,11 @@ test('a touch near the end of a long span finds that span', () => {
   expect(findIndexAtX(plot, layers, [0, 1], plot.xScale(85))).toBe(0)
 })
 
+test('charts that reserve the same label have the same plot width', () => {
+  const yAxis = {formatTick: String, widestLabel: '10000'}
+  expect(createPlot([createLine([1, 5])], {yAxis}).width).toBe(createPlot([createLine([100, 500])], {yAxis}).width)
+})
+
 test('labels neither overlap nor leave the plot', () => {
   const labelArbitrary = fc.record({text: fc.string({minLength: 1, maxLength: 12}), x: fc.integer({min: 0, max: 220})})
   fc.assert(

@@ -75,7 +75,8 @@ export function createChartLayout({width, height, fontSize, xAxis, yAxis, layers
   const yScale = scaleLinear([y.domain.low, y.domain.high], yRange).clamp(true)
   const yLabels = y.ticks.map(tick => ({text: yAxis.formatTick(tick), y: yScale(tick)}))
 
-  const plotWidth = width - (max(yLabels, ({text}) => estimateTextWidth(text, fontSize) + Y_LABEL_GAP) ?? 0)
+  const labelTexts = yLabels.map(({text}) => text).concat(yAxis.widestLabel ?? [])
+  const plotWidth = width - (max(labelTexts, text => estimateTextWidth(text, fontSize) + Y_LABEL_GAP) ?? 0)
   const x = resolveXAxis(xAxis)
   const xScale = scaleLinear([x.domain.low, x.domain.high], [x.inset, plotWidth - x.inset]).clamp(true)
   const xValues = listXValues(xAxis)

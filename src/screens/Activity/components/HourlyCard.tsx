@@ -23,6 +23,8 @@ import {HourlyReadout} from './HourlyReadout'
 const CHART_HEIGHT = 116
 /** An hour either counts as stood or does not, so the axis needs no labels. */
 const STAND_AXIS: YAxis = {domain: {low: 0, high: 1}, ticks: [0], formatTick: () => ''}
+/** The four charts reserve the width of this tick, so that their hours line up. */
+const WIDEST_TICK = 10_000
 const LABELLED_HOURS = [0, 6, 12, 18]
 
 interface Props {
@@ -49,6 +51,7 @@ export function HourlyCard({type, day, color, goal}: Props): ReactElement {
   // The store's own day total, which the dashboard shows too. Its hours can add up to a slightly different figure.
   const total = useDailyValues(type, toDayRange(day)).data?.at(0)?.value
   const metric = t(`common.ring.${type}`)
+  const yAxis = type === 'standHours' ? STAND_AXIS : {formatTick: format.number}
   const formatValue = (value: number | null | undefined): string => joinQuantity(format.metric(type, value ?? 0))
 
   return (
@@ -71,7 +74,7 @@ export function HourlyCard({type, day, color, goal}: Props): ReactElement {
                 ticks,
                 formatTick: index => format.time(hours[index].start)
               }}
-              yAxis={type === 'standHours' ? STAND_AXIS : {formatTick: format.number}}
+              yAxis={{...yAxis, widestLabel: format.number(WIDEST_TICK)}}
               layers={[{kind: 'bars', values: hours.map(({value}) => value), color: fills[color]}]}
               selection={selection}
               accessibilityLabel={t('dashboard.activity.chart', {metric, total: formatValue(total)})}
