@@ -26,7 +26,6 @@ export const screenshots: Screenshot[] = [
   {name: 'dashboard-failed', path: '/', parameters: {scenario: 'failingReads'}},
   {name: 'dashboard-calendar', path: '/', prepare: page => page.getByTestId('open-calendar').click()},
   {name: 'dashboard-earlier-day', path: '/', prepare: chooseEarlierDay},
-  {name: 'activity', path: '/activity', height: 1100},
   {name: 'customize', path: '/customize', height: 1500},
   {name: 'customize-star-metric', path: '/customize', prepare: page => page.getByTestId('star-metric-row').click()},
   {name: 'customize-goal-error', path: '/customize', parameters: {scenario: 'android'}, prepare: typeInvalidGoal}

@@ -1,5 +1,4 @@
-import type {Page} from '@playwright/test'
-
+import {clickAll} from '../support/clickAll'
 import type {Screenshot} from '../support/Screenshot'
 
 const READINESS = '/readiness'
@@ -35,13 +34,8 @@ const WORKOUTS_WITHOUT_HEART_RATE = createDatasetUrl({
   }))
 })
 
-function openExplanation(page: Page): Promise<void> {
-  return page.getByTestId('about-button').click()
-}
-
-function selectYear(page: Page): Promise<void> {
-  return page.getByTestId('segment-year').click()
-}
+const openExplanation = clickAll('about-button')
+const selectYear = clickAll('segment-year')
 
 export const screenshots: Screenshot[] = [
   {name: 'readiness', path: READINESS, height: 1650},
@@ -49,26 +43,30 @@ export const screenshots: Screenshot[] = [
     name: 'readiness-selected-day',
     path: READINESS,
     height: 1500,
-    prepare: page => page.getByTestId('readiness-chart').click()
+    prepare: clickAll('readiness-chart')
   },
   {name: 'readiness-year', path: READINESS, parameters: {pro: '1'}, height: 1100, prepare: selectYear},
-  {name: 'readiness-about', path: READINESS, prepare: openExplanation},
+  {name: 'readiness-about', path: READINESS, height: 1100, prepare: openExplanation},
   {name: 'readiness-provisional', path: READINESS, parameters: {time: '2027-01-10T04:30:00Z'}},
-  {name: 'readiness-calibrating', path: READINESS, parameters: {scenario: 'calibrating'}},
+  {name: 'readiness-calibrating', path: READINESS, parameters: {scenario: 'calibrating'}, height: 1150},
   {name: 'readiness-no-hrv-today', path: READINESS, parameters: {dataset: HRV_BEFORE_TODAY}},
   {name: 'readiness-missing-terms', path: `${READINESS}?day=2026-12-17`},
+  {name: 'readiness-outside-range', path: `${READINESS}?day=2026-12-25`, height: 1650},
+  {name: 'readiness-loading', path: READINESS, parameters: {scenario: 'slow'}},
   {name: 'readiness-no-hrv-data', path: READINESS, parameters: {scenario: 'empty'}},
   {name: 'readiness-not-granted', path: READINESS, parameters: {scenario: 'partial'}},
   {name: 'readiness-failed', path: READINESS, parameters: {scenario: 'failingReads'}},
   {name: 'training-load', path: TRAINING_LOAD, height: 2400},
   {name: 'training-load-year', path: TRAINING_LOAD, parameters: {pro: '1'}, height: 1100, prepare: selectYear},
-  {name: 'training-load-about', path: TRAINING_LOAD, prepare: openExplanation},
+  {name: 'training-load-about', path: TRAINING_LOAD, height: 1100, prepare: openExplanation},
   {name: 'training-load-building-baseline', path: TRAINING_LOAD, parameters: {scenario: 'calibrating'}},
   {
     name: 'training-load-no-max-heart-rate',
     path: TRAINING_LOAD,
     parameters: {dataset: WORKOUTS_WITHOUT_HEART_RATE}
   },
+  {name: 'training-load-past-day', path: `${TRAINING_LOAD}?day=2026-12-23`},
+  {name: 'training-load-loading', path: TRAINING_LOAD, parameters: {scenario: 'slow'}},
   {name: 'training-load-no-workouts', path: TRAINING_LOAD, parameters: {scenario: 'empty'}},
   {name: 'training-load-not-granted', path: TRAINING_LOAD, parameters: {scenario: 'denied', onboarding: '0'}},
   {name: 'training-load-failed', path: TRAINING_LOAD, parameters: {scenario: 'failingReads'}}

@@ -5,7 +5,7 @@ const RUN_PATH = '/workouts/run-2027-01-10'
 
 export const screenshots: Screenshot[] = [
   {name: 'workout-run', path: RUN_PATH},
-  {name: 'workout-run-whole', path: RUN_PATH, height: 2700, prepare: clickAll('split-duration-3', 'workout-chart')},
+  {name: 'workout-run-whole', path: RUN_PATH, height: 2700, prepare: clickAll('split-3', 'workout-chart')},
   {name: 'workout-ride', path: '/workouts/ride-2027-01-09', height: 1900, prepare: clickAll('chart-type-power')},
   {name: 'workout-swim', path: '/workouts/swim-2027-01-08', height: 1600},
   {name: 'workout-treadmill', path: '/workouts/treadmill-2027-01-07', height: 1900},
@@ -20,9 +20,17 @@ export const screenshots: Screenshot[] = [
     parameters: {scenario: 'failingWrites'},
     prepare: clickAll('rate-effort', 'effort-7', 'effort-save')
   },
+  {name: 'workout-loading', path: RUN_PATH, parameters: {scenario: 'slow'}},
   {name: 'workout-deleted', path: '/workouts/deleted'},
   {name: 'workout-error', path: RUN_PATH, parameters: {scenario: 'failingReads'}},
   {name: 'workout-not-granted', path: RUN_PATH, parameters: {scenario: 'denied', onboarding: '0'}},
   {name: 'workout-map', path: `${RUN_PATH}/map`, prepare: clickAll('workout-chart')},
+  {
+    name: 'workout-map-pace',
+    path: '/workouts/intervals-2027-01-05/map',
+    parameters: {units: 'imperial'},
+    prepare: clickAll('chart-type-speed')
+  },
+  {name: 'workout-map-elevation', path: `${RUN_PATH}/map`, prepare: clickAll('chart-type-elevation')},
   {name: 'workout-map-no-route', path: '/workouts/strength-2027-01-06/map'}
 ]

@@ -17,6 +17,7 @@ export const screenshots: Screenshot[] = [
   {name: 'workouts', path},
   {name: 'workouts-weekly', path, prepare: clickAll('workout-totals-running')},
   {name: 'workouts-calendar', path, prepare: clickAll('segment-calendar', 'calendar-day-2027-01-06')},
+  {name: 'workouts-calendar-empty', path, parameters: {scenario: 'empty'}, prepare: clickAll('segment-calendar')},
   {name: 'workouts-search', path, prepare: typeSearch('easy')},
   {name: 'workouts-no-match', path, prepare: typeSearch('parachute')},
   {name: 'workouts-type-filter', path, prepare: clickAll('filter-type')},
@@ -29,10 +30,18 @@ export const screenshots: Screenshot[] = [
     parameters: {scenario: 'android'},
     prepare: clickAll('filter-dates', 'option-last90Days')
   },
+  {name: 'workouts-loading', path, parameters: {scenario: 'slow'}},
   {name: 'workouts-empty', path, parameters: {scenario: 'empty'}},
   {name: 'workouts-denied', path, parameters: {scenario: 'denied', onboarding: '0'}},
   {name: 'workouts-error', path, parameters: {scenario: 'failingReads'}},
   {name: 'card-locked', path: `/workouts/${CARD_WORKOUT_IDS.run}/card`},
+  {
+    name: 'card-without-map',
+    path: `/workouts/${CARD_WORKOUT_IDS.run}/card`,
+    parameters: {pro: '1', units: 'imperial'},
+    height: 1000,
+    prepare: clickAll('card-map')
+  },
   ...Object.entries(CARD_WORKOUT_IDS).flatMap(([sport, workoutId]) =>
     ['route', 'bold', 'splits'].map(template => ({
       name: `card-${sport}-${template}`,
