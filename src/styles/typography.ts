@@ -29,3 +29,16 @@ export const TEXT_STYLES = {
 } satisfies Record<string, TextStyle>
 
 export type TextVariant = keyof typeof TEXT_STYLES
+
+/** Styles above the body size grow less than its 200%, as in both platforms' own text scaling. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.2,
+  headlineLarge: 1.4,
+  headlineSmall: 1.5,
+  titleLarge: 1.65,
+  titleMedium: 1.75
+}
+
+export function getMaxFontScale(variant: TextVariant): number {
+  return MAX_FONT_SCALES[variant] ?? 2
+}

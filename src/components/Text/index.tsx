@@ -3,7 +3,7 @@ import type {ReactElement} from 'react'
 
 import type {ColorName} from '@styles/palette'
 import {useTheme} from '@styles/theme'
-import {FONT_FAMILY, type FontWeight, TEXT_STYLES, type TextVariant} from '@styles/typography'
+import {FONT_FAMILY, type FontWeight, getMaxFontScale, TEXT_STYLES, type TextVariant} from '@styles/typography'
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant
@@ -13,15 +13,6 @@ export interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right'
   /** Digits of equal width, for values that update live or align in columns. */
   isTabular?: boolean
-}
-
-/** Styles above the body size grow less than its 200%, as in both platforms' own text scaling. */
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
-  display: 1.2,
-  headlineLarge: 1.4,
-  headlineSmall: 1.5,
-  titleLarge: 1.65,
-  titleMedium: 1.75
 }
 
 export function Text({
@@ -37,7 +28,7 @@ export function Text({
   const defaultColor = variant === 'overline' ? 'textMuted' : 'textPrimary'
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...props}
       style={[
         TEXT_STYLES[variant],

@@ -2,6 +2,7 @@ import {Fragment, type ReactElement} from 'react'
 
 import {Text, type TextProps} from '@components/Text'
 import {MISSING_VALUE, type Quantity} from '@i18n/format/quantity'
+import {getMaxFontScale} from '@styles/typography'
 
 const UNIT_VARIANTS = {
   display: 'titleMedium',
@@ -28,7 +29,12 @@ export function ValueText({quantity, variant = 'headlineSmall', ...props}: Props
           {value}
           {unit && (
             // The nested text keeps the figure's line height, since Android applies the last one in a line.
-            <Text variant={UNIT_VARIANTS[variant]} weight="regular" color="textMuted" style={{lineHeight: undefined}}>
+            <Text
+              variant={UNIT_VARIANTS[variant]}
+              weight="regular"
+              color="textMuted"
+              maxFontSizeMultiplier={props.maxFontSizeMultiplier ?? getMaxFontScale(variant)}
+              style={{lineHeight: undefined}}>
               {index < parts.length - 1 ? ` ${unit} ` : ` ${unit}`}
             </Text>
           )}
