@@ -4,14 +4,19 @@ import {clickAll} from '../support/clickAll'
 import type {Screenshot} from '../support/Screenshot'
 
 const SETTINGS = {path: '/settings'}
-const PAYWALL = {path: '/paywall'}
-const ZONES = {path: '/settings/zones'}
+const PAYWALL = {path: '/paywall', height: 844}
+const ZONES = {path: '/settings/zones', height: 900}
 const ACCESS = {path: '/settings/access', height: 1000}
 
 async function importTextFile(page: Page): Promise<void> {
   const fileChooserPromise = page.waitForEvent('filechooser')
   await page.getByTestId('settings-import').click()
   await (await fileChooserPromise).setFiles({name: 'notes.txt', mimeType: 'text/plain', buffer: Buffer.from('Notes')})
+}
+
+async function leaveWithUnsavedInput(page: Page): Promise<void> {
+  await page.getByTestId('max-hr-input').fill('190')
+  await page.getByTestId('header-back').click()
 }
 
 export const screenshots: Screenshot[] = [
@@ -29,15 +34,19 @@ export const screenshots: Screenshot[] = [
   {name: 'paywall-refused', ...PAYWALL, parameters: {billing: 'refused'}, prepare: clickAll('paywall-purchase')},
   {name: 'paywall-nothing-to-restore', ...PAYWALL, prepare: clickAll('paywall-restore')},
   {name: 'paywall-already-pro', ...PAYWALL, parameters: {pro: '1'}},
+  {name: 'paywall-family', ...PAYWALL, prepare: clickAll('plan-family')},
+  {name: 'paywall-subscriber', ...SETTINGS, prepare: clickAll('settings-pro', 'paywall-purchase', 'settings-pro')},
   {name: 'zones', ...ZONES},
   {name: 'zones-android', ...ZONES, parameters: {scenario: 'android'}},
   {name: 'zones-empty', ...ZONES, parameters: {scenario: 'empty'}},
   {name: 'zones-invalid', ...ZONES, prepare: page => page.getByTestId('max-hr-input').fill('300')},
+  {name: 'zones-denied', ...ZONES, parameters: {scenario: 'denied', onboarding: '0'}},
+  {name: 'zones-discard', path: ZONES.path, prepare: leaveWithUnsavedInput},
   {name: 'access', ...ACCESS},
   {name: 'access-partial', ...ACCESS, parameters: {scenario: 'partial'}},
   {name: 'access-denied', ...ACCESS, parameters: {scenario: 'denied', onboarding: '0'}},
   {name: 'access-missing', ...ACCESS, parameters: {scenario: 'healthConnectMissing', onboarding: '0'}},
-  {name: 'about', path: '/about'},
+  {name: 'about', path: '/about', height: 844},
   {name: 'privacy', path: '/privacy', height: 1500},
   {name: 'licenses', path: '/licenses'},
   {name: 'licenses-expanded', path: '/licenses', prepare: clickAll('license-ISC')}

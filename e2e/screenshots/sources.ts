@@ -1,3 +1,4 @@
+import {clickAll} from '../support/clickAll'
 import type {Screenshot} from '../support/Screenshot'
 
 const STEPS_PATH = '/settings/sources/steps'
@@ -6,12 +7,15 @@ export const screenshots: Screenshot[] = [
   {name: 'data-sources', path: '/settings/sources', height: 1400},
   {name: 'data-sources-partial', path: '/settings/sources', height: 1400, parameters: {scenario: 'partial'}},
   {name: 'source-priority', path: '/settings/sources/sleep'},
-  {name: 'source-priority-custom', path: STEPS_PATH, prepare: page => page.getByTestId('source-switch-phone').click()},
+  {name: 'source-priority-custom', path: STEPS_PATH, prepare: clickAll('source-switch-phone')},
+  {name: 'source-priority-reset', path: STEPS_PATH, prepare: clickAll('source-switch-phone', 'reset-sources')},
   {
     name: 'source-priority-all-off',
     path: '/settings/sources/bodyFat',
-    prepare: page => page.getByTestId('source-switch-scale').click()
+    prepare: clickAll('source-switch-scale')
   },
+  {name: 'source-priority-loading', path: STEPS_PATH, parameters: {scenario: 'slow'}},
+  {name: 'source-priority-unknown', path: '/settings/sources/unknown'},
   {name: 'source-priority-empty', path: STEPS_PATH, parameters: {scenario: 'empty'}},
   {name: 'source-priority-failed', path: STEPS_PATH, parameters: {scenario: 'failingReads'}},
   {name: 'source-priority-denied', path: STEPS_PATH, parameters: {scenario: 'denied', onboarding: '0'}}

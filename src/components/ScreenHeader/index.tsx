@@ -22,6 +22,7 @@ export function ScreenHeader({title, isOverMap, action}: Props): ReactElement {
   return (
     <View style={styles.header}>
       <IconButton
+        testID="header-back"
         icon="chevron-left"
         background={isOverMap ? 'background' : 'surface'}
         label={t('common.back')}
