@@ -23,7 +23,6 @@ interface Props extends Pick<
 /** A large number with its unit. The input covers both, and a hidden copy of its text sets the width. */
 export function AmountInput({label, value, unit, variant, ...inputProps}: Props): ReactElement {
   const styles = useStyles()
-
   const {fontFamily, fontSize, letterSpacing} = TEXT_STYLES[variant]
 
   return (
@@ -46,9 +45,7 @@ export function AmountInput({label, value, unit, variant, ...inputProps}: Props)
         aria-label={label}
         value={value}
         placeholder={PLACEHOLDER}
-
         selectTextOnFocus
-
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[styles.input, {fontFamily, fontSize, letterSpacing}]}
       />

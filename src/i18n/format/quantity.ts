@@ -8,3 +8,8 @@ export const MISSING_VALUE = '–'
 export function joinQuantity(quantity: Quantity): string {
   return quantity.map(({value, unit}) => (unit ? `${value} ${unit}` : value)).join(' ')
 }
+
+/** As `joinQuantity`, but a line never breaks between a value and its unit. */
+export function joinQuantityNoBreak(quantity: Quantity): string {
+  return quantity.map(part => joinQuantity([part]).replace(' ', '\u00a0')).join(' ')
+}

@@ -26,7 +26,6 @@ const ICONS = {date: 'calendar-blank-outline', time: 'clock-outline'} as const
 
 export function DateTimeField({time, error, onChange}: Props): ReactElement {
   const {t, format} = useLocalization()
-
   const {clock} = useServices()
   const [openMode, setOpenMode] = useState<PickerMode | null>(null)
 
@@ -60,7 +59,6 @@ export function DateTimeField({time, error, onChange}: Props): ReactElement {
               <InlineDateTimePicker
                 mode={mode}
                 value={displayedTime}
-
                 accessibilityLabel={t(`body.log.${mode}`)}
                 onChange={selectTime}
                 onClose={closePicker}

@@ -6,7 +6,7 @@ import type {WritableType} from '@data/models/metric'
 import type {HealthSample} from '@data/models/sample'
 import {useHealthStoreName} from '@hooks/useHealthStoreName'
 import {formatMeasurement} from '@i18n/format/measurementFormat'
-import {joinQuantity} from '@i18n/format/quantity'
+import {joinQuantityNoBreak} from '@i18n/format/quantity'
 import {useLocalization} from '@i18n/localization'
 import {useToday} from '@queries/core/useToday'
 
@@ -21,7 +21,7 @@ export function FormCaption({type, latestSample}: {type: WritableType; latestSam
       {latestSample && (
         <Text variant="bodySmall" color="textMuted" align="center">
           {t('body.log.lastEntry', {
-            value: joinQuantity(formatMeasurement(type, latestSample.value, localization)),
+            value: joinQuantityNoBreak(formatMeasurement(type, latestSample.value, localization)),
             time: format.dayAndTime(latestSample.end, today)
           })}
         </Text>

@@ -13,7 +13,7 @@ import type {HealthSample} from '@data/models/sample'
 import {BMI_BOUNDARIES, calculateWeightAtBmi} from '@domain/body/bmi'
 import {toDayKey} from '@domain/time/days'
 import {formatMeasurement} from '@i18n/format/measurementFormat'
-import {joinQuantity} from '@i18n/format/quantity'
+import {joinQuantityNoBreak} from '@i18n/format/quantity'
 import {useLocalization} from '@i18n/localization'
 import {type BmiReading, useBmiReading} from '@queries/body/useBmiReading'
 import {RADIUS} from '@styles/layout'
@@ -31,7 +31,9 @@ function ScaleCard({bmi, height}: {bmi: number; height: HealthSample}): ReactEle
       <SectionHeader variant="card" title={t('body.bmi.scale')} />
       <BmiScale bmi={bmi} />
       <Text variant="bodyMedium" color="textSecondary">
-        {t('body.bmi.scaleDetail', {height: joinQuantity(formatMeasurement('height', height.value, localization))})}
+        {t('body.bmi.scaleDetail', {
+          height: joinQuantityNoBreak(formatMeasurement('height', height.value, localization))
+        })}
       </Text>
       <Divider />
       <StatRow
@@ -54,7 +56,9 @@ export function BmiSections({view: {day, today, sourceId}}: {view: MetricView}):
   function renderReading({bmi, height, newerHeight}: BmiReading): ReactElement | null {
     if (!height) return null
     const heightDetail = newerHeight
-      ? t('body.bmi.newerHeight', {height: joinQuantity(formatMeasurement('height', newerHeight.value, localization))})
+      ? t('body.bmi.newerHeight', {
+          height: joinQuantityNoBreak(formatMeasurement('height', newerHeight.value, localization))
+        })
       : t('body.entries.timeAndSource', {
           time: format.relativeDay(toDayKey(height.end), today),
           source: height.sourceName
@@ -70,7 +74,7 @@ export function BmiSections({view: {day, today, sourceId}}: {view: MetricView}):
             color="body"
             title={t('common.metric.height')}
             subtitle={heightDetail}
-            value={joinQuantity(formatMeasurement('height', height.value, localization))}
+            value={joinQuantityNoBreak(formatMeasurement('height', height.value, localization))}
             onPress={() => navigation.navigate('MeasurementEntries', {type: 'height'})}
           />
         </ListCard>
