@@ -1,4 +1,4 @@
-import {act, screen, within} from '@testing-library/react-native'
+import {act, screen} from '@testing-library/react-native'
 
 import {HOUR_MS} from '@data/models/time'
 import {getDayStart} from '@domain/time/days'
@@ -49,9 +49,9 @@ describe('the source picker', () => {
 
 test('the contributing source follows the selected day', async () => {
   await renderMetric('restingHR', samples, {config})
-  expect(within(screen.getByTestId('contributing-sources')).getByText('Watch')).toBeOnTheScreen()
+  expect(screen.getByTestId('contributing-sources')).toHaveTextContent('Today · data from Watch')
   await selectEarlierValue(1)
-  expect(screen.getByTestId('contributing-sources')).toHaveTextContent(/^Yesterday · from\s*Ring$/)
+  expect(screen.getByTestId('contributing-sources')).toHaveTextContent('Yesterday · data from Ring')
 })
 
 describe('Compare source', () => {

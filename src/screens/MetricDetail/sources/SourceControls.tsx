@@ -58,6 +58,7 @@ export function SourceControls({view, choice}: {view: MetricView; choice: Source
     })
   }
 
+  const showsMergedSources = sources.length > 1 && !sourceId && !comparedSources
   return (
     <View style={styles.controls}>
       <View style={styles.row}>
@@ -82,12 +83,12 @@ export function SourceControls({view, choice}: {view: MetricView; choice: Source
           />
         )}
       </View>
-      {sources.length > 1 && !sourceId && !comparedSources && <ContributingSources view={view} sources={sources} />}
+      {showsMergedSources && openPickerLabel === null && <ContributingSources view={view} sources={sources} />}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  controls: {marginTop: -SPACING.xs, gap: SPACING.xs},
+  controls: {marginVertical: -SPACING.xs, gap: SPACING.xs},
   row: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm}
 })

@@ -43,6 +43,8 @@ export function SourcePicker({label, options, value, onChange, isOpen, onOpenCha
       testID="source-picker"
       items={options.map(option => ({value: option.id, label: option.name}))}
       value={value}
+      // The library's first render shows the placeholder, whose default is English.
+      placeholder={name}
       setValue={getValue => onChange(getValue(value))}
       open={isOpen}
       setOpen={open => onOpenChange(typeof open === 'function' ? open(isOpen) : open)}
@@ -59,10 +61,10 @@ export function SourcePicker({label, options, value, onChange, isOpen, onOpenCha
         'aria-expanded': isOpen,
         'aria-label': t('metrics.source.pickerLabel', {label, name})
       }}
-      labelProps={{numberOfLines: 1, maxFontSizeMultiplier: 2}}
+      labelProps={{maxFontSizeMultiplier: 2}}
       containerStyle={isOpen ? styles.openContainer : styles.closedContainer}
       style={[styles.button, isOpen && styles.openButton]}
-      labelStyle={styles.label}
+      textStyle={styles.label}
       arrowIconContainerStyle={styles.icon}
       dropDownContainerStyle={styles.list}
       scrollViewProps={{contentContainerStyle: styles.listContent}}
