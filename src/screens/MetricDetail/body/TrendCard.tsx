@@ -3,16 +3,17 @@ import type {ReactElement} from 'react'
 import {Badge} from '@components/Badge'
 import {Card} from '@components/Card'
 import {Divider} from '@components/Divider'
+import {SectionHeader} from '@components/SectionHeader'
 import {Skeleton} from '@components/Skeleton'
 import {StatRow} from '@components/StatRow'
 import {Text} from '@components/Text'
+import {ValueText} from '@components/ValueText'
 import {joinQuantity} from '@i18n/format/quantity'
 import {useLocalization} from '@i18n/localization'
 import {type TrendOverview, useTrendOverview} from '@queries/body/useTrendOverview'
 import {RADIUS} from '@styles/layout'
 
 import type {MetricView} from '../metricView'
-import {FigureHeader} from './FigureHeader'
 import {SectionBoundary} from './SectionBoundary'
 
 /** The trend, its weekly rate and its recent changes. */
@@ -23,14 +24,13 @@ export function TrendCard({view: {type, day, today, sourceId}}: {view: MetricVie
   function renderOverview({trend, weeklyRate, changes}: TrendOverview): ReactElement {
     return (
       <Card>
-        <FigureHeader
-          testID={`${type}-trend`}
-          label={
+        <SectionHeader
+          variant="card"
+          title={
             trend.day === today
               ? t('body.trend.title')
               : t('body.trend.titleOnDay', {day: format.relativeDay(trend.day, today)})
-          }
-          quantity={format.metric(type, trend.value)}>
+          }>
           {weeklyRate !== null && (
             <Badge
               testID="weekly-rate"
@@ -38,12 +38,8 @@ export function TrendCard({view: {type, day, today, sourceId}}: {view: MetricVie
               label={t('body.trend.weeklyRate', {change: joinQuantity(format.metricChange(type, weeklyRate))})}
             />
           )}
-        </FigureHeader>
-        {weeklyRate === null && (
-          <Text variant="bodyMedium" color="textSecondary">
-            {t('body.trend.noRate')}
-          </Text>
-        )}
+        </SectionHeader>
+        <ValueText testID={`${type}-trend`} quantity={format.metric(type, trend.value)} />
         {changes.some(({change}) => change !== null) && (
           <>
             <Divider />
@@ -56,6 +52,9 @@ export function TrendCard({view: {type, day, today, sourceId}}: {view: MetricVie
             />
           </>
         )}
+        <Text variant="bodySmall" color="textMuted">
+          {t(weeklyRate === null ? 'body.trend.noRate' : 'body.trend.explanation')}
+        </Text>
       </Card>
     )
   }
@@ -64,7 +63,7 @@ export function TrendCard({view: {type, day, today, sourceId}}: {view: MetricVie
     <SectionBoundary
       title={t('body.trend.title')}
       query={query}
-      skeleton={<Skeleton height={145} radius={RADIUS.lg} />}>
+      skeleton={<Skeleton height={196} radius={RADIUS.lg} />}>
       {overview => overview && renderOverview(overview)}
     </SectionBoundary>
   )

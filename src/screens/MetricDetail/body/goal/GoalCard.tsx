@@ -4,7 +4,9 @@ import type {ReactElement} from 'react'
 import {Card} from '@components/Card'
 import {Icon} from '@components/Icon'
 import {ProgressBar} from '@components/ProgressBar'
+import {SectionHeader} from '@components/SectionHeader'
 import {Text} from '@components/Text'
+import {ValueText} from '@components/ValueText'
 import type {DayKey} from '@data/models/time'
 import {calculateGoalProgress, projectGoal, type WeightGoal} from '@domain/body/goal'
 import {calculateDisplayedChange, UNITS_BY_TYPE} from '@domain/body/measurementUnits'
@@ -13,8 +15,6 @@ import {useLocalization} from '@i18n/localization'
 import type {TrendOverview} from '@queries/body/useTrendOverview'
 import {SPACING} from '@styles/layout'
 import {useTheme} from '@styles/theme'
-
-import {FigureHeader} from '../FigureHeader'
 
 interface Props {
   goal: WeightGoal
@@ -67,9 +67,10 @@ export function GoalCard({goal, overview, today, onPress}: Props): ReactElement 
   const {t, format} = useLocalization()
   return (
     <Card testID="weight-goal" onPress={onPress}>
-      <FigureHeader label={t('body.goal.title')} quantity={format.metric('weight', goal.targetKg)}>
+      <SectionHeader variant="card" title={t('body.goal.title')}>
         <Icon name="pencil-outline" color="textMuted" />
-      </FigureHeader>
+      </SectionHeader>
+      <ValueText quantity={format.metric('weight', goal.targetKg)} />
       {overview && <GoalProgress goal={goal} overview={overview} today={today} />}
       {overview === null && (
         <Text variant="bodyMedium" color="textSecondary">
