@@ -19,7 +19,6 @@ interface MarkerProps {
 
 function LayerMarker({layer, plot, selectedIndex}: MarkerProps): ReactElement | ReactElement[] | null {
   const styles = useStyles()
-
   const index = selectedIndex ?? ('highlightedIndex' in layer ? layer.highlightedIndex : null) ?? null
   if (index === null) return null
 

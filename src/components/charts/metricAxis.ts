@@ -1,6 +1,6 @@
 import type {MetricType} from '@data/models/metric'
 import {METRICS} from '@data/models/metricTable'
-import {type ValueRange} from '@data/models/sample'
+import type {ValueRange} from '@data/models/sample'
 import {joinQuantity} from '@i18n/format/quantity'
 import type {Localization} from '@i18n/localization'
 

@@ -7,9 +7,9 @@ export interface ChartSelection {
   subscribe: (listener: () => void) => () => void
 }
 
-function createChartSelection(initialIndex: number | null): ChartSelection {
+function createChartSelection(): ChartSelection {
   const listeners = new Set<() => void>()
-  let selectedIndex = initialIndex
+  let selectedIndex: number | null = null
   return {
     getIndex: () => selectedIndex,
     setIndex(index) {
@@ -24,12 +24,12 @@ function createChartSelection(initialIndex: number | null): ChartSelection {
   }
 }
 
-/** A selection that starts again at `initialIndex` when `resetKey` changes. A change of index does not render the caller. */
-export function useChartSelection(resetKey = '', initialIndex: number | null = null): ChartSelection {
-  const [state, setState] = useState(() => ({resetKey, selection: createChartSelection(initialIndex)}))
+/** A selection that clears when `resetKey` changes. A change of index does not render the caller. */
+export function useChartSelection(resetKey = ''): ChartSelection {
+  const [state, setState] = useState(() => ({resetKey, selection: createChartSelection()}))
   if (state.resetKey === resetKey) return state.selection
 
-  const selection = createChartSelection(initialIndex)
+  const selection = createChartSelection()
   setState({resetKey, selection})
   return selection
 }

@@ -1,6 +1,6 @@
 import type {LegendItem} from '@components/charts/Legend'
 import {convertRange} from '@components/charts/metricAxis'
-import {type BandLayer} from '@components/charts/types'
+import type {BandLayer} from '@components/charts/types'
 import type {MetricType} from '@data/models/metric'
 import type {ValueRange} from '@data/models/sample'
 import type {Localization} from '@i18n/localization'

@@ -1,5 +1,6 @@
 import {screen, within} from '@testing-library/react-native'
 
+import {Chart} from '@components/charts/Chart'
 import {createNight, listTrailingDays, TODAY} from '@test/healthRecords'
 import {fireAccessibilityAction, pressElement, pressTestId} from '@test/pressControl'
 import {renderApp, returnToForeground} from '@test/renderApp'
@@ -87,6 +88,20 @@ it('averages the nights of a month on the year chart', async () => {
   await renderSleep([createNight('2027-01-02'), createNight(TODAY, {wakeTime: '07:00'})], {isPro: true})
   await pressTestId('segment-year')
   expect(screen.getByTestId('latest-value')).toHaveTextContent('7 h 30 min')
+})
+
+it('gives the naps of a month as a daily average', async () => {
+  await renderSleep([createNight('2027-01-02'), createNap('2027-01-02'), createNight(TODAY), createNap(TODAY)], {
+    isPro: true
+  })
+  await pressTestId('segment-year')
+  expect(screen.getByText('Naps: 25 min a day')).toBeOnTheScreen()
+})
+
+it('marks the linked day on the Sleep Debt chart', async () => {
+  await renderSleep([createNight('2027-01-05'), createNight(TODAY)], {path: '/metrics/sleep?day=2027-01-05'})
+  const debtChart = screen.UNSAFE_getAllByType(Chart).find(({props}) => props.testID === 'sleep-debt-chart')
+  expect(debtChart.props.layers).toMatchObject([{highlightedIndex: 1}])
 })
 
 it('shows no debt without any night', async () => {

@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react'
 
 import {Card} from '@components/Card'
-import {useChartSelection} from '@components/charts/selection'
 import {QueryBoundary} from '@components/QueryBoundary'
 import {hasDailyBuckets} from '@domain/ranges/periods'
 import {getRangeStatistics} from '@domain/ranges/rangeStatistics'
@@ -10,6 +9,7 @@ import {type BodySeries, useBodySeries} from '@queries/body/useBodySeries'
 import {ChartCardSkeleton} from '../components/ChartCardSkeleton'
 import {StatisticsRow} from '../components/StatisticsRow'
 import {SummaryText} from '../components/SummaryText'
+import {useOwnSelection} from '../hooks/useOwnSelection'
 import type {MetricView} from '../metricView'
 import {BodyChart} from './BodyChart'
 import {BodyEmptyState, isEmptyState} from './BodyEmptyState'
@@ -20,7 +20,7 @@ export function BodyChartCard({view}: {view: MetricView}): ReactElement {
   const {type, period, day, sourceId} = view
   const query = useBodySeries(type, period, day, sourceId)
   // This chart has one index for each day, where `view.selection` has one for each week or month of 6M and Year.
-  const dailySelection = useChartSelection([period.firstDay, period.lastDay, sourceId].join())
+  const dailySelection = useOwnSelection(view)
   const selection = hasDailyBuckets(period) ? view.selection : dailySelection
 
   function renderSeries(series: BodySeries): ReactElement {

@@ -4,7 +4,6 @@ import {Card} from '@components/Card'
 import {Chart} from '@components/charts/Chart'
 import {convertSeries} from '@components/charts/metricAxis'
 import {formatBucketLabel, getPeriodAxis} from '@components/charts/periodAxis'
-import {useChartSelection} from '@components/charts/selection'
 import {type Series} from '@components/charts/types'
 import {renderInlineError} from '@components/InlineHealthError'
 import {QueryBoundary} from '@components/QueryBoundary'
@@ -18,15 +17,16 @@ import {useLocalization} from '@i18n/localization'
 import {useComposition} from '@queries/body/useComposition'
 import {useTheme} from '@styles/theme'
 
+import {useOwnSelection} from '../hooks/useOwnSelection'
 import type {MetricView} from '../metricView'
 import {CompositionReadout} from './CompositionReadout'
 
 function CompositionChart({view, days}: {view: MetricView; days: BodyComposition[]}): ReactElement {
-  const {period, today, sourceId} = view
+  const {period, today} = view
   const localization = useLocalization()
   const {t, format} = localization
   const {colors, fills} = useTheme()
-  const selection = useChartSelection([period.firstDay, period.lastDay, sourceId].join())
+  const selection = useOwnSelection(view)
 
   const getMeans = (mass: 'fatMassKg' | 'leanMassKg'): Series =>
     getBucketMeans(

@@ -1,4 +1,4 @@
-import {View} from 'react-native'
+import {StyleSheet, View} from 'react-native'
 import type {ReactElement} from 'react'
 
 import {Text} from '@components/Text'
@@ -17,7 +17,7 @@ interface Props {
 export function CardFigure({quantity, caption, testID}: Props): ReactElement {
   const {t} = useLocalization()
   return (
-    <View>
+    <View style={styles.figure}>
       {quantity ? (
         <ValueText testID={testID} quantity={quantity} />
       ) : (
@@ -33,3 +33,5 @@ export function CardFigure({quantity, caption, testID}: Props): ReactElement {
     </View>
   )
 }
+
+const styles = StyleSheet.create({figure: {maxWidth: '100%'}})

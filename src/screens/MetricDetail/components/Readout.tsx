@@ -1,6 +1,7 @@
-import {StyleSheet, View} from 'react-native'
+import {StyleSheet, useWindowDimensions, View} from 'react-native'
 import type {ReactElement, ReactNode} from 'react'
 
+import {ReadoutArea} from '@components/charts/ReadoutArea'
 import {Text} from '@components/Text'
 import {ValueText} from '@components/ValueText'
 import {useIsLargeText} from '@hooks/useIsLargeText'
@@ -10,13 +11,14 @@ import {SPACING} from '@styles/layout'
 import {TEXT_STYLES} from '@styles/typography'
 
 const BADGE_HEIGHT = 24
+const MAX_BADGE_SCALE = 2
 
 interface Props {
   label: string
   /** Null says that no data was recorded. */
   quantity: Quantity | null
   caption?: string
-  /** A Badge beside the label. */
+  /** A Badge beside the label. At large text sizes it has a row of its own, which stays when it is absent. */
   badge?: ReactNode
 }
 
@@ -24,13 +26,14 @@ interface Props {
 export function Readout({label, quantity, caption, badge}: Props): ReactElement {
   const {t} = useLocalization()
   const isLargeText = useIsLargeText()
+  const badgeRowHeight = BADGE_HEIGHT * Math.min(useWindowDimensions().fontScale, MAX_BADGE_SCALE)
   return (
-    <View>
-      <View style={isLargeText ? styles.labelColumn : styles.labelRow}>
+    <ReadoutArea>
+      <View style={styles.labelRow}>
         <Text variant="overline" style={styles.label}>
           {label}
         </Text>
-        {badge}
+        {!isLargeText && badge}
       </View>
       <View style={styles.value}>
         {quantity ? (
@@ -46,7 +49,12 @@ export function Readout({label, quantity, caption, badge}: Props): ReactElement 
           {caption}
         </Text>
       )}
-    </View>
+      {isLargeText && (
+        <View testID="badge-row" style={[styles.badgeRow, {minHeight: badgeRowHeight}]}>
+          {badge}
+        </View>
+      )}
+    </ReadoutArea>
   )
 }
 
@@ -58,7 +66,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     minHeight: BADGE_HEIGHT
   },
-  labelColumn: {alignItems: 'flex-start', gap: SPACING.xs},
+  badgeRow: {alignItems: 'flex-start', justifyContent: 'flex-end'},
   label: {flexShrink: 1},
   value: {minHeight: TEXT_STYLES.display.lineHeight, justifyContent: 'center'}
 })

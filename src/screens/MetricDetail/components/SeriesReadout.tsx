@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native'
 import type {ReactElement} from 'react'
 
 import {Legend, type LegendItem} from '@components/charts/Legend'
+import {ReadoutArea} from '@components/charts/ReadoutArea'
 import {Text} from '@components/Text'
 import {ValueText} from '@components/ValueText'
 import {useIsLargeText} from '@hooks/useIsLargeText'
@@ -18,7 +19,7 @@ interface SeriesFigure extends LegendItem {
 export function SeriesReadout({label, figures}: {label: string; figures: SeriesFigure[]}): ReactElement {
   const isStacked = useIsLargeText()
   return (
-    <View style={styles.readout}>
+    <ReadoutArea gap={SPACING.xs}>
       <Text variant="overline">{label}</Text>
       <View style={[styles.figures, !isStacked && styles.row]}>
         {figures.map(({testID, quantity, ...legendItem}) => (
@@ -28,12 +29,11 @@ export function SeriesReadout({label, figures}: {label: string; figures: SeriesF
           </View>
         ))}
       </View>
-    </View>
+    </ReadoutArea>
   )
 }
 
 const styles = StyleSheet.create({
-  readout: {gap: SPACING.xs},
   figures: {gap: SPACING.sm},
   row: {flexDirection: 'row'},
   column: {flex: 1}

@@ -3,9 +3,8 @@ import type {ReactElement} from 'react'
 import {Card} from '@components/Card'
 import {Chart} from '@components/charts/Chart'
 import {formatBucketLabel, getPeriodAxis} from '@components/charts/periodAxis'
-import {type ChartSelection, useChartSelection, useSelectedIndex} from '@components/charts/selection'
+import {type ChartSelection, useSelectedIndex} from '@components/charts/selection'
 import type {ChartLayer} from '@components/charts/types'
-import {SectionHeader} from '@components/SectionHeader'
 import {Text} from '@components/Text'
 import type {SleepSession} from '@data/models/sleep'
 import {groupByBucket} from '@domain/ranges/buckets'
@@ -15,7 +14,8 @@ import {joinQuantity, MISSING_VALUE} from '@i18n/format/quantity'
 import {type Localization, useLocalization} from '@i18n/localization'
 import {useTheme} from '@styles/theme'
 
-import {CardFigure} from '../components/CardFigure'
+import {CardReadout} from '../components/CardReadout'
+import {useOwnSelection} from '../hooks/useOwnSelection'
 import type {MetricView} from '../metricView'
 
 function formatSchedule(schedule: SleepSchedule | null, {t, format}: Localization): string {
@@ -32,24 +32,21 @@ interface ReadoutProps {
 
 function ScheduleReadout({view, periodSchedule, bucketSchedules, selection}: ReadoutProps): ReactElement {
   const localization = useLocalization()
-  const {t} = localization
+  const {t, format} = localization
   const index = useSelectedIndex(selection)
   const schedule = index === null ? periodSchedule : bucketSchedules[index]
   const isOneNight = index !== null && hasDailyBuckets(view.period)
 
   return (
-    <>
-      <SectionHeader
-        variant="card"
-        title={t('sleep.schedule.title')}
-        hint={index === null ? undefined : formatBucketLabel(view.period, index, view.today, localization)}
-      />
-      <CardFigure
-        testID="sleep-schedule"
-        quantity={[{value: formatSchedule(schedule, localization)}]}
-        caption={t(isOneNight ? 'sleep.schedule.night' : 'sleep.schedule.average')}
-      />
-    </>
+    <CardReadout
+      testID="sleep-schedule"
+      title={t('sleep.schedule.title')}
+      hint={
+        index === null ? format.dayRange(view.period) : formatBucketLabel(view.period, index, view.today, localization)
+      }
+      quantity={[{value: formatSchedule(schedule, localization)}]}
+      caption={t(isOneNight ? 'sleep.schedule.night' : 'sleep.schedule.average')}
+    />
   )
 }
 
@@ -58,8 +55,8 @@ export function ScheduleCard({view, mainSleeps}: {view: MetricView; mainSleeps: 
   const localization = useLocalization()
   const {t, format} = localization
   const {fills, colors} = useTheme()
-  const {period, today, sourceId} = view
-  const selection = useChartSelection(`${period.range} ${period.lastDay} ${sourceId}`)
+  const {period, today} = view
+  const selection = useOwnSelection(view)
 
   const periodSchedule = calculateSleepSchedule(mainSleeps)
   const bucketSchedules = groupByBucket(mainSleeps, period).map(calculateSleepSchedule)

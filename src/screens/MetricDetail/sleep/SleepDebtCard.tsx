@@ -4,18 +4,18 @@ import {Card} from '@components/Card'
 import {Chart} from '@components/charts/Chart'
 import {convertSeries, getMetricAxis} from '@components/charts/metricAxis'
 import {formatBucketLabel, getPeriodAxis} from '@components/charts/periodAxis'
-import {type ChartSelection, useChartSelection, useSelectedIndex} from '@components/charts/selection'
+import {type ChartSelection, useSelectedIndex} from '@components/charts/selection'
 import type {Series} from '@components/charts/types'
-import {SectionHeader} from '@components/SectionHeader'
 import {Text} from '@components/Text'
 import {getBucketMeans} from '@domain/ranges/buckets'
-import {hasDailyBuckets} from '@domain/ranges/periods'
+import {findBucketIndex, hasDailyBuckets} from '@domain/ranges/periods'
 import {calculateSleepDebt, listSleepDebtValues, SLEEP_DEBT_DAY_COUNT} from '@domain/sleep/sleepDebt'
 import {joinQuantity} from '@i18n/format/quantity'
 import {useLocalization} from '@i18n/localization'
 import {useTheme} from '@styles/theme'
 
-import {CardFigure} from '../components/CardFigure'
+import {CardReadout} from '../components/CardReadout'
+import {useOwnSelection} from '../hooks/useOwnSelection'
 import type {SleepCardProps} from './sleepView'
 
 /** Keeps a debt of a few minutes from filling the chart. */
@@ -35,14 +35,13 @@ function DebtReadout({view: {period, day, today}, sleepDays, means, selection}: 
   if (index !== null && !hasDailyBuckets(period)) {
     const meanMin = means[index]
     return (
-      <>
-        <SectionHeader variant="card" title={title} hint={formatBucketLabel(period, index, today, localization)} />
-        <CardFigure
-          testID="sleep-debt"
-          quantity={meanMin === null ? null : format.duration(meanMin)}
-          caption={t('common.average')}
-        />
-      </>
+      <CardReadout
+        testID="sleep-debt"
+        title={title}
+        hint={formatBucketLabel(period, index, today, localization)}
+        quantity={meanMin === null ? null : format.duration(meanMin)}
+        caption={t('common.average')}
+      />
     )
   }
 
@@ -53,14 +52,13 @@ function DebtReadout({view: {period, day, today}, sleepDays, means, selection}: 
       ? t('sleep.debt.window', {total: SLEEP_DEBT_DAY_COUNT})
       : format.relativeDay(displayedDay, today)
   return (
-    <>
-      <SectionHeader variant="card" title={title} hint={hint} />
-      <CardFigure
-        testID="sleep-debt"
-        quantity={nightCount > 0 ? format.duration(debtMin) : null}
-        caption={t('sleep.debt.basis', {nights: nightCount, total: SLEEP_DEBT_DAY_COUNT})}
-      />
-    </>
+    <CardReadout
+      testID="sleep-debt"
+      title={title}
+      hint={hint}
+      quantity={nightCount > 0 ? format.duration(debtMin) : null}
+      caption={t('sleep.debt.basis', {nights: nightCount, total: SLEEP_DEBT_DAY_COUNT})}
+    />
   )
 }
 
@@ -68,13 +66,15 @@ export function SleepDebtCard({view, sleepDays}: SleepCardProps): ReactElement |
   const localization = useLocalization()
   const {t, format} = localization
   const {fills} = useTheme()
-  const {period, today, sourceId} = view
-  const selection = useChartSelection(`${period.range} ${period.lastDay} ${sourceId}`)
+  const {period, day, today} = view
+  const selection = useOwnSelection(view)
   const means = getBucketMeans(listSleepDebtValues(sleepDays, period), period)
   if (means.every(mean => mean === null)) return null
 
   const hours = convertSeries('sleep', means, localization)
   const maxHours = Math.ceil(Math.max(MIN_AXIS_HOURS, ...hours.map(value => value ?? 0)))
+  // The resting readout shows one day, which has no point among the means of 6M and Year.
+  const highlightedIndex = hasDailyBuckets(period) ? findBucketIndex(period, day) : null
 
   return (
     <Card>
@@ -84,7 +84,7 @@ export function SleepDebtCard({view, sleepDays}: SleepCardProps): ReactElement |
         height={120}
         xAxis={getPeriodAxis(period, localization)}
         yAxis={{...getMetricAxis('sleep', localization), domain: {low: 0, high: maxHours}}}
-        layers={[{kind: 'line', values: hours, color: fills.sleep, hasArea: true, hasEndDot: true}]}
+        layers={[{kind: 'line', values: hours, color: fills.sleep, hasArea: true, highlightedIndex}]}
         selection={selection}
         accessibilityLabel={t('sleep.debt.chartLabel', {period: format.dayRange(period)})}
         describeIndex={index =>

@@ -35,9 +35,8 @@ export function SleepReadout({view: {period, day, today, selection}, daysByBucke
   function renderBadge({kind, napMin}: SleepDuration): ReactElement | undefined {
     if (kind !== 'asleep') return <Badge label={t(`sleep.duration.${kind}`)} />
     if (Math.round(napMin) === 0) return undefined
-    return (
-      <Badge color="body" label={t('sleep.duration.napBadge', {duration: joinQuantity(format.duration(napMin))})} />
-    )
+    const key = isOneNight ? 'sleep.duration.napBadge' : 'sleep.duration.napAverageBadge'
+    return <Badge color="body" label={t(key, {duration: joinQuantity(format.duration(napMin))})} />
   }
 
   return (

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react'
 
 import {Chart} from '@components/charts/Chart'
+import {ReadoutArea} from '@components/charts/ReadoutArea'
 import {type ChartSelection, useChartSelection, useSelectedIndex} from '@components/charts/selection'
 import {SectionHeader} from '@components/SectionHeader'
 import type {SleepSegment, SleepSession} from '@data/models/sleep'
@@ -28,7 +29,11 @@ function StageReadout({session, nightLabel, selection}: Props & {selection: Char
   const localization = useLocalization()
   const index = useSelectedIndex(selection)
   const hint = index === null ? nightLabel : describeSegment(session.segments[index], localization)
-  return <SectionHeader variant="card" title={localization.t('sleep.stages.title')} hint={hint} />
+  return (
+    <ReadoutArea>
+      <SectionHeader variant="card" title={localization.t('sleep.stages.title')} hint={hint} />
+    </ReadoutArea>
+  )
 }
 
 export function StageChart({session, nightLabel}: Props): ReactElement {

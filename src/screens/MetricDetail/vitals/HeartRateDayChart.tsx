@@ -5,6 +5,7 @@ import {Chart} from '@components/charts/Chart'
 import {getExtent} from '@components/charts/geometry/layerValues'
 import {Legend, type LegendItem} from '@components/charts/Legend'
 import {getMetricAxis} from '@components/charts/metricAxis'
+import {ReadoutArea} from '@components/charts/ReadoutArea'
 import {type ChartSelection, useChartSelection, useSelectedIndex} from '@components/charts/selection'
 import type {ChartLayer} from '@components/charts/types'
 import type {ValueRange} from '@data/models/sample'
@@ -58,7 +59,9 @@ export function HeartRateDayChart({day, slots}: {day: DayKey; slots: TimeSlot[]}
 
   return (
     <>
-      <SlotReadout slots={slots} selection={selection} />
+      <ReadoutArea>
+        <SlotReadout slots={slots} selection={selection} />
+      </ReadoutArea>
       <Chart
         testID="heart-rate-day-chart"
         height={170}
