@@ -1,8 +1,9 @@
 import type {Page} from '@playwright/test'
 
+import {clickAll} from '../support/clickAll'
 import type {Screenshot} from '../support/Screenshot'
 
-const DETAIL_HEIGHT = 1800
+const DETAIL_HEIGHT = 1900
 
 async function saveMeasurement(page: Page, text: string): Promise<void> {
   await page.getByTestId('measurement-input').fill(text)
@@ -12,6 +13,11 @@ async function saveMeasurement(page: Page, text: string): Promise<void> {
 async function enterGoal(page: Page): Promise<void> {
   await page.getByTestId('weight-goal').click()
   await page.getByTestId('measurement-input').fill('72')
+}
+
+async function enterFutureTime(page: Page): Promise<void> {
+  await page.getByTestId('measurement-time').click()
+  await page.getByTestId('date-time-picker').fill('23:59')
 }
 
 async function openOwnEntry(page: Page): Promise<void> {
@@ -25,7 +31,15 @@ export const screenshots: Screenshot[] = [
     name: 'weight-year',
     path: '/metrics/weight',
     parameters: {pro: '1'},
-    prepare: page => page.getByTestId('segment-year').click()
+    prepare: clickAll('segment-year')
+  },
+  {name: 'weight-imperial', path: '/metrics/weight', parameters: {units: 'imperial'}, height: DETAIL_HEIGHT},
+  {name: 'weight-selected', path: '/metrics/weight', prepare: clickAll('chart')},
+  {
+    name: 'weight-empty-period',
+    path: '/metrics/weight',
+    parameters: {scenario: 'calibrating'},
+    prepare: clickAll('previous-period')
   },
   {name: 'weight-goal-sheet', path: '/metrics/weight', prepare: enterGoal},
   {
@@ -35,6 +49,7 @@ export const screenshots: Screenshot[] = [
     prepare: page => enterGoal(page).then(() => page.getByTestId('goal-save').click())
   },
   {name: 'weight-empty', path: '/metrics/weight', parameters: {scenario: 'empty'}},
+  {name: 'weight-loading', path: '/metrics/weight', parameters: {scenario: 'slow'}},
   {name: 'weight-failed', path: '/metrics/weight', parameters: {scenario: 'failingReads'}},
   {
     name: 'weight-first-entry',
@@ -67,10 +82,17 @@ export const screenshots: Screenshot[] = [
         .fill('72.5')
         .then(() => page.getByTestId('segment-height').click())
   },
+  {name: 'log-weight-date', path: '/log/weight', prepare: clickAll('measurement-date')},
+  {name: 'log-weight-future-time', path: '/log/weight', prepare: enterFutureTime},
+  {name: 'log-weight-loading', path: '/log/weight', parameters: {scenario: 'slow'}},
   {name: 'log-body-fat-denied', path: '/log/bodyFat', parameters: {scenario: 'partial'}},
   {name: 'log-height-imperial', path: '/log/height', parameters: {units: 'imperial'}},
   {name: 'entries', path: '/entries/weight'},
   {name: 'entries-empty', path: '/entries/weight', parameters: {scenario: 'empty'}},
+  {name: 'entries-loading', path: '/entries/weight', parameters: {scenario: 'slow'}},
+  {name: 'entries-failed', path: '/entries/weight', parameters: {scenario: 'failingReads'}},
+  {name: 'entries-height', path: '/entries/height'},
+  {name: 'entry-not-found', path: '/log/weight?clientId=deleted&time=0'},
   {name: 'entry-of-other-app', path: '/entries/weight', prepare: page => page.getByTestId('entry-row').first().click()},
   {name: 'entry-own', path: '/log/weight', parameters: {scenario: 'empty'}, prepare: openOwnEntry},
   {

@@ -1,7 +1,17 @@
+import type {Page} from '@playwright/test'
+
 import {clickAll} from '../support/clickAll'
 import type {Screenshot} from '../support/Screenshot'
+import {waitUntilIdle} from '../support/waitUntilIdle'
 
 const PRO = {pro: '1'} as const
+
+/** A load without launch parameters keeps the stored settings. */
+async function openWithSourceOff(page: Page): Promise<void> {
+  await page.getByTestId('source-switch-scale').click()
+  await waitUntilIdle(page)
+  await page.goto('/metrics/bodyFat')
+}
 
 export const screenshots: Screenshot[] = [
   {name: 'metric-steps', path: '/metrics/steps'},
@@ -19,6 +29,14 @@ export const screenshots: Screenshot[] = [
     prepare: clickAll('segment-month', 'compare-source')
   },
   {name: 'metric-comparison-unavailable', path: '/metrics/spo2', prepare: clickAll('compare-source')},
+  {
+    name: 'metric-empty-period',
+    path: '/metrics/hrv',
+    parameters: {scenario: 'calibrating'},
+    prepare: clickAll('previous-period')
+  },
+  {name: 'metric-sources-off', path: '/settings/sources/bodyFat', prepare: openWithSourceOff},
+  {name: 'metric-unknown', path: '/metrics/unknown'},
   {name: 'metric-empty', path: '/metrics/hrv', parameters: {scenario: 'empty'}},
   {name: 'metric-denied', path: '/metrics/steps', parameters: {scenario: 'denied', onboarding: '0'}},
   {name: 'metric-failed', path: '/metrics/steps', parameters: {scenario: 'failingReads'}},
