@@ -51,6 +51,7 @@ export function Button(props: Props): ReactElement {
       style={[
         styles.button,
         background && [styles.filled, {backgroundColor: colors[isDisabled ? 'surfaceRaised' : background]}],
+        isLargeText && styles.tightPadding,
         style
       ]}>
       {isBusy && <ActivityIndicator color={colors[textColor]} />}
@@ -74,6 +75,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.sm
   },
-  filled: {minHeight: 52, paddingHorizontal: SPACING.sm},
+  filled: {minHeight: 52, paddingHorizontal: SPACING.lg},
+  tightPadding: {paddingHorizontal: SPACING.sm},
   label: {flexShrink: 1}
 })

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react'
 
 import {Badge} from '@components/Badge'
 import {Touchable} from '@components/Touchable'
+import {SPACING} from '@styles/layout'
 
 interface Props {
   label: string
@@ -19,4 +20,6 @@ export function InlineAction({label, onPress, testID}: Props): ReactElement {
   )
 }
 
-const styles = StyleSheet.create({target: {flexDirection: 'row', alignItems: 'center', maxWidth: '100%'}})
+const styles = StyleSheet.create({
+  target: {flexDirection: 'row', alignItems: 'center', maxWidth: '100%', paddingVertical: SPACING.xs}
+})

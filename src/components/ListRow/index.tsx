@@ -43,7 +43,7 @@ export function ListRow(props: ListRowProps): ReactElement {
   } = props
   const isLargeText = useIsLargeText()
   const shouldWrap = canTrailingWrap && isLargeText
-  const rowStyle = [styles.row, shouldWrap && styles.wrappingRow]
+  const rowStyle = [styles.row, isLargeText && styles.tightRow, shouldWrap && styles.wrappingRow]
   const valueText = value !== undefined && (
     <Text
       variant="bodyMedium"
@@ -87,6 +87,7 @@ export function ListRow(props: ListRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: 56, paddingVertical: SPACING.md},
+  tightRow: {columnGap: SPACING.sm},
   wrappingRow: {flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: SPACING.xs},
   text: {flex: 1, gap: 1},
   // Its own width decides whether the row wraps.

@@ -2,6 +2,7 @@ import {RADIUS, SPACING} from '@styles/layout'
 import {createStyles} from '@styles/theme'
 
 export const WIDGET_HEIGHT = 160
+export const WIDGET_GRAPHIC_SIZE = 54
 export const WATCH_HEIGHT = 196
 export const WATCH_RADIUS = 36
 
@@ -13,7 +14,7 @@ export const useStyles = createStyles(({colors}) => ({
   widget: {flexGrow: 1, minHeight: WIDGET_HEIGHT, padding: 14, gap: SPACING.sm, justifyContent: 'space-between'},
   name: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', alignItems: 'center', gap: SPACING.xs},
   widgetHeader: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACING.xs},
-  route: {width: 64, height: 56},
+  route: {width: WIDGET_GRAPHIC_SIZE, height: WIDGET_GRAPHIC_SIZE},
   trend: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
   trends: {flexGrow: 1, gap: SPACING.sm},
   grow: {flex: 1},

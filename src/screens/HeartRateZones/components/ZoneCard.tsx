@@ -40,7 +40,15 @@ export function ZoneCard({maxHR, ...birthDetails}: Props): ReactElement {
             <Skeleton key={percent} height={22} />
           ))}
           renderError={renderInlineError}>
-          {data => (data ? <ZoneTable {...data} /> : <Text color="textSecondary">{t('settings.zones.empty')}</Text>)}
+          {data =>
+            data ? (
+              <ZoneTable {...data} />
+            ) : (
+              <Text variant="bodyMedium" color="textSecondary">
+                {t('settings.zones.empty')}
+              </Text>
+            )
+          }
         </QueryBoundary>
       )}
     </Card>

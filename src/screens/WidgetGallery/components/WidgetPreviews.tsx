@@ -13,7 +13,7 @@ import {decodeOutline} from '@domain/workouts/outline'
 import {SPACING} from '@styles/layout'
 import {useTheme} from '@styles/theme'
 
-import {useStyles} from '../index.styled'
+import {useStyles, WIDGET_GRAPHIC_SIZE} from '../index.styled'
 import {PreviewRow, toQuantity, WidgetFrame, WidgetMessage} from './PreviewParts'
 
 const ROUTE_PADDING = {top: SPACING.xxs, right: SPACING.xxs, bottom: SPACING.xxs, left: SPACING.xxs}
@@ -113,7 +113,7 @@ export function WidgetPreviews({snapshot}: Props): ReactElement {
       <PreviewRow>
         <WidgetFrame name={texts.today} testID="widget-today">
           <Summary subject={star} updated={texts.updated}>
-            <ActivityRings size={56} fractions={rings.map(ring => ring.fraction)} />
+            <ActivityRings size={WIDGET_GRAPHIC_SIZE} fractions={rings.map(ring => ring.fraction)} />
           </Summary>
         </WidgetFrame>
         <WidgetFrame name={texts.lastWorkout} testID="widget-last-workout" onUnlock={onUnlock}>
