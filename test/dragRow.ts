@@ -13,7 +13,7 @@ function fireLayout(element, y, height) {
 }
 
 /** Long-presses `rows[fromIndex]` of a reorderable list and drags it to `toIndex`, as the native pan reports it. */
-export async function dragRow({list, rows, gestureTestId, fromIndex, toIndex}) {
+export async function dragRow({list, rows, gestureTestId, fromIndex, toIndex, beforeDrop}) {
   const {handlerTag} = getByGestureTestId(gestureTestId)
   const startY = (fromIndex + 0.5) * ROW_HEIGHT
 
@@ -33,6 +33,7 @@ export async function dragRow({list, rows, gestureTestId, fromIndex, toIndex}) {
   for (const fraction of [0, 0.25, 0.5, 0.75, 1, 1.1]) {
     await emitEvent('onGestureHandlerEvent', State.ACTIVE, undefined, distance * fraction)
   }
+  await beforeDrop?.()
   await emitEvent('onGestureHandlerStateChange', State.END, State.ACTIVE, distance)
   await advanceTime()
 }

@@ -10,6 +10,9 @@ const EXPECTED_COVERAGE = [
   ...Object.keys(PATHS_BY_SCREEN),
   ...Object.keys(FAULTS),
   ...ACTIONS.map(({name}) => name),
+  'Onboarding',
+  'card order checked',
+  'source order checked',
   'sample written',
   'saved rating checked',
   'dated value checked'

@@ -1,7 +1,6 @@
 import {READ_TYPES} from '@data/models/access'
 import {NO_ENTITLEMENT} from '@data/models/entitlement'
-import {DAY_MS, MINUTE_MS} from '@data/models/time'
-import {getDayEnd, toDayKey} from '@domain/time/days'
+import {DAY_MS} from '@data/models/time'
 
 import {LIFETIME_ENTITLEMENT} from '../../dev/fakes/FakeBilling'
 import {advanceTime, returnToForeground} from '../renderApp'
@@ -38,6 +37,7 @@ export const FAULTS = {
       deniedReadTypes: pickReadTypes(random),
       deniedWriteTypes: random.getBoolean(0.5) ? 'all' : []
     }),
+  'permission requests fail': session => (session.failsAccessRequests = true),
   'the store is unavailable': ({services}) => services.healthStore.configure({availability: 'unavailable'}),
   'the history is limited': ({services}) =>
     services.healthStore.configure({historyStart: services.clock.now() - 5 * DAY_MS}),
@@ -51,6 +51,15 @@ export const FAULTS = {
   }
 }
 
+export async function startFault(session, log) {
+  const name = session.pickLeastUsed(Object.keys(FAULTS))
+  log(name)
+  session.coverage.add(name)
+  session.hasFault = true
+  FAULTS[name](session)
+  if (session.random.getBoolean(0.5)) await returnToForeground()
+}
+
 /** Ends every fault, lets stalled calls and retries finish, and returns to the app. */
 export async function recoverFromFaults(session) {
   const {healthStore, storage, billing, fileSharing} = session.services
@@ -59,13 +68,8 @@ export async function recoverFromFaults(session) {
   storage.writeError = null
   fileSharing.error = null
   session.losesWriteResponses = false
+  session.failsAccessRequests = false
   await returnToForeground()
   await advanceTime(STALL_MS)
   session.hasFault = false
-}
-
-/** With the app either open or in the background. */
-export async function crossMidnight({services: {clock}, random}) {
-  clock.setTime(getDayEnd(toDayKey(clock.now())) + MINUTE_MS)
-  await (random.getBoolean(0.5) ? advanceTime(MINUTE_MS) : returnToForeground())
 }
