@@ -26,6 +26,10 @@ test.each(LANGUAGES)('%s has no empty text', language => {
   expect(listTexts(TRANSLATIONS[language]).filter(([, text]) => text.trim() === '')).toEqual([])
 })
 
+test('French punctuation cannot wrap away from its word', () => {
+  expect(listTexts(TRANSLATIONS.fr).filter(([, text]) => / [:;?!»]|« /.test(text))).toEqual([])
+})
+
 test('a placeholder inside a value stays text', () => {
   const t = createTranslator('en', 'en-GB')
   expect(t('common.range', {from: '%{to} $&', to: 'b'})).toBe('%{to} $& – b')

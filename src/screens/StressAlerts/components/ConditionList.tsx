@@ -4,13 +4,13 @@ import {ListCard} from '@components/ListCard'
 import {ListRow} from '@components/ListRow'
 import {HOUR_MS, MINUTE_MS} from '@data/models/time'
 import {STRESS_RULE} from '@domain/stress/stressRule'
-import {joinQuantity} from '@i18n/format/quantity'
+import {joinQuantityNoBreak} from '@i18n/format/quantity'
 import {useLocalization} from '@i18n/localization'
 
 export function ConditionList(): ReactElement {
   const {t, format} = useLocalization()
   const percent = format.percent(STRESS_RULE.hrvDropFraction)
-  const bpm = joinQuantity(format.metric('heartRate', STRESS_RULE.heartRateRiseBpm))
+  const bpm = joinQuantityNoBreak(format.metric('heartRate', STRESS_RULE.heartRateRiseBpm))
   const minutes = STRESS_RULE.workoutRecoveryMs / MINUTE_MS
   const hours = STRESS_RULE.cooldownMs / HOUR_MS
   return (
