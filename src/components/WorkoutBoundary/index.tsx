@@ -8,6 +8,7 @@ import {ScreenHeader} from '@components/ScreenHeader'
 import {StateView} from '@components/StateView'
 import {useGoBack} from '@hooks/useGoBack'
 import {useLocalization} from '@i18n/localization'
+import {useMaxHeartRate} from '@queries/scores/useMaxHeartRate'
 import type {WorkoutDetails} from '@queries/workoutDetail/loadWorkoutDetails'
 import {useWorkoutAnalysis} from '@queries/workoutDetail/useWorkoutAnalysis'
 
@@ -18,6 +19,12 @@ interface Props {
   skeleton: ReactNode
   /** Renders the whole screen. */
   children: (details: WorkoutDetails) => ReactNode
+}
+
+/** Starts this query beside the workout's, so that the content's first render has its zones and load. */
+function MaxHeartRatePrefetch({children}: {children: ReactNode}): ReactNode {
+  useMaxHeartRate()
+  return children
 }
 
 /** Loads one workout for a screen, and replaces that screen while it is loading, unreadable or deleted. */
@@ -40,7 +47,7 @@ export function WorkoutBoundary({workoutId, title, skeleton, children}: Props): 
   return (
     <QueryBoundary
       query={useWorkoutAnalysis(workoutId)}
-      skeleton={renderScreen(skeleton)}
+      skeleton={<MaxHeartRatePrefetch>{renderScreen(skeleton)}</MaxHeartRatePrefetch>}
       renderError={(error, onRetry) => renderScreen(<HealthErrorView error={error} onRetry={onRetry} />)}>
       {details => (details ? children(details) : renderScreen(deletedState))}
     </QueryBoundary>

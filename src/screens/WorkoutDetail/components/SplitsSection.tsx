@@ -1,4 +1,4 @@
-import {type ReactElement, useMemo, useState} from 'react'
+import {type ReactElement, useDeferredValue, useMemo, useState} from 'react'
 import {StyleSheet, View} from 'react-native'
 
 import {Badge} from '@components/Badge'
@@ -36,6 +36,8 @@ export function SplitsSection({details, splits, selectedSplit, drawing, onPressS
   const {t} = localization
   const isStacked = useIsNarrow(MIN_TABLE_WIDTH)
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE)
+  // The rows are below the first screenful, and a long workout's would delay it.
+  const renderedCount = useDeferredValue(visibleCount, 0)
   const {header, rows} = useMemo(
     () => createSplitTable(splits, activityType, localization),
     [splits, activityType, localization]
@@ -55,7 +57,7 @@ export function SplitsSection({details, splits, selectedSplit, drawing, onPressS
             <SplitColumns cells={header} isHeader />
           </View>
         )}
-        {rows.slice(0, visibleCount).map(row => (
+        {rows.slice(0, renderedCount).map(row => (
           <SplitRow
             key={row.number}
             row={row}

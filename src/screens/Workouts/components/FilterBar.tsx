@@ -1,4 +1,4 @@
-import {type ReactElement, useState} from 'react'
+import {memo, type ReactElement, useState} from 'react'
 import {Keyboard} from 'react-native'
 
 import {Chip} from '@components/Chip'
@@ -23,7 +23,7 @@ interface Props {
 }
 
 /** One chip for each filter, which shows its value and opens its sheet. */
-export function FilterBar({historyFilter, rangeWorkouts}: Props): ReactElement {
+export const FilterBar = memo(function FilterBar({historyFilter, rangeWorkouts}: Props): ReactElement {
   const {filter, dateFilter, updateFilter} = historyFilter
   const {activityType, minDurationMin} = filter
   const {t, format} = useLocalization()
@@ -90,4 +90,4 @@ export function FilterBar({historyFilter, rangeWorkouts}: Props): ReactElement {
       />
     </>
   )
-}
+})

@@ -1,6 +1,7 @@
-import {type ReactElement, useMemo} from 'react'
+import {type ReactElement, useCallback, useMemo} from 'react'
 
 import {QueryBoundary} from '@components/QueryBoundary'
+import type {ActivityType} from '@data/models/activityTable'
 import {sumByActivityType} from '@domain/workoutHistory/totals'
 
 import {useCompletedWorkouts} from '../hooks/useCompletedWorkouts'
@@ -20,6 +21,7 @@ export function ListView({historyFilter}: {historyFilter: HistoryFilter}): React
   const {query, workouts: filteredWorkouts} = useFilteredWorkouts(filter)
   const {workouts, completion, onVisibleChange} = useCompletedWorkouts(filteredWorkouts)
   const totals = useMemo(() => sumByActivityType(workouts), [workouts])
+  const selectType = useCallback((activityType: ActivityType) => updateFilter({activityType}), [updateFilter])
 
   return (
     <WorkoutList
@@ -33,7 +35,7 @@ export function ListView({historyFilter}: {historyFilter: HistoryFilter}): React
           {query.data && workouts.length > 0 && (
             <>
               {filter.activityType === null ? (
-                <TotalsRow totals={totals} onSelect={activityType => updateFilter({activityType})} />
+                <TotalsRow totals={totals} onSelect={selectType} />
               ) : (
                 <ActivitySummary totals={totals[0]} workouts={workouts} range={filter.range} />
               )}

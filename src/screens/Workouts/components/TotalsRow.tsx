@@ -1,5 +1,5 @@
+import {memo, type ReactElement} from 'react'
 import {StyleSheet} from 'react-native'
-import type {ReactElement} from 'react'
 
 import {Card} from '@components/Card'
 import {HorizontalRow} from '@components/HorizontalRow'
@@ -17,7 +17,7 @@ interface Props {
 }
 
 /** One card for each type. */
-export function TotalsRow({totals, onSelect}: Props): ReactElement {
+export const TotalsRow = memo(function TotalsRow({totals, onSelect}: Props): ReactElement {
   return (
     <HorizontalRow>
       {totals.map(activityTotals => (
@@ -31,6 +31,6 @@ export function TotalsRow({totals, onSelect}: Props): ReactElement {
       ))}
     </HorizontalRow>
   )
-}
+})
 
 const styles = StyleSheet.create({card: {flexGrow: 1, minWidth: TOTALS_CARD_WIDTH, paddingVertical: SPACING.md}})

@@ -14,6 +14,8 @@ export const MAX_REQUESTED_COUNT = 400
 /** Typing and scrolling read nothing until they pause for this long. */
 const READ_DELAY_MS = 300
 
+const NO_IDS: string[] = []
+
 /** Whether the distance and energy of all listed workouts are known, and if not, why. */
 export type Completion =
   | {status: 'complete' | 'loading' | 'overLimit'}
@@ -26,8 +28,10 @@ interface CompletedWorkouts {
   onVisibleChange: (visibleWorkouts: Workout[]) => void
 }
 
+/** The empty result keeps its identity, so that debouncing it causes no render. */
 function listIncompleteIds(workouts: Workout[]): string[] {
-  return workouts.filter(({hasTotals}) => !hasTotals).map(({id}) => id)
+  const ids = workouts.filter(({hasTotals}) => !hasTotals).map(({id}) => id)
+  return ids.length > 0 ? ids : NO_IDS
 }
 
 /**
