@@ -43,6 +43,7 @@ export function HourlyCardSkeleton(): ReactElement {
   )
 }
 
+/** Renders nothing on a day without data of `type`. */
 export function HourlyCard({type, day, color, goal}: Props): ReactElement {
   const localization = useLocalization()
   const {t, format} = localization
@@ -60,6 +61,7 @@ export function HourlyCard({type, day, color, goal}: Props): ReactElement {
       skeleton={<HourlyCardSkeleton />}
       renderError={(error, onRetry) => <CardError title={metric} error={error} onRetry={onRetry} />}>
       {buckets => {
+        if (buckets.length === 0) return null
         const hours = listHourValues(day, buckets)
         const ticks = LABELLED_HOURS.map(hour => hours.findIndex(({start}) => new Date(start).getHours() >= hour))
         return (
