@@ -24,6 +24,28 @@ const HRV_BEFORE_TODAY = createDatasetUrl({
   })
 })
 
+const RESPIRATORY_RATES = [14, 15, 14, 15, 14, 15, 14, 18]
+
+function getNightTime(index: number, hour: number): string {
+  return new Date(Date.UTC(2027, 0, 3 + index, hour)).toISOString()
+}
+
+const HIGH_RESPIRATORY_RATE = createDatasetUrl({
+  samples: RESPIRATORY_RATES.map((value, index) => ({
+    type: 'respRate',
+    value,
+    start: getNightTime(index, 3),
+    end: getNightTime(index, 3),
+    sourceId: 'watch'
+  })),
+  sleepIntervals: RESPIRATORY_RATES.map((_, index) => ({
+    stage: 'asleep',
+    start: getNightTime(index, -1),
+    end: getNightTime(index, 6),
+    sourceId: 'watch'
+  }))
+})
+
 const WORKOUTS_WITHOUT_HEART_RATE = createDatasetUrl({
   workouts: ['2026-12-01', '2026-12-16', '2026-12-22', '2026-12-29', '2027-01-08'].map(day => ({
     id: day,
@@ -51,7 +73,7 @@ export const screenshots: Screenshot[] = [
   {name: 'readiness-calibrating', path: READINESS, parameters: {scenario: 'calibrating'}, height: 1150},
   {name: 'readiness-no-hrv-today', path: READINESS, parameters: {dataset: HRV_BEFORE_TODAY}},
   {name: 'readiness-missing-terms', path: `${READINESS}?day=2026-12-17`},
-  {name: 'readiness-outside-range', path: `${READINESS}?day=2026-12-25`, height: 1650},
+  {name: 'readiness-outside-range', path: READINESS, parameters: {dataset: HIGH_RESPIRATORY_RATE}},
   {name: 'readiness-loading', path: READINESS, parameters: {scenario: 'slow'}},
   {name: 'readiness-no-hrv-data', path: READINESS, parameters: {scenario: 'empty'}},
   {name: 'readiness-not-granted', path: READINESS, parameters: {scenario: 'partial'}},

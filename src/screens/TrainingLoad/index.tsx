@@ -2,11 +2,13 @@ import type {ReactElement} from 'react'
 
 import {QueryBoundary} from '@components/QueryBoundary'
 import {ScoreScreen} from '@components/ScoreScreen'
+import {Skeleton} from '@components/Skeleton'
 import {useRouteDay} from '@hooks/useRouteDay'
 import {useLocalization} from '@i18n/localization'
 import type {ScreenProps} from '@navigation/types'
 import type {TrainingLoadDetails} from '@queries/scores/loadTrainingLoad'
 import {useTrainingLoad} from '@queries/scores/useTrainingLoad'
+import {RADIUS, TOUCH_TARGET} from '@styles/layout'
 
 import {History} from './components/History'
 import {MaxHeartRateRow} from './components/MaxHeartRateRow'
@@ -49,6 +51,7 @@ export function TrainingLoadScreen({route}: ScreenProps<'TrainingLoad'>): ReactE
         skeleton={
           <>
             <RatioSkeleton />
+            <Skeleton height={TOUCH_TARGET} radius={RADIUS.md} />
             <TrendSkeleton />
           </>
         }>

@@ -62,7 +62,7 @@ export function HistoryCard({period, history}: Props): ReactElement {
   // Rounded first, so that a bar's color agrees with the number in the readout.
   const scores = getBucketMeans(dailyScores, period).map(mean => (mean === null ? null : Math.round(mean)))
   const statistics = getRangeStatistics(dailyScores, period)
-  const toQuantity = (score?: number): Quantity | null => (score === undefined ? null : [{value: format.number(score)}])
+  const toQuantity = (score: number): Quantity => [{value: format.number(score)}]
 
   return (
     <Card>
@@ -94,14 +94,18 @@ export function HistoryCard({period, history}: Props): ReactElement {
           })
         }
       />
-      <Divider />
-      <StatRow
-        stats={[
-          {label: t('common.average'), quantity: toQuantity(statistics?.mean), testID: 'readiness-average'},
-          {label: t('scores.readiness.history.lowest'), quantity: toQuantity(statistics?.min)},
-          {label: t('scores.readiness.history.highest'), quantity: toQuantity(statistics?.max)}
-        ]}
-      />
+      {statistics && (
+        <>
+          <Divider />
+          <StatRow
+            stats={[
+              {label: t('common.average'), quantity: toQuantity(statistics.mean), testID: 'readiness-average'},
+              {label: t('scores.readiness.history.lowest'), quantity: toQuantity(statistics.min)},
+              {label: t('scores.readiness.history.highest'), quantity: toQuantity(statistics.max)}
+            ]}
+          />
+        </>
+      )}
       {hasDailyBuckets(period) && <SelectedDayBreakdown history={history} selection={selection} />}
     </Card>
   )

@@ -4,6 +4,7 @@ import {Card} from '@components/Card'
 import {Gauge} from '@components/Gauge'
 import {Skeleton} from '@components/Skeleton'
 import {READINESS_TERMS} from '@domain/readiness/readinessScore'
+import {RADIUS, TOUCH_TARGET} from '@styles/layout'
 
 import {HistorySkeleton} from './HistoryCard'
 import {GAUGE_SIZE, SummaryLayout} from './Summary'
@@ -22,6 +23,9 @@ export function ReadinessSkeleton(): ReactElement {
           <Skeleton key={term} height={44} />
         ))}
       </Card>
+      <Skeleton height={34} />
+      <Skeleton width={100} height={22} />
+      <Skeleton height={TOUCH_TARGET} radius={RADIUS.md} />
       <HistorySkeleton />
     </>
   )

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native'
 
-import {pressElement, pressTestIds} from '@test/pressControl'
+import {pressButton, pressElement, pressTestIds} from '@test/pressControl'
 
 import {listRowIds, renderHistory} from './helpers'
 
@@ -25,6 +25,12 @@ test('lists the selected day', async () => {
 test('a day without workouts says so', async () => {
   await pressTestIds('calendar-day-2027-01-05')
   expect(screen.getByText('No workouts on this day')).toBeOnTheScreen()
+})
+
+test('a month without workouts does not ask for a marked day', async () => {
+  await pressButton('Previous month')
+  await pressButton('Previous month')
+  expect(screen.getByText('Choose another month.')).toBeOnTheScreen()
 })
 
 test('another month clears the selected day', async () => {

@@ -81,7 +81,7 @@ export function CalendarView(): ReactElement {
                 <StateView
                   icon="calendar-blank-outline"
                   title={t(selectedDay ? 'workouts.calendar.emptyDay' : 'workouts.calendar.emptyMonth')}
-                  message={t('workouts.calendar.emptyMessage')}
+                  message={t(workouts.length > 0 ? 'workouts.calendar.chooseDay' : 'workouts.calendar.chooseMonth')}
                 />
               )}
               <HistoryLimitNotice period={month} />

@@ -35,9 +35,11 @@ function WeekReadout({weeks, series, selection}: ReadoutProps): ReactElement {
   const {format} = useLocalization()
   const index = useSelectedIndex(selection) ?? weeks.length - 1
   return (
-    <View testID="week-readout">
-      <Text variant="overline">{format.dayRange(weeks[index])}</Text>
+    <View accessible testID="week-readout" style={styles.readout}>
       <ValueText quantity={series.formatWeek(index)} variant="titleLarge" isTabular />
+      <Text variant="bodySmall" color="textMuted" numberOfLines={1} adjustsFontSizeToFit>
+        {format.dayRange(weeks[index])}
+      </Text>
     </View>
   )
 }
@@ -91,5 +93,6 @@ export function WeeklyChart({activityType, weeks, hasDistance}: Props): ReactEle
 }
 
 const styles = StyleSheet.create({
+  readout: {marginTop: -SPACING.sm},
   measures: {flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: SPACING.xs}
 })
