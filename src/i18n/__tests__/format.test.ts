@@ -26,6 +26,14 @@ test.each([
   expect(createFormat().stopwatch(seconds)).toBe(expected)
 })
 
+test('a range whose bounds round to the same number reads as that number', () => {
+  expect(createFormat().metricRange('spo2', {low: 96.8, high: 97.3})).toBe('97')
+})
+
+test('a range of sleep carries its unit', () => {
+  expect(createFormat().metricRange('sleep', {low: 416, high: 465})).toBe('6:56–7:45 h')
+})
+
 test('a value that rounds to zero has no sign', () => {
   expect(createFormat().signedNumber(-0.04, 1)).toBe('0.0')
 })

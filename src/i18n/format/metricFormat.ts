@@ -7,7 +7,7 @@ import {FAHRENHEIT_PER_CELSIUS, INCHES_PER_FOOT, KG_PER_POUND, METRES_PER_INCH} 
 import type {Translate} from '../createTranslator'
 import type {TranslationKey} from '../translations'
 import type {NumberFormat} from './numberFormat'
-import type {Quantity} from './quantity'
+import {joinQuantity, type Quantity} from './quantity'
 
 interface DisplayUnit {
   label?: TranslationKey
@@ -47,7 +47,7 @@ export interface MetricFormat {
   metricChange(type: MetricType, change: number): Quantity
   /** The value without its unit, for tight spaces. Sleep reads `7:36`. */
   metricNumber(type: MetricType, value: number): string
-  /** `46–62`, without the unit. */
+  /** `46–62`, or one number for equal bounds, without the unit. Sleep reads `6:56–7:45 h`, so that it is not taken for times of day. */
   metricRange(type: MetricType, range: ValueRange): string
   /** The value in the display unit, for chart axes. Sleep is in hours. */
   convertMetric(type: MetricType, value: number): number
@@ -95,7 +95,9 @@ export function createMetricFormat(units: UnitSystem, t: Translate, numbers: Num
     },
     metricRange(type, {low, high}) {
       const bounds = {from: formatMetricNumber(type, low), to: formatMetricNumber(type, high)}
-      return t(METRICS[type].unit === 'celsiusDelta' ? 'common.signedRange' : 'common.numberRange', bounds)
+      const key = METRICS[type].unit === 'celsiusDelta' ? 'common.signedRange' : 'common.numberRange'
+      const text = bounds.from === bounds.to ? bounds.from : t(key, bounds)
+      return type === 'sleep' ? joinQuantity([{value: text, unit: t('common.unit.hours')}]) : text
     },
     height(metres) {
       if (units === 'metric') return [{value: numbers.number(metres * 100), unit: t('common.unit.cm')}]

@@ -20,8 +20,6 @@ export function createUsualRangeLegend(
   color: string,
   {t, format}: Localization
 ): LegendItem {
-  const lowText = format.metricNumber(type, usualRange.low)
-  const isSingleValue = lowText === format.metricNumber(type, usualRange.high)
-  const range = isSingleValue ? lowText : format.metricRange(type, usualRange)
+  const range = format.metricRange(type, usualRange)
   return {label: t('metrics.usualRange', {range}), color, shape: 'band'}
 }

@@ -23,7 +23,6 @@ const TICK_HOURS = [0, 6, 12, 18]
 
 function formatRange(range: ValueRange | null, {format}: Localization): Quantity {
   if (!range) return []
-  if (Math.round(range.low) === Math.round(range.high)) return format.metric('heartRate', range.low)
   return [{value: format.metricRange('heartRate', range), unit: format.metricUnit('heartRate')}]
 }
 
