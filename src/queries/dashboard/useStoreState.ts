@@ -1,6 +1,5 @@
 import type {UseQueryResult} from '@tanstack/react-query'
 
-import type {AccessStatus} from '@data/models/access'
 import {METRIC_TYPES} from '@data/models/metric'
 import {getAccessLevel} from '@domain/access/accessLevel'
 import {getTrailingRange} from '@domain/time/days'
@@ -12,7 +11,7 @@ import {loadMetricOverview} from '../metrics/loadMetricOverview'
 import {loadUnmergedWorkouts} from '../workoutList/loadWorkouts'
 
 /** What keeps the whole dashboard from showing data, if anything. */
-export type StoreState = Exclude<AccessStatus['availability'], 'available'> | 'denied' | 'empty' | 'ready'
+export type StoreState = 'denied' | 'empty' | 'ready'
 
 const WORKOUT_DAY_COUNT = 28
 
@@ -30,9 +29,7 @@ async function loadIsStoreEmpty(context: HealthContext): Promise<boolean> {
 }
 
 async function loadStoreState(context: HealthContext): Promise<StoreState> {
-  const status = await context.reader.getAccessStatus()
-  if (status.availability !== 'available') return status.availability
-  if (getAccessLevel(status) === 'denied') return 'denied'
+  if (getAccessLevel(await context.reader.getAccessStatus()) === 'denied') return 'denied'
   return (await loadIsStoreEmpty(context)) ? 'empty' : 'ready'
 }
 

@@ -3,7 +3,7 @@ import {fireEvent, screen, within} from '@testing-library/react-native'
 
 import {createDailySamples, createSample, parseTime} from '@test/healthRecords'
 import {fireAccessibilityAction, pressButton, pressElement} from '@test/pressControl'
-import {renderApp} from '@test/renderApp'
+import {renderApp, returnToForeground} from '@test/renderApp'
 
 import {createFakeServices} from '../../../../dev/fakes/createFakeServices'
 
@@ -35,6 +35,23 @@ test('acceptance 11: without a network the dashboard and charts load', async () 
 test('an empty store shows the connect hint', async () => {
   await renderApp()
   expect(screen.getByText('No health data yet')).toBeOnTheScreen()
+})
+
+describe('without Health Connect', () => {
+  const behavior = {platform: 'healthConnect', availability: 'installRequired'}
+
+  test('the install hint replaces the cards', async () => {
+    await renderApp({behavior})
+    expect(screen.getByText('Health Connect is needed')).toBeOnTheScreen()
+    expect(screen.queryByTestId('metric-card-steps')).not.toBeOnTheScreen()
+  })
+
+  test('the cards appear once it is installed', async () => {
+    const {services} = await renderApp({behavior, data: {samples: [createSample('steps', 3000)]}})
+    services.healthStore.configure({availability: 'available'})
+    await returnToForeground()
+    expect(screen.getByTestId('metric-value-steps')).toHaveTextContent('3,000')
+  })
 })
 
 test('the rings use the goals of the store before those of the settings', async () => {

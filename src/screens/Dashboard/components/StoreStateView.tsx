@@ -3,7 +3,6 @@ import type {ReactElement} from 'react'
 import {AccessDeniedView} from '@components/AccessDeniedView'
 import {Button} from '@components/Button'
 import {StateView} from '@components/StateView'
-import {StoreUnavailableView} from '@components/StoreUnavailableView'
 import {useHealthStoreName} from '@hooks/useHealthStoreName'
 import {useOpenAccessSettings} from '@hooks/useOpenAccessSettings'
 import {useLocalization} from '@i18n/localization'
@@ -25,7 +24,5 @@ function ConnectHint(): ReactElement {
 
 /** Says why the dashboard has nothing to show, and what to do next. */
 export function StoreStateView({state}: {state: Exclude<StoreState, 'ready'>}): ReactElement {
-  if (state === 'denied') return <AccessDeniedView />
-  if (state === 'empty') return <ConnectHint />
-  return <StoreUnavailableView availability={state} />
+  return state === 'denied' ? <AccessDeniedView /> : <ConnectHint />
 }
