@@ -1,10 +1,29 @@
 import type {Page} from '@playwright/test'
 
+import {METRIC_TYPES} from '../../src/data/models/metric'
 import type {Screenshot} from '../support/Screenshot'
 
 async function chooseEarlierDay(page: Page) {
   await page.getByTestId('open-calendar').click()
   await page.getByTestId('calendar-day-2027-01-06').click()
+}
+
+async function starHrv(page: Page) {
+  await page.getByTestId('open-customize').click()
+  await page.getByTestId('star-metric-row').click()
+  await page.getByTestId('option-hrv').click()
+  await page.goBack()
+}
+
+async function hideEveryCard(page: Page) {
+  await page.getByTestId('open-customize').click()
+  for (const type of METRIC_TYPES) await page.getByTestId(`card-switch-${type}`).click()
+  await page.goBack()
+}
+
+async function causeRenderError(page: Page) {
+  await page.evaluate(() => Object.defineProperty(Intl.NumberFormat.prototype, 'format', {value: null}))
+  await page.getByTestId('open-calendar').click()
 }
 
 async function typeInvalidGoal(page: Page) {
@@ -26,6 +45,11 @@ export const screenshots: Screenshot[] = [
   {name: 'dashboard-failed', path: '/', parameters: {scenario: 'failingReads'}},
   {name: 'dashboard-calendar', path: '/', prepare: page => page.getByTestId('open-calendar').click()},
   {name: 'dashboard-earlier-day', path: '/', prepare: chooseEarlierDay},
+  {name: 'dashboard-star-hrv', path: '/', parameters: {units: 'imperial'}, prepare: starHrv},
+  {name: 'dashboard-no-cards', path: '/', height: 1400, prepare: hideEveryCard},
+  {name: 'dashboard-install', path: '/', parameters: {scenario: 'healthConnectMissing', onboarding: '0'}},
+  {name: 'dashboard-morning', path: '/', parameters: {time: '2027-01-10T05:00:00Z'}, height: 1400},
+  {name: 'recovery', path: '/', prepare: causeRenderError},
   {name: 'customize', path: '/customize', height: 1500},
   {name: 'customize-star-metric', path: '/customize', prepare: page => page.getByTestId('star-metric-row').click()},
   {name: 'customize-goal-error', path: '/customize', parameters: {scenario: 'android'}, prepare: typeInvalidGoal}

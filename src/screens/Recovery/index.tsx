@@ -31,5 +31,5 @@ export function RecoveryScreen({onRestart}: {onRestart: () => void}): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  content: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.md, padding: SPACING.lg}
+  content: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.md, paddingVertical: SPACING.lg}
 })

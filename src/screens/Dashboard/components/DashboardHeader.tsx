@@ -59,12 +59,14 @@ export function DashboardHeader({day, today, onSelectDay}: Props): ReactElement 
             label={t('dashboard.previousDay')}
             onPress={() => onSelectDay(shiftDay(day, -1))}
           />
-          <Chip
-            isSelected
-            icon="calendar-today"
-            label={t('dashboard.backToToday')}
-            onPress={() => onSelectDay(today)}
-          />
+          <View style={styles.todayChip}>
+            <Chip
+              isSelected
+              icon="calendar-today"
+              label={t('dashboard.backToToday')}
+              onPress={() => onSelectDay(today)}
+            />
+          </View>
           <IconButton
             icon="chevron-right"
             label={t('dashboard.nextDay')}
@@ -82,8 +84,11 @@ export function DashboardHeader({day, today, onSelectDay}: Props): ReactElement 
 const styles = StyleSheet.create({
   dayControls: {
     flexDirection: 'row',
+    alignItems: 'center',
     justifyContent: 'space-between',
+    gap: SPACING.sm,
     paddingHorizontal: SCREEN_MARGIN,
     paddingBottom: SPACING.sm
-  }
+  },
+  todayChip: {flexShrink: 1}
 })

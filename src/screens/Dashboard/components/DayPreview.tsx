@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native'
+import {StyleSheet, View, type ViewStyle} from 'react-native'
 import {selectionAsync} from 'expo-haptics'
 import type {ReactElement} from 'react'
 import {Gesture, GestureDetector} from 'react-native-gesture-handler'
@@ -26,6 +26,12 @@ interface Props {
   paging: PreviewPaging
   /** What a screen reader says about the selected day. */
   valueText: string
+}
+
+/** The margin fills the bar area, so that the labels of all bars share a line. */
+function getBarSize(fraction: number): ViewStyle {
+  const height = Math.max(fraction * BAR_AREA_HEIGHT, MIN_BAR_HEIGHT)
+  return {height, marginTop: BAR_AREA_HEIGHT - height}
 }
 
 /** Four days of bars. A tap selects a bar, a horizontal swipe turns the page, and a vertical drag stays with the list. */
@@ -75,15 +81,7 @@ export function DayPreview({type, data, paging, valueText}: Props): ReactElement
         style={styles.preview}>
         {pageDays.map((day, index) => (
           <View key={day} style={styles.column}>
-            <View
-              style={[
-                styles.bar,
-                {
-                  height: Math.max((fractions[index] ?? 0) * BAR_AREA_HEIGHT, MIN_BAR_HEIGHT),
-                  backgroundColor: getBarColor(index)
-                }
-              ]}
-            />
+            <View style={[styles.bar, getBarSize(fractions[index] ?? 0), {backgroundColor: getBarColor(index)}]} />
             <Text
               variant="labelSmall"
               color={day === selectedDay ? 'textPrimary' : 'textMuted'}
@@ -108,9 +106,7 @@ const styles = StyleSheet.create({
   },
   column: {
     width: COLUMN_WIDTH,
-    minHeight: BAR_AREA_HEIGHT + 18,
     alignItems: 'center',
-    justifyContent: 'flex-end',
     gap: SPACING.xs
   },
   bar: {width: COLUMN_WIDTH - 7, borderRadius: RADIUS.xs}

@@ -10,8 +10,9 @@ import {InlineHealthError} from '@components/InlineHealthError'
 import {Skeleton} from '@components/Skeleton'
 import type {MetricType} from '@data/models/metric'
 import {METRICS} from '@data/models/metricTable'
+import type {DailyValue} from '@data/models/sample'
 import type {DayKey} from '@data/models/time'
-import {getTrailingRange, listDays} from '@domain/time/days'
+import {getTrailingRange, listDays, sliceByDay} from '@domain/time/days'
 import {type Localization, useLocalization} from '@i18n/localization'
 import {describeChange} from '@i18n/metricSummary'
 import {useMetricCard} from '@queries/dashboard/useMetricCard'
@@ -40,6 +41,15 @@ function describeTile(subject: CardSubject, localization: Localization): CardTex
   return {...text, caption: localization.t('dashboard.card.usual', {range})}
 }
 
+/** One value or null per day, from the first day with a value, so that a short history fills the width. */
+function listSparklineValues(history: DailyValue[], lastDay: DayKey): (number | null)[] {
+  const entries = sliceByDay(history, getTrailingRange(lastDay, SPARKLINE_DAY_COUNT))
+  if (entries.length === 0) return []
+  return listDays({firstDay: entries[0].day, lastDay}).map(
+    day => entries.find(entry => entry.day === day)?.value ?? null
+  )
+}
+
 export function StarTile({type, day, today}: Props): ReactElement {
   const localization = useLocalization()
   const {fills} = useTheme()
@@ -47,9 +57,7 @@ export function StarTile({type, day, today}: Props): ReactElement {
   const {data, error, isFetching, refetch} = useMetricCard(type, day)
   const {color, aggregation} = METRICS[type]
   const change = data && describeChange(localization, type, data.summary)
-  const values = listDays(getTrailingRange(day, SPARKLINE_DAY_COUNT)).map(
-    sparklineDay => data?.history.find(entry => entry.day === sparklineDay)?.value ?? null
-  )
+  const values = listSparklineValues(data?.history ?? [], day)
 
   return (
     <Card
@@ -71,7 +79,7 @@ export function StarTile({type, day, today}: Props): ReactElement {
               testID="star-metric-value"
             />
           </View>
-          {values.some(value => value !== null) && (
+          {values.length > 1 && (
             <View style={styles.sparkline}>
               <Sparkline
                 values={values}
