@@ -113,6 +113,12 @@ test('a failed write keeps the input, shows the error and writes nothing', async
   expect(await listStoredSamples(services)).toEqual([])
 })
 
+test('the error of a failed write replaces the caption', async () => {
+  await renderPath('/log/weight', {behavior: {writeError: 'failed'}})
+  await saveText('72.5')
+  expect(screen.queryByText(/^Saves to/)).toBeNull()
+})
+
 test('a failed read does not prevent logging', async () => {
   const {services} = await renderPath('/log/weight', {behavior: {readError: 'failed'}})
   await saveText('72.5')

@@ -74,7 +74,8 @@ export function MeasurementForm(options: MeasurementFormOptions): ReactElement {
         error={form.time.fieldState.error?.message}
         onChange={form.time.field.onChange}
       />
-      <FormCaption type={type} latestSample={latestSample} />
+      {/* The error takes the caption's space, so that it is in view where the footer scrolls. */}
+      {!form.saveError && <FormCaption type={type} latestSample={latestSample} />}
       <DiscardSheet guard={guard} />
     </Screen>
   )

@@ -7,8 +7,7 @@ import {getRangeStatistics} from '@domain/ranges/rangeStatistics'
 import {type BodySeries, useBodySeries} from '@queries/body/useBodySeries'
 
 import {ChartCardSkeleton} from '../components/ChartCardSkeleton'
-import {StatisticsRow} from '../components/StatisticsRow'
-import {SummaryText} from '../components/SummaryText'
+import {RangeSummary} from '../components/RangeSummary'
 import {useOwnSelection} from '../hooks/useOwnSelection'
 import type {MetricView} from '../metricView'
 import {BodyChart} from './BodyChart'
@@ -25,12 +24,12 @@ export function BodyChartCard({view}: {view: MetricView}): ReactElement {
 
   function renderSeries(series: BodySeries): ReactElement {
     if (isEmptyState(series, view)) return <BodyEmptyState view={view} />
+    const statistics = getRangeStatistics(series.values, period)
     return (
       <Card>
         <BodyReadout view={view} series={series} selection={selection} />
         <BodyChart view={view} series={series} selection={selection} />
-        <StatisticsRow type={type} statistics={getRangeStatistics(series.values, period)} />
-        <SummaryText view={view} />
+        {statistics && <RangeSummary view={view} statistics={statistics} />}
       </Card>
     )
   }

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react'
 
 import {Badge} from '@components/Badge'
 import {type ChartSelection, useSelectedIndex} from '@components/charts/selection'
+import type {DailyValue} from '@data/models/sample'
 import {calculateTrendChange} from '@domain/body/trend'
 import {shiftDay} from '@domain/time/days'
 import {joinQuantity} from '@i18n/format/quantity'
@@ -30,15 +31,11 @@ export function BodyReadout({
   const selectedTrend = trend.find(({day}) => day === selectedDay)
   const entry = values.find(({day}) => day === selectedDay) ?? (reading.kind === 'value' ? reading.value : undefined)
 
+  const formatTrend = ({value}: DailyValue): string =>
+    t('body.trend.value', {value: joinQuantity(format.metric(type, value))})
+
   function renderBadge(): ReactElement | null {
-    if (selectedTrend) {
-      return (
-        <Badge
-          color="body"
-          label={t('body.trend.value', {value: joinQuantity(format.metric(type, selectedTrend.value))})}
-        />
-      )
-    }
+    if (selectedTrend) return <Badge color="body" label={formatTrend(selectedTrend)} />
     const change = calculateTrendChange(trend, period)
     if (change === null) return null
     const label = t('body.trend.changeSince', {
@@ -53,6 +50,7 @@ export function BodyReadout({
       label={entry?.time === undefined ? t(`common.metric.${type}`) : format.dayAndTime(entry.time, today)}
       quantity={entry ? format.metric(type, entry.value) : null}
       badge={renderBadge()}
+      reservedBadgeLabel={trend.length > 0 ? formatTrend(trend[0]) : undefined}
     />
   )
 }

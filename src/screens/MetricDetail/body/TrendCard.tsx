@@ -7,12 +7,12 @@ import {SectionHeader} from '@components/SectionHeader'
 import {Skeleton} from '@components/Skeleton'
 import {StatRow} from '@components/StatRow'
 import {Text} from '@components/Text'
-import {ValueText} from '@components/ValueText'
 import {joinQuantity} from '@i18n/format/quantity'
 import {useLocalization} from '@i18n/localization'
 import {type TrendOverview, useTrendOverview} from '@queries/body/useTrendOverview'
 import {RADIUS} from '@styles/layout'
 
+import {CardFigure} from '../components/CardFigure'
 import type {MetricView} from '../metricView'
 import {SectionBoundary} from './SectionBoundary'
 
@@ -26,20 +26,22 @@ export function TrendCard({view: {type, day, today, sourceId}}: {view: MetricVie
       <Card>
         <SectionHeader
           variant="card"
-          title={
-            trend.day === today
-              ? t('body.trend.title')
-              : t('body.trend.titleOnDay', {day: format.relativeDay(trend.day, today)})
-          }>
-          {weeklyRate !== null && (
-            <Badge
-              testID="weekly-rate"
-              color="body"
-              label={t('body.trend.weeklyRate', {change: joinQuantity(format.metricChange(type, weeklyRate))})}
-            />
-          )}
-        </SectionHeader>
-        <ValueText testID={`${type}-trend`} quantity={format.metric(type, trend.value)} />
+          title={t('body.trend.title')}
+          hint={trend.day === today ? undefined : format.relativeDay(trend.day, today)}
+        />
+        <CardFigure
+          testID={`${type}-trend`}
+          quantity={format.metric(type, trend.value)}
+          badge={
+            weeklyRate !== null && (
+              <Badge
+                testID="weekly-rate"
+                color="body"
+                label={t('body.trend.weeklyRate', {change: joinQuantity(format.metricChange(type, weeklyRate))})}
+              />
+            )
+          }
+        />
         {changes.some(({change}) => change !== null) && (
           <>
             <Divider />

@@ -1,6 +1,7 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native'
+import {StyleSheet, View} from 'react-native'
 import type {ReactElement, ReactNode} from 'react'
 
+import {Badge} from '@components/Badge'
 import {ReadoutArea} from '@components/charts/ReadoutArea'
 import {Text} from '@components/Text'
 import {ValueText} from '@components/ValueText'
@@ -11,22 +12,22 @@ import {SPACING} from '@styles/layout'
 import {TEXT_STYLES} from '@styles/typography'
 
 const BADGE_HEIGHT = 24
-const MAX_BADGE_SCALE = 2
 
 interface Props {
   label: string
   /** Null says that no data was recorded. */
   quantity: Quantity | null
   caption?: string
-  /** A Badge beside the label. At large text sizes it has a row of its own, which stays when it is absent. */
+  /** A Badge beside the label, or at large text sizes below the caption. */
   badge?: ReactNode
+  /** The longest label of a badge that a scrub can show. At large text sizes, its space is kept while there is no `badge`. */
+  reservedBadgeLabel?: string
 }
 
-/** The header of a chart card. Its rows keep their height, so that the chart does not move during a scrub. */
-export function Readout({label, quantity, caption, badge}: Props): ReactElement {
+/** The header of a chart card. It keeps its height, so that the chart does not move during a scrub. */
+export function Readout({label, quantity, caption, badge, reservedBadgeLabel}: Props): ReactElement {
   const {t} = useLocalization()
   const isLargeText = useIsLargeText()
-  const badgeRowHeight = BADGE_HEIGHT * Math.min(useWindowDimensions().fontScale, MAX_BADGE_SCALE)
   return (
     <ReadoutArea>
       <View style={styles.labelRow}>
@@ -49,9 +50,10 @@ export function Readout({label, quantity, caption, badge}: Props): ReactElement 
           {caption}
         </Text>
       )}
-      {isLargeText && (
-        <View testID="badge-row" style={[styles.badgeRow, {minHeight: badgeRowHeight}]}>
-          {badge}
+      {isLargeText && badge && <View style={styles.badgeRow}>{badge}</View>}
+      {isLargeText && !badge && reservedBadgeLabel && (
+        <View aria-hidden style={[styles.badgeRow, styles.invisible]}>
+          <Badge label={reservedBadgeLabel} />
         </View>
       )}
     </ReadoutArea>
@@ -66,7 +68,8 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     minHeight: BADGE_HEIGHT
   },
-  badgeRow: {alignItems: 'flex-start', justifyContent: 'flex-end'},
+  badgeRow: {alignItems: 'flex-start', marginTop: SPACING.sm},
+  invisible: {opacity: 0},
   label: {flexShrink: 1},
   value: {minHeight: TEXT_STYLES.display.lineHeight, justifyContent: 'center'}
 })

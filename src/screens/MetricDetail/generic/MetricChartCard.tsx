@@ -15,8 +15,7 @@ import {useMetricOverview} from '@queries/metrics/useMetricOverview'
 import {useTheme} from '@styles/theme'
 
 import {ChartCardSkeleton} from '../components/ChartCardSkeleton'
-import {StatisticsRow} from '../components/StatisticsRow'
-import {SummaryText} from '../components/SummaryText'
+import {RangeSummary} from '../components/RangeSummary'
 import type {MetricView} from '../metricView'
 import {createUsualRangeLegend} from '../usualRange'
 import {createChartData} from './chartData'
@@ -66,12 +65,7 @@ function LoadedChartCard({view, values}: {view: MetricView; values: DailyValue[]
       {usualRange && (
         <Legend items={[createUsualRangeLegend(type, usualRange, theme.fills[METRICS[type].color], localization)]} />
       )}
-      {statistics && (
-        <>
-          <StatisticsRow type={type} statistics={statistics} />
-          <SummaryText view={view} />
-        </>
-      )}
+      {statistics && <RangeSummary view={view} statistics={statistics} />}
     </Card>
   )
 }

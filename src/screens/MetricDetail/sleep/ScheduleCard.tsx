@@ -10,7 +10,7 @@ import type {SleepSession} from '@data/models/sleep'
 import {groupByBucket} from '@domain/ranges/buckets'
 import {hasDailyBuckets} from '@domain/ranges/periods'
 import {calculateSleepSchedule, type SleepSchedule, toScheduleRange} from '@domain/sleep/sleepSchedule'
-import {joinQuantity, MISSING_VALUE} from '@i18n/format/quantity'
+import {joinQuantityNoBreak, MISSING_VALUE} from '@i18n/format/quantity'
 import {type Localization, useLocalization} from '@i18n/localization'
 import {useTheme} from '@styles/theme'
 
@@ -91,8 +91,8 @@ export function ScheduleCard({view, mainSleeps}: {view: MetricView; mainSleeps: 
       {periodSchedule && periodSchedule.nightCount > 1 && (
         <Text variant="bodyMedium" color="textSecondary">
           {t('sleep.schedule.variation', {
-            bedtime: joinQuantity(format.duration(periodSchedule.bedtimeVariationMin)),
-            wakeTime: joinQuantity(format.duration(periodSchedule.wakeTimeVariationMin))
+            bedtime: joinQuantityNoBreak(format.duration(periodSchedule.bedtimeVariationMin)),
+            wakeTime: joinQuantityNoBreak(format.duration(periodSchedule.wakeTimeVariationMin))
           })}
         </Text>
       )}

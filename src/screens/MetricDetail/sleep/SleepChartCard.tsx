@@ -17,8 +17,7 @@ import {useMetricOverview} from '@queries/metrics/useMetricOverview'
 import {useTheme} from '@styles/theme'
 
 import {ChartCardSkeleton} from '../components/ChartCardSkeleton'
-import {StatisticsRow} from '../components/StatisticsRow'
-import {SummaryText} from '../components/SummaryText'
+import {RangeSummary} from '../components/RangeSummary'
 import type {MetricView} from '../metricView'
 import {createDurationLayers, listDurationLegend, listDurationTicks} from './durationChart'
 import {SleepReadout} from './SleepReadout'
@@ -54,7 +53,7 @@ function DurationCard({view, sleepDays}: SleepCardProps): ReactElement {
 
   return (
     <Card>
-      <SleepReadout view={view} daysByBucket={daysByBucket} latestIndex={highlightedIndex} />
+      <SleepReadout view={view} daysByBucket={daysByBucket} durations={durations} latestIndex={highlightedIndex} />
       <Chart
         testID="metric-chart"
         xAxis={getPeriodAxis(period, localization)}
@@ -65,12 +64,7 @@ function DurationCard({view, sleepDays}: SleepCardProps): ReactElement {
         describeIndex={describeIndex}
       />
       {legendItems.length > 0 && <Legend items={legendItems} />}
-      {statistics && (
-        <>
-          <StatisticsRow type="sleep" statistics={statistics} />
-          <SummaryText view={view} />
-        </>
-      )}
+      {statistics && <RangeSummary view={view} statistics={statistics} />}
     </Card>
   )
 }

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native'
 import {Chip} from '@components/Chip'
 import {showNotice} from '@components/Notice/showNotice'
 import type {HealthSource} from '@data/models/sample'
+import {useIsNarrow} from '@hooks/useIsNarrow'
 import {useProGate} from '@hooks/useProGate'
 import {useLocalization} from '@i18n/localization'
 import {SPACING} from '@styles/layout'
@@ -15,6 +16,8 @@ import {SourcePicker} from './SourcePicker'
 
 /** No bundle id or package name contains a space. */
 const ALL_SOURCES_ID = 'all sources'
+/** On a narrower screen the comparison's icon would push its chip into a second row. */
+const MIN_ICON_WIDTH = 360
 
 interface Picker {
   label: string
@@ -26,6 +29,7 @@ interface Picker {
 export function SourceControls({view, choice}: {view: MetricView; choice: SourceChoice}): ReactElement | null {
   const {t} = useLocalization()
   const {isPro, requirePro} = useProGate()
+  const compareIcon = useIsNarrow(MIN_ICON_WIDTH) ? undefined : 'compare-horizontal'
   const [openPickerLabel, setOpenPickerLabel] = useState<string | null>(null)
   const {sources = [], sourceId, comparedSources, setSelectedIds} = choice
   if (sources.length === 0) return null
@@ -75,7 +79,7 @@ export function SourceControls({view, choice}: {view: MetricView; choice: Source
         {openPickerLabel === null && (
           <Chip
             testID="compare-source"
-            icon={comparedSources ? 'close' : 'compare-horizontal'}
+            icon={comparedSources ? 'close' : compareIcon}
             label={t(comparedSources ? 'metrics.comparison.stop' : 'metrics.comparison.start')}
             isSelected={Boolean(comparedSources)}
             hasProMark={!isPro}

@@ -1,4 +1,3 @@
-import {StyleSheet, View} from 'react-native'
 import type {ReactElement} from 'react'
 
 import {Badge} from '@components/Badge'
@@ -16,7 +15,6 @@ import {useAccessStatus} from '@queries/core/useAccessStatus'
 import {useToday} from '@queries/core/useToday'
 import type {OvernightType, OvernightVital} from '@queries/sleep/loadOvernightVitals'
 import {useOvernightVital} from '@queries/sleep/useOvernightVitals'
-import {SPACING} from '@styles/layout'
 
 import {CardFigure} from '../components/CardFigure'
 import {formatNight} from '../sleep/sleepView'
@@ -38,16 +36,19 @@ function OvernightValue({vital}: {vital: OvernightVital}): ReactElement {
 
   return (
     <>
-      <View style={styles.figure}>
-        <CardFigure
-          testID="overnight-value"
-          quantity={value === undefined ? null : format.metric(type, value)}
-          caption={typicalRange && t('sleep.vitals.typicalRange', {range: format.metricRange(type, typicalRange)})}
-        />
-        {position && (
-          <Badge color={position === 'within' ? 'accent' : 'warning'} label={t(`sleep.vitals.position.${position}`)} />
-        )}
-      </View>
+      <CardFigure
+        testID="overnight-value"
+        quantity={value === undefined ? null : format.metric(type, value)}
+        caption={typicalRange && t('sleep.vitals.typicalRange', {range: format.metricRange(type, typicalRange)})}
+        badge={
+          position && (
+            <Badge
+              color={position === 'within' ? 'accent' : 'warning'}
+              label={t(`sleep.vitals.position.${position}`)}
+            />
+          )
+        }
+      />
       {typicalRange && value !== undefined && <TypicalRangeBar type={type} range={typicalRange} value={value} />}
       <Text variant="bodySmall" color="textMuted">
         {getNote(vital, localization)}
@@ -90,13 +91,3 @@ export function OvernightCard({type, day, sourceId}: Props): ReactElement {
     </Card>
   )
 }
-
-const styles = StyleSheet.create({
-  figure: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACING.sm
-  }
-})

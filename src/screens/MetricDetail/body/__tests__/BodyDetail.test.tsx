@@ -52,6 +52,11 @@ describe('weight', () => {
     expect(screen.getByText('6 Dec 2025, 07:00')).toBeOnTheScreen()
   })
 
+  test('a range without entries has no statistics', async () => {
+    await renderDetail('weight', [createMeasurement('weight', 81, 400)])
+    expect(screen.queryByTestId('range-average')).toBeNull()
+  })
+
   test.each(['week', 'month', 'sixMonths', 'year'])('a scrub on %s reads the same entry and trend', async range => {
     await renderDetail(
       'weight',

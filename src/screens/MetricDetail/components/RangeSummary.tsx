@@ -7,16 +7,15 @@ import type {RangeStatistics} from '@domain/ranges/rangeStatistics'
 import type {Quantity} from '@i18n/format/quantity'
 import {useLocalization} from '@i18n/localization'
 
+import type {MetricView} from '../metricView'
+import {SummaryText} from './SummaryText'
+
 /** Their values with units are too wide for a third of the card, and the readout above gives the unit. */
 const TYPES_WITHOUT_UNIT: MetricType[] = ['sleep', 'vo2max']
 
-export function StatisticsRow({
-  type,
-  statistics
-}: {
-  type: MetricType
-  statistics: RangeStatistics | null
-}): ReactElement {
+/** A chart card's footer: the period's average, minimum and maximum, and the summary sentence. */
+export function RangeSummary({view, statistics}: {view: MetricView; statistics: RangeStatistics}): ReactElement {
+  const {type} = view
   const {t, format} = useLocalization()
 
   function formatStatistic(value: number): Quantity {
@@ -28,19 +27,12 @@ export function StatisticsRow({
       <Divider />
       <StatRow
         stats={[
-          {
-            testID: 'range-average',
-            label: t('common.average'),
-            quantity: statistics && formatStatistic(statistics.mean)
-          },
-          {
-            testID: 'range-minimum',
-            label: t('common.minimum'),
-            quantity: statistics && formatStatistic(statistics.min)
-          },
-          {testID: 'range-maximum', label: t('common.maximum'), quantity: statistics && formatStatistic(statistics.max)}
+          {testID: 'range-average', label: t('common.average'), quantity: formatStatistic(statistics.mean)},
+          {testID: 'range-minimum', label: t('common.minimum'), quantity: formatStatistic(statistics.min)},
+          {testID: 'range-maximum', label: t('common.maximum'), quantity: formatStatistic(statistics.max)}
         ]}
       />
+      <SummaryText view={view} />
     </>
   )
 }
