@@ -1,8 +1,6 @@
-import {fireEvent, screen} from '@testing-library/react-native'
-
 import {createFakeServices} from '../dev/fakes/createFakeServices'
 import {createSample, getTime} from './healthRecords'
-import {advanceTime} from './renderApp'
+import {enterText} from './pressControl'
 
 const SOURCES = [
   {id: 'scale', name: 'Smart Scale'},
@@ -28,7 +26,4 @@ export function listStoredSamples({healthStore, clock}, type = 'weight') {
   return healthStore.query(type, 0, clock.now() + 1)
 }
 
-export async function enterText(text, testID = 'measurement-input') {
-  fireEvent.changeText(screen.getByTestId(testID), text)
-  await advanceTime()
-}
+export const enterMeasurement = text => enterText('measurement-input', text)

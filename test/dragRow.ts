@@ -3,14 +3,11 @@ import {act, fireEvent} from '@testing-library/react-native'
 import {State} from 'react-native-gesture-handler'
 import {getByGestureTestId} from 'react-native-gesture-handler/jest-utils'
 
+import {fireLayout} from './fireLayout'
 import {advanceTime} from './renderApp'
 
 const ROW_HEIGHT = 100
 const LIST_HEIGHT = 4000
-
-function fireLayout(element, y, height) {
-  fireEvent(element, 'layout', {nativeEvent: {layout: {x: 0, y, width: 390, height}}})
-}
 
 /** Long-presses `rows[fromIndex]` of a reorderable list and drags it to `toIndex`, as the native pan reports it. */
 export async function dragRow({list, rows, gestureTestId, fromIndex, toIndex, beforeDrop}) {
@@ -23,8 +20,8 @@ export async function dragRow({list, rows, gestureTestId, fromIndex, toIndex, be
     await advanceTime(100)
   }
 
-  fireLayout(list, 0, LIST_HEIGHT)
-  rows.forEach((row, index) => fireLayout(row, index * ROW_HEIGHT, ROW_HEIGHT))
+  fireLayout(list, {height: LIST_HEIGHT})
+  rows.forEach((row, index) => fireLayout(row, {y: index * ROW_HEIGHT, height: ROW_HEIGHT}))
   await emitEvent('onGestureHandlerStateChange', State.BEGAN, State.UNDETERMINED, 0)
   fireEvent(rows[fromIndex], 'longPress')
   await advanceTime(100)

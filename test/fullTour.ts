@@ -2,7 +2,7 @@ import {act, screen} from '@testing-library/react-native'
 
 import englishWorkoutDetail from '../src/i18n/locales/en/workoutDetail.json'
 import {refreshInBackground} from '../src/tasks/refreshInBackground'
-import {enterText} from './bodyData'
+import {enterMeasurement} from './bodyData'
 import {openPath, PATHS_BY_SCREEN} from './deepLinks'
 import {layOutFocusedScreen} from './focusedScreen'
 import {pressButton, pressElement, pressTestId, pressTestIds} from './pressControl'
@@ -23,7 +23,7 @@ async function visitPath(path) {
 
 async function logWeight() {
   await openPath('/log/weight')
-  await enterText(LOGGED_WEIGHT)
+  await enterMeasurement(LOGGED_WEIGHT)
   await pressTestId('measurement-save')
 }
 

@@ -6,9 +6,14 @@ import {getTrailingRange, listDays, shiftDay} from '@domain/time/days'
 /** The day of the fake clock's default time, a Sunday. */
 export const TODAY = '2027-01-10'
 
-/** A local time such as `2027-01-09 23:00`, or one with an offset such as `2027-01-09 23:00+09:00`. */
+/**
+ * A local time such as `2027-01-09 23:00`, or one with an offset such as `2027-01-09 23:00+09:00`.
+ * The year defaults to that of `TODAY`, and the time of day to midnight.
+ */
 export function parseTime(text) {
-  return new Date(text.replace(' ', 'T')).getTime()
+  const [date, timeOfDay = '00:00'] = text.split(' ')
+  const day = /^\d{4}-/.test(date) ? date : `${TODAY.slice(0, 4)}-${date}`
+  return new Date(`${day}T${timeOfDay}`).getTime()
 }
 
 /** The local time `timeOfDay`, `daysAgo` days before `TODAY`. */
@@ -17,7 +22,7 @@ export function getTime(daysAgo, timeOfDay = '07:00') {
 }
 
 /** The builders take a time as epoch milliseconds, or as text for `parseTime`. */
-function toEpochMs(time) {
+export function toEpochMs(time) {
   return typeof time === 'string' ? parseTime(time) : time
 }
 
@@ -47,9 +52,9 @@ export function listTrailingDays(dayCount, lastDay = TODAY) {
 }
 
 /** One sample a day, of which the last is today's. A null value leaves its day out. */
-export function createDailySamples(type, values) {
+export function createDailySamples(type, values, sourceId = 'watch', timeOfDay = '07:00') {
   return listTrailingDays(values.length).flatMap((day, index) =>
-    values[index] === null ? [] : createSample(type, values[index], `${day} 07:00`)
+    values[index] === null ? [] : createSample(type, values[index], `${day} ${timeOfDay}`, sourceId)
   )
 }
 

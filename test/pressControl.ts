@@ -29,6 +29,11 @@ export function pressButton(name) {
   return pressRole('button', name)
 }
 
+export async function enterText(testId, text) {
+  fireEvent.changeText(screen.getByTestId(testId), text)
+  await advanceTime()
+}
+
 /** Acts on `element` as a screen reader does. */
 export function fireAccessibilityAction(element, actionName) {
   fireEvent(element, 'accessibilityAction', {nativeEvent: {actionName}})

@@ -1,4 +1,5 @@
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '@data/models/time'
+import {createSample} from '@test/healthRecords'
 
 import {FakeClock} from '../../fakes/FakeClock'
 import {GeneratedHistory} from '../../generator/GeneratedHistory'
@@ -11,12 +12,9 @@ const SOURCES = [
   {id: 'phone', name: 'Phone'}
 ]
 
-const createSample = (type, value, startHour, endHour, sourceId = 'watch') => ({
-  type,
-  value,
-  start: MIDNIGHT + startHour * HOUR_MS,
-  end: MIDNIGHT + endHour * HOUR_MS,
-  sourceId
+const createSampleBetweenHours = (type, value, startHour, endHour, sourceId?) => ({
+  ...createSample(type, value, MIDNIGHT + startHour * HOUR_MS, sourceId),
+  end: MIDNIGHT + endHour * HOUR_MS
 })
 const createStore = (data, behavior?) =>
   new FakeHealthStore({clock: new FakeClock(NOW), data: {sources: SOURCES, ...data}, behavior})
@@ -27,22 +25,22 @@ const listValues = rows => rows.map(row => row.value)
 describe('reads', () => {
   it('takes each hour of a merged total from the first source that has it', async () => {
     const samples = [
-      createSample('steps', 900, 9, 10, 'phone'),
-      createSample('steps', 1000, 9, 10),
-      createSample('steps', 300, 12, 13, 'phone')
+      createSampleBetweenHours('steps', 900, 9, 10, 'phone'),
+      createSampleBetweenHours('steps', 1000, 9, 10),
+      createSampleBetweenHours('steps', 300, 12, 13, 'phone')
     ]
 
     expect(listValues(await createStore({samples}).queryStatistics('steps', MIDNIGHT, NOW, 'day'))).toEqual([1300])
   })
 
   it('prorates a total that began before the range', async () => {
-    const store = createStore({samples: [createSample('steps', 400, -3, 1)]})
+    const store = createStore({samples: [createSampleBetweenHours('steps', 400, -3, 1)]})
 
     expect(listValues(await store.queryStatistics('steps', MIDNIGHT, NOW, 'day'))).toEqual([100])
   })
 
   it('finds a latest sample that is years old', async () => {
-    const store = createStore({samples: [createSample('height', 1.8, -30_000, -30_000)]})
+    const store = createStore({samples: [createSampleBetweenHours('height', 1.8, -30_000, -30_000)]})
 
     expect(await store.listLatestSamples('height', NOW)).toMatchObject([{value: 1.8, sourceName: 'Watch'}])
   })
@@ -56,7 +54,7 @@ describe('reads', () => {
   })
 
   it('hides records before historyStart', async () => {
-    const samples = [createSample('hrv', 50, 1, 1), createSample('hrv', 60, 5, 5)]
+    const samples = [createSampleBetweenHours('hrv', 50, 1, 1), createSampleBetweenHours('hrv', 60, 5, 5)]
     const store = createStore({samples}, {historyStart: MIDNIGHT + 2 * HOUR_MS})
 
     expect(listValues(await store.query('hrv', 0, NOW))).toEqual([60])
@@ -64,7 +62,7 @@ describe('reads', () => {
 })
 
 describe('configure', () => {
-  const samples = [createSample('hrv', 50, 1, 1)]
+  const samples = [createSampleBetweenHours('hrv', 50, 1, 1)]
 
   it('makes a denied type read as empty on HealthKit', async () => {
     const store = createStore({samples})
@@ -110,7 +108,7 @@ describe('on a generated history', () => {
   it('keeps a sample that is added after a removal that matches it', async () => {
     const store = createGeneratedStore()
     store.removeSamples(({type}) => type === 'hrv')
-    store.addData({samples: [createSample('hrv', 31, 12, 12)]})
+    store.addData({samples: [createSampleBetweenHours('hrv', 31, 12, 12)]})
 
     expect(listValues(await store.query('hrv', NOW - 7 * DAY_MS, NOW))).toEqual([31])
   })

@@ -9,7 +9,7 @@ import vectors from './stressVectors.json'
 const DAY = '2027-01-10'
 const {thresholds} = vectors
 
-function createBaseline(dayCount, value = 60) {
+function createDailyHrv(dayCount, value = 60) {
   return Array.from({length: dayCount}, (_, index) => ({day: shiftDay(DAY, -1 - index), value}))
 }
 
@@ -19,19 +19,19 @@ function createStressSignals(time) {
 
 describe('getStressThresholds', () => {
   it('gives the thresholds of the test vectors for an HRV of 60 ms and a resting rate of 55 bpm', () => {
-    expect(getStressThresholds(createBaseline(7), DAY, 55)).toEqual(thresholds)
+    expect(getStressThresholds(createDailyHrv(7), DAY, 55)).toEqual(thresholds)
   })
 
   it('needs seven baseline days', () => {
-    expect(getStressThresholds(createBaseline(6), DAY, 55)).toBeNull()
+    expect(getStressThresholds(createDailyHrv(6), DAY, 55)).toBeNull()
   })
 
   it('needs a resting heart rate', () => {
-    expect(getStressThresholds(createBaseline(30), DAY, undefined)).toBeNull()
+    expect(getStressThresholds(createDailyHrv(30), DAY, undefined)).toBeNull()
   })
 
   it('leaves the day itself and the 31st day before it out of the baseline', () => {
-    const dailyHrv = [...createBaseline(30), {day: DAY, value: 5}, {day: shiftDay(DAY, -31), value: 500}]
+    const dailyHrv = [...createDailyHrv(30), {day: DAY, value: 5}, {day: shiftDay(DAY, -31), value: 500}]
     expect(getStressThresholds(dailyHrv, DAY, 55).maxHrv).toBe(45)
   })
 })

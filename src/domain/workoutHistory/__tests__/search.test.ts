@@ -1,11 +1,12 @@
+import {createFiveKmRun} from '@test/workoutRecords'
+
 import {createSearchIndex, filterWorkouts} from '../search'
-import {createWorkout} from './workouts'
 
 const INDEX = createSearchIndex(
   [
-    createWorkout('2027-01-04T00:00', {id: 'hills', notes: 'Côte repeats (5×)'}),
-    createWorkout('2027-01-06T23:59', {id: 'ride', activityType: 'cycling', durationS: 3600, notes: 'Repeats'}),
-    createWorkout('2027-01-07T00:00', {id: 'easy'})
+    createFiveKmRun('2027-01-04 00:00', {id: 'hills', notes: 'Côte repeats (5×)'}),
+    createFiveKmRun('2027-01-06 23:59', {id: 'ride', activityType: 'cycling', durationS: 3600, notes: 'Repeats'}),
+    createFiveKmRun('2027-01-07 00:00', {id: 'easy'})
   ],
   ({activityType}) => activityType
 )

@@ -1,13 +1,8 @@
+import {createPause, createRoute, createRoutePoint, createSeries, createSeriesPoint} from '@test/recordings'
+import {createWorkout} from '@test/workoutRecords'
+
 import {joinSegments, sliceRoute} from '../routeSegments'
-import {
-  analyzeRecording,
-  createPause,
-  createPoint,
-  createRoute,
-  createSample,
-  createSamples,
-  createWorkout
-} from './recordings'
+import {analyzeRecording} from './analyzeRecording'
 
 describe('summary', () => {
   it('prefers the stored distance and elevation gain', () => {
@@ -35,14 +30,15 @@ describe('summary', () => {
   })
 
   it('leaves heart rate dropouts out of the mean', () => {
-    const heartRate = createSamples([140, 0, 160], 300)
+    const heartRate = createSeries([140, 0, 160], 300)
 
     expect(analyzeRecording({heartRate}).summary).toMatchObject({avgHR: 150, maxHR: 160})
   })
 })
 
 describe('charts', () => {
-  const createHeartRate = getBpm => Array.from({length: 900}, (_, seconds) => createSample(seconds, getBpm(seconds)))
+  const createHeartRate = getBpm =>
+    Array.from({length: 900}, (_, seconds) => createSeriesPoint(seconds, getBpm(seconds)))
 
   it('downsamples to at most 182 points', () => {
     const {charts} = analyzeRecording({heartRate: createHeartRate(seconds => 140 + (seconds % 7))})
@@ -65,7 +61,7 @@ describe('charts', () => {
   })
 
   it('prefers recorded speed', () => {
-    const {charts} = analyzeRecording({route: createRoute(), speed: createSamples(Array(10).fill(4), 90)})
+    const {charts} = analyzeRecording({route: createRoute(), speed: createSeries(Array(10).fill(4), 90)})
 
     expect(charts.speed[0].value).toBe(4)
   })
@@ -117,7 +113,7 @@ describe('route', () => {
 
   it('is sliced at the exact times, on both sides of a pause', () => {
     const {track, segments} = analyzePausedRoute()
-    const getLat = seconds => createPoint(seconds, seconds / 0.3).lat
+    const getLat = seconds => createRoutePoint(seconds, seconds / 0.3).lat
 
     const ends = sliceRoute(track, segments, 101_000, 401_000).map(line => [line[0].lat, line.at(-1).lat])
 

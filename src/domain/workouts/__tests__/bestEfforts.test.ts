@@ -1,5 +1,8 @@
+import {createRoute} from '@test/recordings'
+import {createWorkout} from '@test/workoutRecords'
+
 import {findBestEfforts} from '../bestEfforts'
-import {analyzeRecording, createRoute, createWorkout} from './recordings'
+import {analyzeRecording} from './analyzeRecording'
 
 describe('findBestEfforts', () => {
   it('lists only the distances that fit into the run', () => {

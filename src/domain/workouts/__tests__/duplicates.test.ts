@@ -1,44 +1,40 @@
 import fc from 'fast-check'
 
+import {toTime} from '@test/recordings'
+import {createWorkout} from '@test/workoutRecords'
+
 import {mergeDuplicates} from '../duplicates'
 
-function createWorkout(id, sourceId, startMin, endMin, activityType = 'running') {
-  return {
-    id,
-    sourceId,
-    activityType,
-    start: startMin * 60_000,
-    end: endMin * 60_000,
-    durationS: (endMin - startMin) * 60
-  }
+function createWorkoutBetween(id, sourceId, startMin, endMin, activityType = 'running') {
+  return createWorkout({id, sourceId, activityType, start: toTime(startMin * 60), end: toTime(endMin * 60)})
 }
 
 function listKeptIds(workouts, {routeIds = [], heartRateIds = []} = {}) {
   return mergeDuplicates(workouts, {routeIds: new Set(routeIds), heartRateIds: new Set(heartRateIds)}).map(({id}) => id)
 }
 
-const run = createWorkout('run', 'watch', 0, 60)
-const shorterCopy = createWorkout('copy', 'phone', 0, 50)
+const run = createWorkoutBetween('run', 'watch', 0, 60)
+const shorterCopy = createWorkoutBetween('copy', 'phone', 0, 50)
 
 describe('mergeDuplicates', () => {
   it('merges at an overlap of exactly 80% of the shorter workout', () => {
-    expect(listKeptIds([run, createWorkout('copy', 'phone', 20, 70)])).toEqual(['run'])
+    expect(listKeptIds([run, createWorkoutBetween('copy', 'phone', 20, 70)])).toEqual(['run'])
   })
 
   it('keeps both below an overlap of 80%', () => {
-    expect(listKeptIds([run, createWorkout('next', 'phone', 21, 71)])).toEqual(['run', 'next'])
+    expect(listKeptIds([run, createWorkoutBetween('next', 'phone', 21, 71)])).toEqual(['run', 'next'])
   })
 
   it('keeps overlapping workouts of one source', () => {
-    expect(listKeptIds([run, createWorkout('second', 'watch', 1, 60)])).toEqual(['run', 'second'])
+    expect(listKeptIds([run, createWorkoutBetween('second', 'watch', 1, 60)])).toEqual(['run', 'second'])
   })
 
   it('keeps overlapping workouts of different types', () => {
-    expect(listKeptIds([run, createWorkout('ride', 'phone', 1, 60, 'cycling')])).toEqual(['run', 'ride'])
+    expect(listKeptIds([run, createWorkoutBetween('ride', 'phone', 1, 60, 'cycling')])).toEqual(['run', 'ride'])
   })
 
   it('merges type other with any type', () => {
-    expect(listKeptIds([run, createWorkout('copy', 'phone', 0, 60, 'other')])).toEqual(['run'])
+    expect(listKeptIds([run, createWorkoutBetween('copy', 'phone', 0, 60, 'other')])).toEqual(['run'])
   })
 
   it('prefers a route to heart rate and length', () => {
@@ -55,7 +51,7 @@ describe('mergeDuplicates', () => {
   })
 
   it('keeps a workout whose only duplicate was itself dropped', () => {
-    const halves = [createWorkout('first', 'phone', 0, 30), createWorkout('second', 'phone', 30, 60)]
+    const halves = [createWorkoutBetween('first', 'phone', 0, 30), createWorkoutBetween('second', 'phone', 30, 60)]
     expect(listKeptIds([run, ...halves], {routeIds: ['first']})).toEqual(['first', 'second'])
   })
 
@@ -70,7 +66,7 @@ describe('mergeDuplicates', () => {
     )
     .map(rows =>
       rows.map(([sourceId, start, length, type], index) =>
-        createWorkout(`a${index}`, sourceId, start, start + length, type)
+        createWorkoutBetween(`a${index}`, sourceId, start, start + length, type)
       )
     )
 

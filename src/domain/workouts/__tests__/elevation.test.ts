@@ -1,11 +1,15 @@
+import {createPause, createRoute, createRoutePoint} from '@test/recordings'
+import {createWorkout} from '@test/workoutRecords'
+
 import {getElevationChangeM} from '../elevation'
-import {analyzeRecording, createPause, createPoint, createRoute, createWorkout} from './recordings'
+import {analyzeRecording} from './analyzeRecording'
 
 const getProfile = (getAltM, workout?) => analyzeRecording({workout, route: createRoute({getAltM})}).elevation
 
 /** Points are 20 s apart, so the 11 s mean leaves them unchanged. */
 const getSparseGainM = altitudesM =>
-  analyzeRecording({route: altitudesM.map((altM, index) => createPoint(index * 20, index * 60, altM))}).elevation.gainM
+  analyzeRecording({route: altitudesM.map((altM, index) => createRoutePoint(index * 20, index * 60, altM))}).elevation
+    .gainM
 
 describe('elevation gain', () => {
   it('sums trough-to-peak rises', () => {

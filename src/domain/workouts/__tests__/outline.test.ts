@@ -1,6 +1,8 @@
+import {createPause, createRoute, METRES_PER_DEGREE, toTime} from '@test/recordings'
+import {createWorkout} from '@test/workoutRecords'
+
 import {decodeOutline, encodeOutline} from '../outline'
 import {cleanRoute} from '../track'
-import {createPause, createRoute, createWorkout, METRES_PER_DEGREE, toTime} from './recordings'
 
 const getOutline = (route, fields?) => decodeOutline(encodeOutline(cleanRoute(createWorkout(fields), route)))
 

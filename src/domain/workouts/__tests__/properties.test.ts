@@ -2,9 +2,11 @@ import {cumsum, extent, sum} from 'd3-array'
 import fc from 'fast-check'
 
 import {sumZoneDurations} from '@domain/trainingLoad/zones'
+import {createPause, createRoutePoint, createSeriesPoint, toTime} from '@test/recordings'
+import {createWorkout} from '@test/workoutRecords'
 
 import {calculateSplits} from '../splits'
-import {analyzeRecording, createPause, createPoint, createSample, createWorkout, toTime} from './recordings'
+import {analyzeRecording} from './analyzeRecording'
 
 const stepsArbitrary = fc.array(
   fc.record({
@@ -18,18 +20,18 @@ const stepsArbitrary = fc.array(
 const sourceArbitrary = fc.constantFrom('route', 'samples')
 
 /** A run of `steps`. A pause of `pauseS` seconds, during which the runner is carried 5 km, precedes step `pauseIndex`. */
-function createRun(steps, source, {pauseIndex = Infinity, pauseS = 0, distanceM = undefined} = {}) {
+function createRecording(steps, source, {pauseIndex = Infinity, pauseS = 0, distanceM = undefined} = {}) {
   const timesS = [0, ...cumsum(steps, step => step.durationS)]
   const northsM = [0, ...cumsum(steps, step => step.durationS * step.speedMps)]
   const altitudesM = [0, ...steps.map(step => step.altM)]
   const route = timesS.flatMap((timeS, index) => [
-    ...(index <= pauseIndex ? [createPoint(timeS, northsM[index], altitudesM[index])] : []),
-    ...(index >= pauseIndex ? [createPoint(timeS + pauseS, northsM[index] + 5000, altitudesM[index])] : [])
+    ...(index <= pauseIndex ? [createRoutePoint(timeS, northsM[index], altitudesM[index])] : []),
+    ...(index >= pauseIndex ? [createRoutePoint(timeS + pauseS, northsM[index] + 5000, altitudesM[index])] : [])
   ])
   const createStepSamples = getValue =>
     steps.map((step, index) => {
       const startS = timesS[index] + (index >= pauseIndex ? pauseS : 0)
-      return createSample(startS, getValue(step), startS + step.durationS)
+      return createSeriesPoint(startS, getValue(step), startS + step.durationS)
     })
   const pauses = pauseS ? [createPause(timesS[pauseIndex], timesS[pauseIndex] + pauseS)] : []
   return {
@@ -47,7 +49,9 @@ const storedDistanceArbitrary = fc
 it('splits add up to the distance', () => {
   fc.assert(
     fc.property(stepsArbitrary, sourceArbitrary, storedDistanceArbitrary, (steps, source, distanceM) => {
-      expect(sum(getSplits(createRun(steps, source, {distanceM})), split => split.distanceM)).toBeCloseTo(distanceM)
+      expect(sum(getSplits(createRecording(steps, source, {distanceM})), split => split.distanceM)).toBeCloseTo(
+        distanceM
+      )
     })
   )
 })
@@ -55,7 +59,7 @@ it('splits add up to the distance', () => {
 it('splits add up to the active time', () => {
   fc.assert(
     fc.property(stepsArbitrary, sourceArbitrary, storedDistanceArbitrary, (steps, source, distanceM) => {
-      const run = createRun(steps, source, {distanceM, pauseIndex: 6, pauseS: 300})
+      const run = createRecording(steps, source, {distanceM, pauseIndex: 6, pauseS: 300})
 
       expect(sum(getSplits(run), split => split.endMs - split.startMs)).toBeCloseTo(run.workout.durationS * 1000)
     })
@@ -67,12 +71,12 @@ it('inserting a pause changes no split', () => {
   fc.assert(
     fc.property(stepsArbitrary, sourceArbitrary, pauseArbitrary, (steps, source, pause) => {
       const distanceM = sum(steps, step => step.durationS * step.speedMps)
-      const expected = getSplits(createRun(steps, source, {distanceM})).map(({endMs, avgHR}) => ({
+      const expected = getSplits(createRecording(steps, source, {distanceM})).map(({endMs, avgHR}) => ({
         endMs: expect.closeTo(endMs, 1),
         avgHR: expect.closeTo(avgHR, 1)
       }))
 
-      expect(getSplits(createRun(steps, source, {distanceM, ...pause}))).toMatchObject(expected)
+      expect(getSplits(createRecording(steps, source, {distanceM, ...pause}))).toMatchObject(expected)
     })
   )
 })
@@ -80,7 +84,7 @@ it('inserting a pause changes no split', () => {
 it('zone times add up to the covered time', () => {
   fc.assert(
     fc.property(stepsArbitrary, steps => {
-      const run = createRun(steps, 'route', {pauseIndex: 6, pauseS: 300})
+      const run = createRecording(steps, 'route', {pauseIndex: 6, pauseS: 300})
       const heartRate = run.heartRate.map(sample => ({...sample, end: sample.start}))
       const coveredS = sum(steps, step => Math.min(step.durationS, 120))
 
@@ -92,7 +96,7 @@ it('zone times add up to the covered time', () => {
 it('the best kilometre is no slower than any full split', () => {
   fc.assert(
     fc.property(stepsArbitrary, sourceArbitrary, (steps, source) => {
-      const analysis = analyzeRecording(createRun(steps, source, {distanceM: 7300}))
+      const analysis = analyzeRecording(createRecording(steps, source, {distanceM: 7300}))
 
       for (const {startMs, endMs} of calculateSplits(analysis, 1000).slice(0, -1)) {
         expect(analysis.bestEfforts[0].durationMs).toBeLessThanOrEqual(endMs - startMs + 0.001)
@@ -104,7 +108,7 @@ it('the best kilometre is no slower than any full split', () => {
 it('downsampling keeps the lowest and the highest value', () => {
   fc.assert(
     fc.property(fc.array(fc.integer({min: 40, max: 220}), {minLength: 600, maxLength: 900}), values => {
-      const {charts} = analyzeRecording({heartRate: values.map((value, seconds) => createSample(seconds, value))})
+      const {charts} = analyzeRecording({heartRate: values.map((value, seconds) => createSeriesPoint(seconds, value))})
 
       expect(extent(charts.heartRate, point => point.value)).toEqual(extent(values))
     })
@@ -116,7 +120,7 @@ it('no recording produces NaN or Infinity', () => {
   const samplesArbitrary = fc.array(
     fc
       .tuple(secondsArbitrary, fc.nat(300), fc.nat(3))
-      .map(([s, value, lengthS]) => createSample(s, value, s + lengthS)),
+      .map(([s, value, lengthS]) => createSeriesPoint(s, value, s + lengthS)),
     {maxLength: 30, size: 'max'}
   )
   const pointArbitrary = fc.record({

@@ -1,6 +1,9 @@
+import {createPause, createRoute, createSeries, createSeriesPoint} from '@test/recordings'
+import {createWorkout} from '@test/workoutRecords'
+
 import {getSplitLengthM} from '../distanceUnit'
 import {calculateSplits, findFastestSplit, isNegativeSplit} from '../splits'
-import {analyzeRecording, createPause, createRoute, createSample, createSamples, createWorkout} from './recordings'
+import {analyzeRecording} from './analyzeRecording'
 
 const getSplits = (recording, splitLengthM = 1000) => calculateSplits(analyzeRecording(recording), splitLengthM)
 const getDurationsS = (recording, splitLengthM?) =>
@@ -22,23 +25,23 @@ describe('calculateSplits', () => {
   })
 
   it('prefers ten distance samples to the route', () => {
-    const distance = createSamples([500, 500, 250, 250, 250, 250, 250, 250, 250, 250], 90)
+    const distance = createSeries([500, 500, 250, 250, 250, 250, 250, 250, 250, 250], 90)
 
     expect(getDurationsS({route: createRoute(), distance})).toEqual([180, 360, 360])
   })
 
   it('prefers the route to nine distance samples', () => {
-    const distance = createSamples([1000, 250, 250, 250, 250, 250, 250, 250, 250], 100)
+    const distance = createSeries([1000, 250, 250, 250, 250, 250, 250, 250, 250], 100)
 
     expect(getDurationsS({route: createRoute(), distance})).toEqual([300, 300, 300])
   })
 
   it('splits a treadmill run from its samples', () => {
-    expect(getDurationsS({distance: createSamples(Array(15).fill(200), 60)})).toEqual([300, 300, 300])
+    expect(getDurationsS({distance: createSeries(Array(15).fill(200), 60)})).toEqual([300, 300, 300])
   })
 
   it('counts a sample without duration from the previous one', () => {
-    const distance = Array.from({length: 15}, (_, index) => createSample((index + 1) * 60, 200))
+    const distance = Array.from({length: 15}, (_, index) => createSeriesPoint((index + 1) * 60, 200))
 
     expect(getDurationsS({distance})).toEqual([300, 300, 300])
   })
@@ -46,7 +49,7 @@ describe('calculateSplits', () => {
   it('ignores distance samples during a pause', () => {
     const workout = createWorkout({pauses: [createPause(300, 600)]})
 
-    expect(getDurationsS({workout, distance: createSamples(Array(15).fill(200), 60)})).toEqual([300, 300])
+    expect(getDurationsS({workout, distance: createSeries(Array(15).fill(200), 60)})).toEqual([300, 300])
   })
 
   it('ignores a ferry ride during a pause', () => {
@@ -77,7 +80,7 @@ describe('calculateSplits', () => {
   })
 
   it('counts a repeated distance sample once', () => {
-    const samples = createSamples(Array(15).fill(200), 60)
+    const samples = createSeries(Array(15).fill(200), 60)
 
     expect(getDurationsS({distance: [...samples, samples[2]]})).toEqual([300, 300, 300])
   })
@@ -104,19 +107,19 @@ describe('calculateSplits', () => {
 
   it('splits a swim by 100 m and keeps a last length of 25 m', () => {
     const workout = createWorkout({activityType: 'swimming', elapsedS: 390})
-    const distance = createSamples(Array(13).fill(25), 30)
+    const distance = createSeries(Array(13).fill(25), 30)
 
     expect(getDurationsS({workout, distance}, getSplitLengthM('swimming', 'metric'))).toEqual([120, 120, 120, 30])
   })
 
   it('weights the heart rate of a split by time', () => {
-    const heartRate = [createSample(0, 120, 200), createSample(200, 150), createSample(250, 150)]
+    const heartRate = [createSeriesPoint(0, 120, 200), createSeriesPoint(200, 150), createSeriesPoint(250, 150)]
 
     expect(getSplits({route: createRoute(), heartRate})[0].avgHR).toBeCloseTo(130)
   })
 
   it('has no heart rate for a split inside a dropout', () => {
-    expect(getSplits({route: createRoute(), heartRate: [createSample(0, 120)]})[1].avgHR).toBeUndefined()
+    expect(getSplits({route: createRoute(), heartRate: [createSeriesPoint(0, 120)]})[1].avgHR).toBeUndefined()
   })
 
   it('gives the net elevation change of a split', () => {
@@ -128,7 +131,7 @@ describe('calculateSplits', () => {
 
 describe('findFastestSplit', () => {
   it('passes over a faster partial split', () => {
-    const splits = getSplits({distance: createSamples([200, 200, 200, 200, 200, 250, 250, 250, 250, 900], 90)})
+    const splits = getSplits({distance: createSeries([200, 200, 200, 200, 200, 250, 250, 250, 250, 900], 90)})
 
     expect(findFastestSplit(splits)).toBe(splits[1])
   })

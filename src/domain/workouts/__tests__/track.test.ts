@@ -1,6 +1,8 @@
+import {createPause, createRoute, createRoutePoint, METRES_PER_DEGREE, toTime} from '@test/recordings'
+import {createWorkout} from '@test/workoutRecords'
+
 import {getTotalDistanceM} from '../distanceCurve'
 import {cleanRoute, getPosition} from '../track'
-import {createPause, createPoint, createRoute, createWorkout, METRES_PER_DEGREE, toTime} from './recordings'
 
 const cleanRun = (route, fields?) => cleanRoute(createWorkout(fields), route)
 const displacePoints = (route, indexes) =>
@@ -58,7 +60,7 @@ describe('cleanRoute', () => {
   })
 
   it('keeps a route of two points', () => {
-    expect(getTotalDistanceM(cleanRun([createPoint(0, 0), createPoint(60, 200)]))).toBeCloseTo(200)
+    expect(getTotalDistanceM(cleanRun([createRoutePoint(0, 0), createRoutePoint(60, 200)]))).toBeCloseTo(200)
   })
 
   it('adds no distance for a step that overlaps a pause', () => {
@@ -90,12 +92,12 @@ describe('getPosition', () => {
   it('interpolates between two points', () => {
     const position = getPosition(cleanRun(createRoute({stepS: 30})), 45_000)
 
-    expect(position.lat).toBeCloseTo(createPoint(45, 150).lat, 9)
+    expect(position.lat).toBeCloseTo(createRoutePoint(45, 150).lat, 9)
   })
 
   it('stays on the route in a gap', () => {
     const track = cleanRun(createRoute({stepS: 30}), {pauses: [createPause(310, 320)]})
 
-    expect(getPosition(track, 315_000).lat).toBeCloseTo(createPoint(300, 1000).lat, 9)
+    expect(getPosition(track, 315_000).lat).toBeCloseTo(createRoutePoint(300, 1000).lat, 9)
   })
 })

@@ -1,30 +1,25 @@
-import {createHealthContext} from '@queries/core/healthContext'
-import {updateConfig} from '@store/configSlice'
-import {loadStore} from '@store/loadStore'
 import {createBodyServices, createMeasurement} from '@test/bodyData'
+import {createLoaderContext} from '@test/createLoaderApp'
 
 import {loadEntries} from '../loadEntries'
 
 async function createContext(storeOptions, config = {}) {
-  const services = await createBodyServices(storeOptions)
-  const store = await loadStore(services)
-  store.dispatch(updateConfig(config))
-  const {healthStore, clock} = services
-  return {healthStore, context: createHealthContext(healthStore, store, clock.now())}
+  const {healthStore} = await createBodyServices(storeOptions)
+  return {healthStore, context: await createLoaderContext({healthStore, config})}
 }
 
 const listValues = ({entries}) => entries.map(({sample}) => sample.value)
-const createDailySamples = dayCount =>
+const createWeightHistory = dayCount =>
   Array.from({length: dayCount}, (_, daysAgo) => createMeasurement('weight', 70 + daysAgo / 100, daysAgo))
 
 test('every entry is listed once, newest first, across windows', async () => {
-  const samples = createDailySamples(900)
+  const samples = createWeightHistory(900)
   const {context} = await createContext({samples})
   expect(listValues(await loadEntries(context, 'weight', 1000))).toEqual(samples.map(({value}) => value))
 })
 
 test('the last entry of a page has the value before it', async () => {
-  const {context} = await createContext({samples: createDailySamples(200)})
+  const {context} = await createContext({samples: createWeightHistory(200)})
   const {entries, hasMore} = await loadEntries(context, 'weight', 90)
   expect({previousValue: entries.at(-1).previousValue, hasMore}).toEqual({previousValue: 70.9, hasMore: true})
 })
@@ -40,7 +35,7 @@ test('a gap of years costs one more read', async () => {
 })
 
 test('the first entries cost one read, however long the history', async () => {
-  const {context, healthStore} = await createContext({samples: createDailySamples(3000)})
+  const {context, healthStore} = await createContext({samples: createWeightHistory(3000)})
   const query = jest.spyOn(healthStore, 'query')
   await loadEntries(context, 'weight', 4)
 

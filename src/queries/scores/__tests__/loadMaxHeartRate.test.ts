@@ -1,7 +1,7 @@
 import {updateProfile} from '@store/profileSlice'
 import {createLoaderApp} from '@test/createLoaderApp'
 import {createSample, getTime} from '@test/healthRecords'
-import {createHeartRate, createRun, createRunData} from '@test/runRecords'
+import {createHeartRate, createRun, createRunData} from '@test/workoutRecords'
 
 import {loadMaxHeartRate} from '../loadMaxHeartRate'
 

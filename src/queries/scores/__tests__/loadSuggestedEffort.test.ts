@@ -1,5 +1,5 @@
 import {createLoaderApp} from '@test/createLoaderApp'
-import {createRun} from '@test/runRecords'
+import {createRun} from '@test/workoutRecords'
 
 import {loadSuggestedEffort} from '../loadSuggestedEffort'
 

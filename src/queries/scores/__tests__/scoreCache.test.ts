@@ -8,7 +8,7 @@ import {setEffortRating} from '@store/effortRatingsSlice'
 import {loadStore} from '@store/loadStore'
 import {createLoaderApp} from '@test/createLoaderApp'
 import {createBaseline, createSample, createUnstagedSleep, getTime, TODAY} from '@test/healthRecords'
-import {createHeartRate, createRun, createRunData} from '@test/runRecords'
+import {createHeartRate, createRun, createRunData} from '@test/workoutRecords'
 
 import {loadDailyScores} from '../loadDailyScores'
 import {loadTrainingLoad} from '../loadTrainingLoad'

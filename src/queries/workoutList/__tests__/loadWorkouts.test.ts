@@ -4,7 +4,7 @@ import {getTrailingRange} from '@domain/time/days'
 import {setEffortRating} from '@store/effortRatingsSlice'
 import {createLoaderApp} from '@test/createLoaderApp'
 import {getTime, TODAY} from '@test/healthRecords'
-import {createHeartRate, createRun} from '@test/runRecords'
+import {createHeartRate, createRun} from '@test/workoutRecords'
 
 import {loadDuplicateSourceNames, loadWorkouts} from '../loadWorkouts'
 

@@ -3,7 +3,7 @@ import {screen} from '@testing-library/react-native'
 import {createBaseline, createSample, getTime} from '@test/healthRecords'
 import {pressTestId} from '@test/pressControl'
 import {renderApp} from '@test/renderApp'
-import {createRunData} from '@test/runRecords'
+import {createRunData} from '@test/workoutRecords'
 
 const TODAYS_HRV = createSample('hrv', 62, getTime(0, '03:00'))
 const SCORED_DATA = {samples: [...createBaseline('hrv', 60), TODAYS_HRV]}

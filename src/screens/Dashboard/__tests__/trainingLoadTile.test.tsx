@@ -3,7 +3,7 @@ import {screen} from '@testing-library/react-native'
 import {createBaseline} from '@test/healthRecords'
 import {pressTestId} from '@test/pressControl'
 import {renderApp} from '@test/renderApp'
-import {createRunData} from '@test/runRecords'
+import {createRunData} from '@test/workoutRecords'
 
 /** Two of the five runs in the 28 days fall in the last 7. */
 const RUN_OPTIONS = {data: createRunData([1, 4, 10, 15, 20, 40]), config: {maxHR: 200}}

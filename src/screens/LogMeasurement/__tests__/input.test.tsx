@@ -1,7 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native'
 
-import {createBodyServices, createMeasurement, enterText, listStoredSamples} from '@test/bodyData'
-import {pressButton, pressRole, pressTestId} from '@test/pressControl'
+import {createBodyServices, createMeasurement, enterMeasurement, listStoredSamples} from '@test/bodyData'
+import {enterText, pressButton, pressRole, pressTestId} from '@test/pressControl'
 import {advanceTime, renderApp, returnToForeground} from '@test/renderApp'
 
 async function renderForm({path = '/log/weight', config, ...storeOptions} = {}) {
@@ -15,7 +15,7 @@ const LAST_WEIGHT = {samples: [createMeasurement('weight', 72.94, 400)]}
 describe('validation', () => {
   test('acceptance 6: 900 kg disables Save and shows the range', async () => {
     await renderForm(LAST_WEIGHT)
-    await enterText('900')
+    await enterMeasurement('900')
 
     expect(screen.getByTestId('measurement-error')).toHaveTextContent('Enter a weight between 20 and 400 kg')
     expect(screen.getByTestId('measurement-save')).toBeDisabled()
@@ -30,7 +30,7 @@ describe('validation', () => {
     ['height', 'imperial', '9', 'Enter a height between 1 ft 8 in and 8 ft 2 in']
   ])('%s in %s units typed as %j disables Save and names the cause', async (type, units, text, expectedMessage) => {
     await renderForm({...LAST_WEIGHT, path: `/log/${type}`, config: {units}})
-    await enterText(text)
+    await enterMeasurement(text)
 
     expect(screen.getByTestId('measurement-error')).toHaveTextContent(expectedMessage)
     expect(screen.getByTestId('measurement-save')).toBeDisabled()
@@ -39,7 +39,7 @@ describe('validation', () => {
   test('a future time disables Save', async () => {
     await renderForm(LAST_WEIGHT)
     await pressTestId('measurement-time')
-    await enterText('18:01', 'date-time-picker')
+    await enterText('date-time-picker', '18:01')
 
     expect(screen.getByTestId('measurement-error')).toHaveTextContent(/in the future/)
     expect(screen.getByTestId('measurement-save')).toBeDisabled()
@@ -47,7 +47,7 @@ describe('validation', () => {
 
   test('the keyboard’s return key does not save invalid input', async () => {
     const {services} = await renderForm()
-    await enterText('900')
+    await enterMeasurement('900')
     fireEvent(getInput(), 'submitEditing')
     await advanceTime()
 
@@ -68,7 +68,7 @@ describe('value', () => {
 
   test('is compared with the last entry', async () => {
     await renderForm(LAST_WEIGHT)
-    await enterText('72.5')
+    await enterMeasurement('72.5')
     expect(screen.getByTestId('measurement-hint')).toHaveTextContent('−0.4 kg from your last entry')
   })
 
@@ -91,7 +91,7 @@ describe('value', () => {
 
   test('returns to the typed text after switching units twice', async () => {
     await renderForm()
-    await enterText('72,55')
+    await enterMeasurement('72,55')
     await selectUnit('lb')
     expect(getInput()).toHaveDisplayValue('159.9')
     await selectUnit('kg')
@@ -100,7 +100,7 @@ describe('value', () => {
 
   test('is saved as typed while another unit is displayed', async () => {
     const {services} = await renderForm()
-    await enterText('72.5')
+    await enterMeasurement('72.5')
     await selectUnit('lb')
     await pressButton('Save')
 
@@ -109,7 +109,7 @@ describe('value', () => {
 
   test('survives a refresh on the next day', async () => {
     const {services} = await renderForm(LAST_WEIGHT)
-    await enterText('71.2')
+    await enterMeasurement('71.2')
     services.clock.advance(24 * 3_600_000)
     await returnToForeground()
 
@@ -120,7 +120,7 @@ describe('value', () => {
 describe('unsaved input', () => {
   test('is kept when the user goes back and then chooses to keep editing', async () => {
     await renderForm()
-    await enterText('71.2')
+    await enterMeasurement('71.2')
     await pressButton('Back')
     await pressButton('Keep editing')
 
@@ -129,7 +129,7 @@ describe('unsaved input', () => {
 
   test('is discarded after a confirmation', async () => {
     await renderForm()
-    await enterText('71.2')
+    await enterMeasurement('71.2')
     await pressButton('Back')
     await pressButton('Discard')
 
@@ -138,7 +138,7 @@ describe('unsaved input', () => {
 
   test('needs a confirmation before the type changes', async () => {
     await renderForm()
-    await enterText('71.2')
+    await enterMeasurement('71.2')
     await pressTestId('segment-bodyFat')
     await pressButton('Discard')
 
@@ -165,7 +165,7 @@ test('the picker’s callbacks keep their identity, so that Android’s dialog d
   await pressTestId('measurement-date')
   const [{onChange, onClose}] = DateTimePicker.mock.lastCall
   DateTimePicker.mockClear()
-  await enterText('72')
+  await enterMeasurement('72')
 
   expect(DateTimePicker.mock.lastCall[0]).toMatchObject({onChange, onClose})
 })

@@ -1,9 +1,9 @@
 import {fireEvent, screen} from '@testing-library/react-native'
 
 import {HealthStoreError} from '@service/healthStore/HealthStoreError'
-import {createBodyServices, createMeasurement, enterText, listStoredSamples} from '@test/bodyData'
+import {createBodyServices, createMeasurement, enterMeasurement, listStoredSamples} from '@test/bodyData'
 import {getTime} from '@test/healthRecords'
-import {fireAccessibilityAction, pressButton, pressElement, pressTestId} from '@test/pressControl'
+import {enterText, fireAccessibilityAction, pressButton, pressElement, pressTestId} from '@test/pressControl'
 import {advanceTime, renderApp, returnToForeground} from '@test/renderApp'
 
 async function renderPath(path, {config, ...storeOptions} = {}) {
@@ -11,7 +11,7 @@ async function renderPath(path, {config, ...storeOptions} = {}) {
 }
 
 async function saveText(text) {
-  await enterText(text)
+  await enterMeasurement(text)
   await pressButton('Save')
   await advanceTime()
 }
@@ -43,7 +43,7 @@ test('a saved weight updates the dashboard’s weight and BMI', async () => {
 
 test('a height in feet and inches ends on BMI', async () => {
   await renderPath('/log/height', {samples: [createMeasurement('weight', 72.5, 1)], config: {units: 'imperial'}})
-  await enterText('10', 'measurement-inches-input')
+  await enterText('measurement-inches-input', '10')
   await saveText('5')
 
   expect(screen.getByTestId('latest-value')).toHaveTextContent('22.9')
@@ -52,9 +52,9 @@ test('a height in feet and inches ends on BMI', async () => {
 test('a backdated entry is saved at the picked time and shown on the detail', async () => {
   const {services} = await renderPath('/log/weight')
   await pressTestId('measurement-date')
-  await enterText('2026-10-02', 'date-time-picker')
+  await enterText('date-time-picker', '2026-10-02')
   await pressTestId('measurement-time')
-  await enterText('06:45', 'date-time-picker')
+  await enterText('date-time-picker', '06:45')
   await saveText('74')
 
   expect(await listStoredSamples(services)).toMatchObject([{end: getTime(100, '06:45')}])
@@ -73,7 +73,7 @@ test('a save returns the detail from an earlier period to the new entry', async 
 test('a double tap writes once', async () => {
   const {services} = await renderPath('/log/weight')
   const saveSample = jest.spyOn(services.healthStore, 'saveSample')
-  await enterText('72.5')
+  await enterMeasurement('72.5')
   const saveButton = screen.getByTestId('measurement-save')
   fireEvent.press(saveButton)
   await pressElement(saveButton)
@@ -140,7 +140,7 @@ describe('denied write access', () => {
 
   test('disables Save until the user returns with access', async () => {
     const {services} = await renderPath('/log/weight', DENIED)
-    await enterText('72.5')
+    await enterMeasurement('72.5')
     expect(screen.getByTestId('measurement-save')).toBeDisabled()
 
     services.healthStore.configure({deniedWriteTypes: []})
@@ -162,7 +162,7 @@ describe('editing', () => {
   test('of only the time keeps the unrounded value', async () => {
     const {services} = await renderPath(EDIT_PATH, {ownSamples})
     await pressTestId('measurement-time')
-    await enterText('09:15', 'date-time-picker')
+    await enterText('date-time-picker', '09:15')
     await pressButton('Save')
 
     expect(await listStoredSamples(services)).toMatchObject([{value: 72.5748, end: getTime(2, '09:15')}])

@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native'
 
-import {createBodyServices, createMeasurement, enterText, listStoredSamples} from '@test/bodyData'
+import {createBodyServices, createMeasurement, enterMeasurement, listStoredSamples} from '@test/bodyData'
 import {pressButton} from '@test/pressControl'
 import {advanceTime, renderApp} from '@test/renderApp'
 
@@ -33,7 +33,7 @@ test('an edit returns to the list, which shows the new value', async () => {
   await renderEntries(ENTRIES)
   await pressButton(/72\.5 kg/)
   await pressButton('Edit entry')
-  await enterText('71')
+  await enterMeasurement('71')
   await pressButton('Save')
 
   expect(screen.getByText('Weight entries')).toBeOnTheScreen()
@@ -45,7 +45,7 @@ test('Metric Detail shows an edit that was saved from its full list', async () =
   await pressButton('All entries')
   await pressButton(/72\.5 kg/)
   await pressButton('Edit entry')
-  await enterText('71')
+  await enterMeasurement('71')
   await pressButton('Save')
   await pressButton('Back')
 

@@ -2,9 +2,10 @@ import {act, fireEvent, screen} from '@testing-library/react-native'
 import {Rect} from 'react-native-svg'
 
 import {METRIC_TYPES} from '@data/models/metric'
+import {createDailySamples} from '@test/healthRecords'
 import {pressRole} from '@test/pressControl'
 
-import {createDailySamples, renderMetric, selectEarlierValue} from './helpers'
+import {renderMetric, selectEarlierValue} from './helpers'
 
 const steps = createDailySamples('steps', [...Array(28).fill(5000), ...Array(6).fill(6000), 7500, 400])
 
@@ -65,7 +66,7 @@ test('the usual range of a flat series is one value', async () => {
 
 test('the minimum and maximum of heart rate are single readings', async () => {
   const samples = [
-    ...createDailySamples('heartRate', [45, 60], 'watch', 4),
+    ...createDailySamples('heartRate', [45, 60], 'watch', '04:00'),
     ...createDailySamples('heartRate', [171, 190])
   ]
   await renderMetric('heartRate', samples)

@@ -1,9 +1,10 @@
 import {screen} from '@testing-library/react-native'
 
 import {getDayStart} from '@domain/time/days'
+import {createDailySamples} from '@test/healthRecords'
 import {pressButton, pressRole} from '@test/pressControl'
 
-import {createDailySamples, renderMetric, selectEarlierValue} from './helpers'
+import {renderMetric, selectEarlierValue} from './helpers'
 
 /** 1,000 on 2 December, rising by 100 a day to 4,900 today. */
 const steps = createDailySamples(

@@ -1,8 +1,9 @@
 import {screen} from '@testing-library/react-native'
 
+import {createDailySamples} from '@test/healthRecords'
 import {pressButton, pressRole, pressTestIds} from '@test/pressControl'
 
-import {createDailySamples, renderMetric} from './helpers'
+import {renderMetric} from './helpers'
 
 const steps = [
   ...createDailySamples('steps', [6000, 7000, 800]),

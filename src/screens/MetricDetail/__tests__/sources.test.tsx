@@ -3,10 +3,11 @@ import {act, screen} from '@testing-library/react-native'
 import {HOUR_MS} from '@data/models/time'
 import {getDayStart} from '@domain/time/days'
 import {updateConfig} from '@store/configSlice'
+import {createDailySamples, TODAY} from '@test/healthRecords'
 import {pressButton, pressRole} from '@test/pressControl'
 import {advanceTime} from '@test/renderApp'
 
-import {createDailySamples, renderMetric, selectEarlierValue, TODAY} from './helpers'
+import {renderMetric, selectEarlierValue} from './helpers'
 
 const watchSamples = createDailySamples('restingHR', [50, 52, null, 54])
 const samples = [...watchSamples, ...createDailySamples('restingHR', [null, 55, 61, 59], 'ring')]

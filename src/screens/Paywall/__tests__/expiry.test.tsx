@@ -4,7 +4,7 @@ import {HOUR_MS} from '@data/models/time'
 import {createDailySamples, createSample} from '@test/healthRecords'
 import {pressTestId} from '@test/pressControl'
 import {renderApp, returnToForeground} from '@test/renderApp'
-import {createWorkout} from '@test/workoutScreens'
+import {createRecordedRun} from '@test/workoutScreens'
 
 import {createFakeServices} from '../../../../dev/fakes/createFakeServices'
 
@@ -14,7 +14,7 @@ const DATA = {
     {id: 'phone', name: 'Phone'}
   ],
   samples: [...createDailySamples('hrv', Array(10).fill(50)), createSample('hrv', 48, undefined, 'phone')],
-  workouts: [createWorkout()]
+  workouts: [createRecordedRun()]
 }
 
 async function renderAsSubscriber(path) {

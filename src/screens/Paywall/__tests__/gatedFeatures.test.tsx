@@ -3,7 +3,7 @@ import {fireEvent, screen} from '@testing-library/react-native'
 import {createDailySamples, createNight, createSample, listTrailingDays} from '@test/healthRecords'
 import {pressTestId} from '@test/pressControl'
 import {advanceTime, renderApp} from '@test/renderApp'
-import {createWorkout} from '@test/workoutScreens'
+import {createRecordedRun} from '@test/workoutScreens'
 
 const DAY_COUNT = 10
 const RANGE_CONTROLS = ['segment-sixMonths', 'segment-year']
@@ -19,7 +19,7 @@ const DATA = {
     createSample('hrv', 48, undefined, 'phone')
   ],
   sleepIntervals: listTrailingDays(DAY_COUNT).flatMap(day => createNight(day)),
-  workouts: [createWorkout()]
+  workouts: [createRecordedRun()]
 }
 
 async function renderControls(path) {

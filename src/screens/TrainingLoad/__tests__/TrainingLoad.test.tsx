@@ -3,7 +3,7 @@ import {fireEvent, screen, within} from '@testing-library/react-native'
 import {getTime} from '@test/healthRecords'
 import {fireAccessibilityAction, pressButton, pressTestId} from '@test/pressControl'
 import {renderApp} from '@test/renderApp'
-import {createRun, createRunData} from '@test/runRecords'
+import {createRun, createRunData} from '@test/workoutRecords'
 
 /** Two of the seven runs in the 28 days fall in the last 7. */
 const RUN_DATA = createRunData([0, 3, 8, 12, 16, 20, 24, 60])

@@ -1,6 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native'
 
-import {createSamples, renderWorkout, scrubToEnd} from '@test/workoutScreens'
+import {createSeries} from '@test/recordings'
+import {renderWorkout, scrubToEnd} from '@test/workoutScreens'
 
 const listTexts = testId => screen.getAllByTestId(testId).map(element => element.props.children)
 
@@ -38,13 +39,13 @@ describe('zones', () => {
   })
 
   it('rounds the shares so that they add up to 100%', async () => {
-    await renderWorkout({series: {heartRate: createSamples([110, 130, 150, 0])}})
+    await renderWorkout({series: {heartRate: createSeries([110, 130, 150, 0])}})
 
     expect(listTexts(/^zone-share-/)).toEqual(['34%', '33%', '33%', '0%', '0%'])
   })
 
   it('lists the time below zone 1 separately', async () => {
-    await renderWorkout({series: {heartRate: createSamples([80, 80, 130])}})
+    await renderWorkout({series: {heartRate: createSeries([80, 80, 130])}})
 
     expect(screen.getByTestId('zone-duration-0')).toHaveTextContent('2:00')
   })
@@ -88,7 +89,7 @@ describe('splits', () => {
   })
 
   it('splits a treadmill run', async () => {
-    await renderWorkout({route: undefined, series: {distance: createSamples(Array(16).fill(200))}})
+    await renderWorkout({route: undefined, series: {distance: createSeries(Array(16).fill(200))}})
 
     expect(listTexts(/^split-duration-/)).toEqual(['5:00', '5:00', '5:00', '5:00'])
   })

@@ -1,8 +1,9 @@
 import {fireEvent, screen, within} from '@testing-library/react-native'
 
+import {fireLayout} from '@test/fireLayout'
 import {pressButton, pressTestId} from '@test/pressControl'
 import {advanceTime, returnToForeground} from '@test/renderApp'
-import {fireLayout, renderWorkout, ROUTE, scrubToEnd} from '@test/workoutScreens'
+import {renderWorkout, ROUTE, scrubToEnd} from '@test/workoutScreens'
 
 const ANDROID = {behavior: {platform: 'healthConnect'}}
 

@@ -1,8 +1,9 @@
 import {screen} from '@testing-library/react-native'
 
 import {pressButton} from '@test/pressControl'
+import {toTime} from '@test/recordings'
 import {returnToForeground} from '@test/renderApp'
-import {createWorkout, renderWorkout, toTime} from '@test/workoutScreens'
+import {createRecordedRun, renderWorkout} from '@test/workoutScreens'
 
 describe('summary', () => {
   it('gives a run its pace', async () => {
@@ -69,7 +70,7 @@ describe('summary', () => {
   })
 
   it('names the other source of a duplicate', async () => {
-    await renderWorkout({}, {otherWorkouts: [createWorkout({id: 'copy', sourceId: 'phone', route: undefined})]})
+    await renderWorkout({}, {otherWorkouts: [createRecordedRun({id: 'copy', sourceId: 'phone', route: undefined})]})
 
     expect(screen.getByText(/^Also saved by Phone\./)).toBeOnTheScreen()
   })

@@ -1,6 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native'
 
-import {fireLayout, renderWorkout, scrubToEnd} from '@test/workoutScreens'
+import {fireLayout} from '@test/fireLayout'
+import {renderWorkout, scrubToEnd} from '@test/workoutScreens'
 
 const renderMap = (fields?) => renderWorkout(fields, {path: '/workouts/workout/map'})
 

@@ -2,8 +2,9 @@ import {fireEvent, screen} from '@testing-library/react-native'
 
 import {parseTime} from '@test/healthRecords'
 import {pressTestIds, pressText} from '@test/pressControl'
+import {createFiveKmRun} from '@test/workoutRecords'
 
-import {createWorkout, listRowIds, renderHistory, WORKOUTS} from './helpers'
+import {listRowIds, renderHistory, WORKOUTS} from './helpers'
 
 test('opens on the last 30 days, newest first', async () => {
   await renderHistory()
@@ -21,7 +22,12 @@ test('totals the count, distance, duration and energy of each type', async () =>
 })
 
 test('counts a workout that two sources saved once', async () => {
-  const copy = createWorkout('copy', '2027-01-09', {activityType: 'other', minutes: 29, sourceId: 'phone'})
+  const copy = createFiveKmRun('2027-01-09 08:00', {
+    id: 'copy',
+    activityType: 'other',
+    elapsedS: 29 * 60,
+    sourceId: 'phone'
+  })
   await renderHistory([...WORKOUTS, copy])
 
   expect(screen.getByTestId('workout-count-running')).toHaveTextContent('2')

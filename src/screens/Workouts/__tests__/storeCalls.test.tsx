@@ -3,17 +3,18 @@ import {screen} from '@testing-library/react-native'
 import {listTrailingDays} from '@test/healthRecords'
 import {pressTestIds, pressText} from '@test/pressControl'
 import {advanceTime, returnToForeground} from '@test/renderApp'
+import {createFiveKmRun} from '@test/workoutRecords'
 
 import {createFakeServices} from '../../../../dev/fakes/createFakeServices'
 import {MAX_AUTOMATIC_COUNT, MAX_REQUESTED_COUNT} from '../hooks/useCompletedWorkouts'
-import {createWorkout, listRowIds, renderHistory, typeSearch} from './helpers'
+import {listRowIds, renderHistory, typeSearch} from './helpers'
 
 const getTotals = () => screen.getByTestId('workout-totals-running')
 
 /** One run of 5 km on each of `dayCount` days. */
 async function renderDailyRuns(dayCount, platform = 'healthConnect') {
   const workouts = listTrailingDays(dayCount).map(day =>
-    createWorkout(day, day, {notes: day < '2026-09' ? 'Summer' : undefined})
+    createFiveKmRun(`${day} 08:00`, {id: day, notes: day < '2026-09' ? 'Summer' : undefined})
   )
   const services = createFakeServices({data: {sources: [{id: 'watch', name: 'Watch'}], workouts}, behavior: {platform}})
   const totalsSpy = jest.spyOn(services.healthStore, 'getWorkoutTotals')

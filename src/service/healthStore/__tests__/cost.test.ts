@@ -1,6 +1,7 @@
 import {DAY_MS, HOUR_MS} from '@data/models/time'
+import {parseTime} from '@test/healthRecords'
 
-import {createHealthConnect, createHealthKit, createWorkout, parseTime, PHONE, WATCH} from './fixtures'
+import {createHealthConnect, createHealthKit, createStoreWorkout, PHONE, WATCH} from './fixtures'
 
 const DAY_COUNT = 365
 const getYear = () => [parseTime('2026-01-11'), parseTime('01-11')] as const
@@ -43,14 +44,14 @@ describe.each([
   it('has no call per listed workout', async () => {
     const workouts = Array.from({length: 100}, (_, index) => {
       const start = parseTime('01-09 08:00') - index * DAY_MS
-      return createWorkout({id: `run-${index}`, start, end: start + HOUR_MS})
+      return createStoreWorkout({id: `run-${index}`, start, end: start + HOUR_MS})
     })
     const usage = await measureUsage({workouts}, store => store.listWorkouts(...getYear()))
     expect(usage.calls.length).toBeLessThanOrEqual(2)
   })
 
   it('is one call for the heart rate of a listed workout', async () => {
-    const {store, usage} = createDouble({workouts: [createWorkout()]})
+    const {store, usage} = createDouble({workouts: [createStoreWorkout()]})
     await store.listWorkouts(...getYear())
     usage.reset()
     await store.getWorkoutSeries('run', 'heartRate')

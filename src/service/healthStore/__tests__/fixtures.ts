@@ -1,5 +1,7 @@
 import {createHealthConnectDouble} from '@test/healthLibraries/healthConnect/createHealthConnectDouble'
 import {createHealthKitDouble} from '@test/healthLibraries/healthKit/createHealthKitDouble'
+import {createSample, parseTime} from '@test/healthRecords'
+import {createWorkoutRecord} from '@test/workoutRecords'
 
 import {FakeHealthStore} from '../../../../dev/health/FakeHealthStore'
 
@@ -10,22 +12,16 @@ export const SOURCES = [
   {id: PHONE, name: 'Google Fit'}
 ]
 
-/** A local time such as `01-09 08:00` in 2027, or one with its year. Midnight when the time of day is left out. */
-export function parseTime(text: string) {
-  const [date, time = '00:00'] = text.split(' ')
-  return new Date(`${date.length === 5 ? `2027-${date}` : date}T${time}`).getTime()
-}
-
 export const clock = {now: () => parseTime('01-10 18:00')}
 export const getWeek = () => [parseTime('01-04'), parseTime('01-11')] as const
 
-export function createSample(type, value, start, end = start, sourceId = WATCH) {
-  return {type, value, start: parseTime(start), end: parseTime(end), sourceId}
+/** The adapters take a source's id for a package name, so these two default to `WATCH`. */
+export function createStoreSample(type, value, start, end = start, sourceId = WATCH) {
+  return {...createSample(type, value, start, sourceId), end: parseTime(end)}
 }
 
-export function createWorkout(fields = {}) {
-  const times = {start: parseTime('01-09 08:00'), end: parseTime('01-09 09:00')}
-  return {id: 'run', activityType: 'running', ...times, sourceId: WATCH, ...fields}
+export function createStoreWorkout(fields = {}) {
+  return createWorkoutRecord({start: '01-09 08:00', end: parseTime('01-09 09:00'), sourceId: WATCH, ...fields})
 }
 
 export function createPoint(time, value) {

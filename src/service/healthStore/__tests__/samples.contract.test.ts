@@ -1,4 +1,6 @@
-import {createSample, getWeek, parseTime, PHONE, SOURCES, STORES, WATCH} from './fixtures'
+import {parseTime} from '@test/healthRecords'
+
+import {createStoreSample, getWeek, PHONE, SOURCES, STORES, WATCH} from './fixtures'
 
 const getValues = samples => samples.map(sample => sample.value)
 
@@ -16,43 +18,45 @@ describe.each(STORES)('samples of %s', (_, createStore) => {
     ['height', 1.78],
     ['vo2max', 46.2]
   ])('returns %s in its canonical unit, with its source', async (type, value) => {
-    const store = createStore({samples: [createSample(type, value, '01-09 08:00')]})
+    const store = createStore({samples: [createStoreSample(type, value, '01-09 08:00')]})
     expect(await store.query(type, ...getWeek())).toMatchObject([
       {type, value: expect.closeTo(value), start: parseTime('01-09 08:00'), sourceId: WATCH, sourceName: 'Oura'}
     ])
   })
 
   it('returns skin temperature as a delta', async () => {
-    const baseline = [1, 2, 3, 4, 5].map(day => createSample('skinTempDelta', 0, `01-0${day} 06:00`))
-    const store = createStore({samples: [...baseline, createSample('skinTempDelta', -0.4, '01-09 06:00')]})
+    const baseline = [1, 2, 3, 4, 5].map(day => createStoreSample('skinTempDelta', 0, `01-0${day} 06:00`))
+    const store = createStore({samples: [...baseline, createStoreSample('skinTempDelta', -0.4, '01-09 06:00')]})
     const samples = await store.query('skinTempDelta', parseTime('01-09'), parseTime('01-10'))
     expect(getValues(samples)).toEqual([expect.closeTo(-0.4)])
   })
 
   it('includes the start of the range, excludes its end, and ascends', async () => {
     const samples = [
-      createSample('weight', 73, '01-10'),
-      createSample('weight', 72, '01-09 12:00'),
-      createSample('weight', 71, '01-09'),
-      createSample('weight', 70, '01-08 23:59')
+      createStoreSample('weight', 73, '01-10'),
+      createStoreSample('weight', 72, '01-09 12:00'),
+      createStoreSample('weight', 71, '01-09'),
+      createStoreSample('weight', 70, '01-08 23:59')
     ]
     const store = createStore({samples})
     expect(getValues(await store.query('weight', parseTime('01-09'), parseTime('01-10')))).toEqual([71, 72])
   })
 
   it('includes a sample that starts before the range and overlaps it', async () => {
-    const store = createStore({samples: [createSample('steps', 100, '01-03 23:30', '01-04 00:30')]})
+    const store = createStore({samples: [createStoreSample('steps', 100, '01-03 23:30', '01-04 00:30')]})
     expect(getValues(await store.query('steps', ...getWeek()))).toEqual([100])
   })
 
   it('omits negative, zero, non-finite and future readings', async () => {
-    const samples = [-5, 0, NaN, Infinity, 60].map((value, hour) => createSample('hrv', value, `01-09 0${hour}:00`))
-    const store = createStore({samples: [...samples, createSample('hrv', 70, '01-10 20:00')]})
+    const samples = [-5, 0, NaN, Infinity, 60].map((value, hour) =>
+      createStoreSample('hrv', value, `01-09 0${hour}:00`)
+    )
+    const store = createStore({samples: [...samples, createStoreSample('hrv', 70, '01-10 20:00')]})
     expect(getValues(await store.query('hrv', ...getWeek()))).toEqual([60])
   })
 
   it('omits a sample that ends before it starts', async () => {
-    const store = createStore({samples: [createSample('steps', 100, '01-09 09:00', '01-09 08:00')]})
+    const store = createStore({samples: [createStoreSample('steps', 100, '01-09 09:00', '01-09 08:00')]})
     expect(await store.query('steps', ...getWeek())).toEqual([])
   })
 
@@ -60,9 +64,9 @@ describe.each(STORES)('samples of %s', (_, createStore) => {
     const createWeightStore = () =>
       createStore({
         samples: [
-          createSample('weight', 70, '01-07 08:00', undefined, PHONE),
-          createSample('weight', 71, '01-08 08:00'),
-          createSample('weight', 72, '01-09 08:00')
+          createStoreSample('weight', 70, '01-07 08:00', undefined, PHONE),
+          createStoreSample('weight', 71, '01-08 08:00'),
+          createStoreSample('weight', 72, '01-09 08:00')
         ]
       })
 
@@ -95,13 +99,13 @@ describe.each(STORES)('samples of %s', (_, createStore) => {
   })
 
   it('finds a latest sample that is years old, behind an implausible one', async () => {
-    const samples = [createSample('height', 1.8, '2019-05-01'), createSample('height', -1, '01-09')]
+    const samples = [createStoreSample('height', 1.8, '2019-05-01'), createStoreSample('height', -1, '01-09')]
     expect(await createStore({samples}).listLatestSamples('height', parseTime('01-11'))).toMatchObject([{value: 1.8}])
   })
 
   it('lists only the ten latest samples', async () => {
     const values = [61, 62, 63, 64, 65, 66, 67, 68, 69, 70, 71, 72]
-    const samples = values.map(value => createSample('weight', value, `01-09 08:${value - 50}`))
+    const samples = values.map(value => createStoreSample('weight', value, `01-09 08:${value - 50}`))
     const latestSamples = await createStore({samples}).listLatestSamples('weight', parseTime('01-11'))
     expect(getValues(latestSamples)).toEqual(values.slice(2))
   })

@@ -1,6 +1,7 @@
 import {HOUR_MS} from '@data/models/time'
+import {parseTime} from '@test/healthRecords'
 
-import {createSample, getWeek, parseTime, PHONE, STORES, WATCH} from './fixtures'
+import {createStoreSample, getWeek, PHONE, STORES, WATCH} from './fixtures'
 
 const createDay = (day, nextDay, fields) => ({start: parseTime(day), end: parseTime(nextDay), ...fields})
 
@@ -8,9 +9,9 @@ describe.each(STORES)('statistics of %s', (_, createStore) => {
   const createStepStore = () =>
     createStore({
       samples: [
-        createSample('steps', 1000, '01-09 08:00', '01-09 08:30'),
-        createSample('steps', 900, '01-09 08:00', '01-09 08:30', PHONE),
-        createSample('steps', 300, '01-09 12:00', '01-09 12:10', PHONE)
+        createStoreSample('steps', 1000, '01-09 08:00', '01-09 08:30'),
+        createStoreSample('steps', 900, '01-09 08:00', '01-09 08:30', PHONE),
+        createStoreSample('steps', 300, '01-09 12:00', '01-09 12:10', PHONE)
       ]
     })
 
@@ -52,26 +53,26 @@ describe.each(STORES)('statistics of %s', (_, createStore) => {
   })
 
   it('prorates a total that spans midnight', async () => {
-    const store = createStore({samples: [createSample('activeEnergy', 40, '01-08 23:30', '01-09 01:30')]})
+    const store = createStore({samples: [createStoreSample('activeEnergy', 40, '01-08 23:30', '01-09 01:30')]})
     expect(await store.queryStatistics('activeEnergy', ...getWeek(), 'day')).toMatchObject([{value: 10}, {value: 30}])
   })
 
   it.each(['heartRate', 'restingHR', 'hrv', 'spo2', 'respRate'])('gives the mean and extremes of %s', async type => {
-    const samples = [createSample(type, 50, '01-09 08:00'), createSample(type, 75, '01-09 20:00')]
+    const samples = [createStoreSample(type, 50, '01-09 08:00'), createStoreSample(type, 75, '01-09 20:00')]
     expect(await createStore({samples}).queryStatistics(type, ...getWeek(), 'day', 'all')).toEqual([
       createDay('01-09', '01-10', {value: 62.5, min: 50, max: 75, sourceId: WATCH, sourceName: 'Oura'})
     ])
   })
 
   it('assigns a reading to the day on which it ends', async () => {
-    const store = createStore({samples: [createSample('restingHR', 52, '01-08 23:50', '01-09 21:00')]})
+    const store = createStore({samples: [createStoreSample('restingHR', 52, '01-08 23:50', '01-09 21:00')]})
     expect(await store.queryStatistics('restingHR', ...getWeek(), 'day')).toMatchObject([{start: parseTime('01-09')}])
   })
 
   it('follows the local day across a DST change', async () => {
     const samples = [
-      createSample('steps', 10, '2026-10-25 23:30', '2026-10-25 23:40'),
-      createSample('steps', 20, '2026-10-26 00:10', '2026-10-26 00:20')
+      createStoreSample('steps', 10, '2026-10-25 23:30', '2026-10-25 23:40'),
+      createStoreSample('steps', 20, '2026-10-26 00:10', '2026-10-26 00:20')
     ]
     const range = [parseTime('2026-10-24'), parseTime('2026-10-27')]
     const buckets = await createStore({samples}).queryStatistics('steps', ...range, 'day')
@@ -83,14 +84,14 @@ describe.each(STORES)('statistics of %s', (_, createStore) => {
 
   it('starts hours on the local hour in a zone with a half-hour offset', async () => {
     setTimeZone('Asia/Kolkata')
-    const store = createStore({samples: [createSample('steps', 10, '01-09 08:10', '01-09 08:50')]})
+    const store = createStore({samples: [createStoreSample('steps', 10, '01-09 08:10', '01-09 08:50')]})
     expect(await store.queryStatistics('steps', ...getWeek(), 'hour')).toMatchObject([
       {start: parseTime('01-09 08:00'), value: 10}
     ])
   })
 
   it('returns the hours of a whole year', async () => {
-    const samples = [createSample('steps', 10, '2026-01-12 08:00'), createSample('steps', 20, '01-09 08:00')]
+    const samples = [createStoreSample('steps', 10, '2026-01-12 08:00'), createStoreSample('steps', 20, '01-09 08:00')]
     const range = [parseTime('2026-01-11'), parseTime('01-11')]
     const buckets = await createStore({samples}).queryStatistics('steps', ...range, 'hour', [WATCH])
     expect(buckets).toMatchObject([{value: 10}, {value: 20}])

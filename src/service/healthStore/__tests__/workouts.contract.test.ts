@@ -1,7 +1,9 @@
-import {createPoint, createSample, createWorkout, getWeek, parseTime, STORES, WATCH} from './fixtures'
+import {parseTime} from '@test/healthRecords'
+
+import {createPoint, createStoreSample, createStoreWorkout, getWeek, STORES, WATCH} from './fixtures'
 
 describe.each(STORES)('workouts of %s', (_, createStore) => {
-  const createStoreWithRun = (fields = {}) => createStore({workouts: [createWorkout(fields)]})
+  const createStoreWithRun = (fields = {}) => createStore({workouts: [createStoreWorkout(fields)]})
 
   it('lists a workout with its active duration and pauses', async () => {
     const pauses = [{start: parseTime('01-09 08:20'), end: parseTime('01-09 08:30')}]
@@ -12,9 +14,9 @@ describe.each(STORES)('workouts of %s', (_, createStore) => {
 
   it('lists the workouts that start in the range, in ascending order', async () => {
     const workouts = [
-      createWorkout({id: 'late', start: parseTime('01-09 23:30'), end: parseTime('01-10 00:30')}),
-      createWorkout({id: 'morning'}),
-      createWorkout({id: 'previous', start: parseTime('01-08 23:30'), end: parseTime('01-09 00:30')})
+      createStoreWorkout({id: 'late', start: parseTime('01-09 23:30'), end: parseTime('01-10 00:30')}),
+      createStoreWorkout({id: 'morning'}),
+      createStoreWorkout({id: 'previous', start: parseTime('01-08 23:30'), end: parseTime('01-09 00:30')})
     ]
     const listed = await createStore({workouts}).listWorkouts(parseTime('01-09'), parseTime('01-10'))
     expect(listed.map(({id}) => id)).toEqual(['morning', 'late'])
@@ -61,12 +63,11 @@ describe.each(STORES)('workouts of %s', (_, createStore) => {
 
   it('returns the heart rate within the workout', async () => {
     const samples = ['07:59', '08:10', '08:20', '09:01'].map((time, index) =>
-      createSample('heartRate', 100 + index, `01-09 ${time}`)
+      createStoreSample('heartRate', 100 + index, `01-09 ${time}`)
     )
-    expect(await createStore({samples, workouts: [createWorkout()]}).getWorkoutSeries('run', 'heartRate')).toEqual([
-      createPoint('01-09 08:10', 101),
-      createPoint('01-09 08:20', 102)
-    ])
+    expect(await createStore({samples, workouts: [createStoreWorkout()]}).getWorkoutSeries('run', 'heartRate')).toEqual(
+      [createPoint('01-09 08:10', 101), createPoint('01-09 08:20', 102)]
+    )
   })
 
   describe.each(['running', 'cycling'])('of type %s', activityType => {
@@ -94,7 +95,7 @@ describe.each(STORES)('workouts of %s', (_, createStore) => {
 
 describe.each(STORES.filter(([name]) => name.includes('HealthKit')))('effort in %s', (_, createStore) => {
   it('reads back the latest rating in the list and the detail', async () => {
-    const store = createStore({workouts: [createWorkout({effortSaved: 3})]})
+    const store = createStore({workouts: [createStoreWorkout({effortSaved: 3})]})
     await store.saveEffort('run', 7)
     expect(await store.listWorkouts(...getWeek())).toMatchObject([{effortSaved: 7}])
     expect(await store.getWorkout('run')).toMatchObject({effortSaved: 7})
@@ -107,13 +108,13 @@ describe.each(STORES.filter(([name]) => name.includes('HealthKit')))('effort in 
 
 describe.each(STORES.filter(([name]) => name.includes('Health Connect')))('limits of %s', (_, createStore) => {
   it('rejects an effort rating', async () => {
-    const store = createStore({workouts: [createWorkout()]})
+    const store = createStore({workouts: [createStoreWorkout()]})
     await expect(store.saveEffort('run', 7)).rejects.toMatchObject({code: 'unavailable'})
   })
 
   it('lists a workout without totals, and its route needs consent', async () => {
     const route = [{lat: 52.5, lon: 13.4, t: parseTime('01-09 08:00')}]
-    const store = createStore({workouts: [createWorkout({route, distanceM: 9000})]})
+    const store = createStore({workouts: [createStoreWorkout({route, distanceM: 9000})]})
     expect(await store.listWorkouts(...getWeek())).toMatchObject([{hasTotals: false, hasRoute: true}])
     expect(await store.getRoute('run')).toEqual({status: 'consentRequired'})
   })

@@ -1,4 +1,6 @@
-import {createSample, getWeek, parseTime, STORES} from './fixtures'
+import {parseTime} from '@test/healthRecords'
+
+import {createStoreSample, getWeek, STORES} from './fixtures'
 
 const createNewSample = (fields = {}) => ({
   clientId: 'entry-1',
@@ -29,7 +31,7 @@ describe.each(STORES)('writes to %s', (_, createStore) => {
   })
 
   it('deletes only the sample with the given id', async () => {
-    const store = createStore({samples: [createSample('weight', 70, '01-08')]})
+    const store = createStore({samples: [createStoreSample('weight', 70, '01-08')]})
     await store.saveSample(createNewSample({clientId: 'first', value: 71, time: parseTime('01-09')}))
     await store.saveSample(createNewSample({clientId: 'second', value: 72}))
     const [, firstEntry] = await store.query('weight', ...getWeek())

@@ -3,7 +3,7 @@ import {render, screen} from '@testing-library/react-native'
 import Constants from 'expo-constants'
 
 import {RouteOutline} from '@components/RouteOutline'
-import {fireLayout} from '@test/workoutScreens'
+import {fireLayout} from '@test/fireLayout'
 
 import {NativeRouteMap} from '../NativeRouteMap'
 import {selectRouteMap} from '../selectRouteMap'

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native'
 
-import {createBodyServices, createMeasurement, enterText} from '@test/bodyData'
+import {createBodyServices, createMeasurement, enterMeasurement} from '@test/bodyData'
 import {pressButton, pressTestId} from '@test/pressControl'
 import {relaunchApp, renderApp} from '@test/renderApp'
 
@@ -17,7 +17,7 @@ const openGoalSheet = () => pressTestId('weight-goal')
 test('a goal survives a relaunch and gets a projected date', async () => {
   const {services} = await renderWeight()
   await openGoalSheet()
-  await enterText('78,0')
+  await enterMeasurement('78,0')
   await pressButton('Save')
   await relaunchApp(services, '/metrics/weight')
 
@@ -32,14 +32,14 @@ test('a goal against the rate has no date', async () => {
 test('a goal out of range cannot be saved', async () => {
   await renderWeight()
   await openGoalSheet()
-  await enterText('7')
+  await enterMeasurement('7')
   expect(screen.getByTestId('goal-save')).toBeDisabled()
 })
 
 test('a typed goal can still be saved after the sheet was closed', async () => {
   const {store} = await renderWeight(GOAL)
   await openGoalSheet()
-  await enterText('76')
+  await enterMeasurement('76')
   await pressButton('Close')
   expect(store.getState().profile.weightGoal).toEqual(GOAL)
 

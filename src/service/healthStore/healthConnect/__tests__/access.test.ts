@@ -1,9 +1,10 @@
 import {READ_TYPES} from '@data/models/access'
 import {DAY_MS, MINUTE_MS} from '@data/models/time'
 import {createHealthConnectError} from '@test/healthLibraries/healthConnect/createHealthConnectDouble'
+import {parseTime} from '@test/healthRecords'
 
 import appConfig from '../../../../../app.config'
-import {clock, createHealthConnect, createSample, getWeek, parseTime} from '../../__tests__/fixtures'
+import {clock, createHealthConnect, createStoreSample, getWeek} from '../../__tests__/fixtures'
 import {createHealthConnectStore} from '../createHealthConnectStore'
 
 /** The permission names that are not the record type in upper snake case. */
@@ -88,14 +89,14 @@ describe('history', () => {
   const getYear = () => [parseTime('2026-01-11'), parseTime('01-11')]
 
   function createLimited() {
-    const samples = [createSample('steps', 10, '2026-06-01 08:00'), createSample('steps', 20, '01-09 08:00')]
+    const samples = [createStoreSample('steps', 10, '2026-06-01 08:00'), createStoreSample('steps', 20, '01-09 08:00')]
     const double = createHealthConnect({samples})
     double.state.historyStart = clock.now() - 30 * DAY_MS
     return double
   }
 
   it('is unlimited when an old record is readable, although the library does not report the permission', async () => {
-    const {store} = createHealthConnect({samples: [createSample('steps', 10, '2026-06-01 08:00')]})
+    const {store} = createHealthConnect({samples: [createStoreSample('steps', 10, '2026-06-01 08:00')]})
     expect(await store.getHistoryStart()).toBeNull()
   })
 

@@ -1,10 +1,12 @@
 import {MINUTE_MS} from '@data/models/time'
 import {createHealthConnectError} from '@test/healthLibraries/healthConnect/createHealthConnectDouble'
+import {parseTime} from '@test/healthRecords'
 
-import {createHealthConnect, createSample, createWorkout, getWeek, parseTime, WATCH} from '../../__tests__/fixtures'
+import {createHealthConnect, createStoreSample, createStoreWorkout, getWeek, WATCH} from '../../__tests__/fixtures'
 import {toSource} from '../sourceNames'
 
-const createStepsAt = (hour, sourceId) => createSample('steps', 100, `01-09 ${hour}:00`, `01-09 ${hour}:30`, sourceId)
+const createStepsAt = (hour, sourceId) =>
+  createStoreSample('steps', 100, `01-09 ${hour}:00`, `01-09 ${hour}:30`, sourceId)
 
 it.each([null, ''])('reads every page until the token is %j', async lastPageToken => {
   const samples = Array.from({length: 5001}, (_, index) => {
@@ -17,7 +19,7 @@ it.each([null, ''])('reads every page until the token is %j', async lastPageToke
 })
 
 it('treats a heart rate aggregate of 0 as a day without data', async () => {
-  const {store} = createHealthConnect({samples: [createSample('heartRate', 60, '01-09 08:00')]})
+  const {store} = createHealthConnect({samples: [createStoreSample('heartRate', 60, '01-09 08:00')]})
   expect(await store.queryStatistics('heartRate', ...getWeek(), 'day')).toMatchObject([{value: 60}])
 })
 
@@ -35,7 +37,7 @@ it('buckets the raw records when the aggregate is empty', async () => {
 })
 
 it('keeps a record for the whole day that ends in the future', async () => {
-  const {store} = createHealthConnect({samples: [createSample('steps', 4000, '01-10', '01-10 23:59')]})
+  const {store} = createHealthConnect({samples: [createStoreSample('steps', 4000, '01-10', '01-10 23:59')]})
   expect(await store.queryStatistics('steps', ...getWeek(), 'day')).toMatchObject([{value: expect.closeTo(4000)}])
 })
 
@@ -48,7 +50,7 @@ it('places an hour of steps by its returned start', async () => {
 
 it('derives exercise minutes from the active time of sessions', async () => {
   const pauses = [{start: parseTime('01-09 08:20'), end: parseTime('01-09 08:30')}]
-  const {store} = createHealthConnect({workouts: [createWorkout({pauses})]})
+  const {store} = createHealthConnect({workouts: [createStoreWorkout({pauses})]})
   expect(await store.query('exerciseMin', ...getWeek())).toMatchObject([{value: 50}])
   expect(await store.queryStatistics('exerciseMin', ...getWeek(), 'day')).toMatchObject([{value: 50}])
 })

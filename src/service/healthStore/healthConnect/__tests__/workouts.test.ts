@@ -1,6 +1,7 @@
 import {toExerciseSession, toLocations} from '@test/healthLibraries/healthConnect/nativeRecords'
+import {parseTime} from '@test/healthRecords'
 
-import {createHealthConnect, createPoint, createSample, createWorkout, parseTime, PHONE} from '../../__tests__/fixtures'
+import {createHealthConnect, createPoint, createStoreSample, createStoreWorkout, PHONE} from '../../__tests__/fixtures'
 import {toActivityType} from '../activityTypes'
 import {toWorkout} from '../toWorkout'
 
@@ -16,39 +17,39 @@ it.each([
 })
 
 it('joins the title and the notes', () => {
-  const session = {...toExerciseSession(createWorkout({notes: 'Windy'})), title: 'Long run'}
+  const session = {...toExerciseSession(createStoreWorkout({notes: 'Windy'})), title: 'Long run'}
   expect(toWorkout(session).notes).toBe('Long run\nWindy')
 })
 
 it('reads a route whose type is the string DATA without a dialog', async () => {
   const {store, library, usage} = createHealthConnect()
-  const session = {...toExerciseSession(createWorkout()), exerciseRoute: {type: 'DATA', route: toLocations(ROUTE)}}
+  const session = {...toExerciseSession(createStoreWorkout()), exerciseRoute: {type: 'DATA', route: toLocations(ROUTE)}}
   jest.spyOn(library, 'readRecord').mockResolvedValue(session)
   expect(await store.requestRoute('run')).toEqual({status: 'available', points: ROUTE})
   expect(usage.calls).not.toContain('requestExerciseRoute')
 })
 
 it('still needs consent after the user declines', async () => {
-  const {store, state} = createHealthConnect({workouts: [createWorkout({route: ROUTE})]})
+  const {store, state} = createHealthConnect({workouts: [createStoreWorkout({route: ROUTE})]})
   state.grantsRouteConsent = false
   expect(await store.requestRoute('run')).toEqual({status: 'consentRequired'})
 })
 
 it('returns a workout without the metrics that are denied', async () => {
-  const {store, state} = createHealthConnect({workouts: [createWorkout({distanceM: 9000, energyKcal: 600})]})
+  const {store, state} = createHealthConnect({workouts: [createStoreWorkout({distanceM: 9000, energyKcal: 600})]})
   state.deniedReadTypes = ['Distance', 'HeartRate']
   expect(await store.getWorkout('run')).toMatchObject({distanceM: undefined, energyKcal: 600})
   expect(await store.getWorkoutSeries('run', 'heartRate')).toEqual([])
 })
 
 it("falls back to another app's heart rate", async () => {
-  const samples = [createSample('heartRate', 150, '01-09 08:10', undefined, PHONE)]
-  const {store} = createHealthConnect({samples, workouts: [createWorkout()]})
+  const samples = [createStoreSample('heartRate', 150, '01-09 08:10', undefined, PHONE)]
+  const {store} = createHealthConnect({samples, workouts: [createStoreWorkout()]})
   expect(await store.getWorkoutSeries('run', 'heartRate')).toEqual([createPoint('01-09 08:10', 150)])
 })
 
 it("does not use another app's distance", async () => {
-  const copy = createWorkout({id: 'copy', sourceId: PHONE, series: {distance: [createPoint('01-09 08:10', 50)]}})
-  const {store} = createHealthConnect({workouts: [createWorkout(), copy]})
+  const copy = createStoreWorkout({id: 'copy', sourceId: PHONE, series: {distance: [createPoint('01-09 08:10', 50)]}})
+  const {store} = createHealthConnect({workouts: [createStoreWorkout(), copy]})
   expect(await store.getWorkoutSeries('run', 'distance')).toEqual([])
 })

@@ -1,14 +1,15 @@
 import {READ_TYPES} from '@data/models/access'
 import {createHealthKitError} from '@test/healthLibraries/healthKit/createHealthKitDouble'
+import {parseTime} from '@test/healthRecords'
 
-import {createHealthKit, createSample, createWorkout, getWeek, parseTime} from '../../__tests__/fixtures'
+import {createHealthKit, createStoreSample, createStoreWorkout, getWeek} from '../../__tests__/fixtures'
 
 const EFFORT = 'HKQuantityTypeIdentifierWorkoutEffortScore'
 const DAYLIGHT = 'HKQuantityTypeIdentifierTimeInDaylight'
 
 describe('before a permission request', () => {
   function createUnrequested() {
-    const double = createHealthKit({samples: [createSample('steps', 100, '01-09')]})
+    const double = createHealthKit({samples: [createStoreSample('steps', 100, '01-09')]})
     double.state.isRequested = () => false
     return double
   }
@@ -58,13 +59,13 @@ it('asks to share only weight, body fat, height and effort, and never wrist temp
 })
 
 it('does not gate reads on the write status', async () => {
-  const {store, state} = createHealthKit({samples: [createSample('hrv', 60, '01-09')]})
+  const {store, state} = createHealthKit({samples: [createStoreSample('hrv', 60, '01-09')]})
   state.isWriteDenied = true
   expect((await store.getAccessStatus()).deniedReadTypes).toEqual([])
 })
 
 it('treats the types that an older iOS lacks as unsupported and empty', async () => {
-  const {store, state} = createHealthKit({workouts: [createWorkout()]})
+  const {store, state} = createHealthKit({workouts: [createStoreWorkout()]})
   state.missingIdentifiers = [EFFORT, DAYLIGHT]
   expect(await store.getAccessStatus()).toMatchObject({unsupportedTypes: ['daylightMin'], canSaveEffort: false})
   expect(await store.queryStatistics('daylightMin', ...getWeek(), 'day')).toEqual([])
@@ -73,7 +74,7 @@ it('treats the types that an older iOS lacks as unsupported and empty', async ()
 
 describe('after an iOS update added the effort type', () => {
   function createUpdated() {
-    const double = createHealthKit({workouts: [createWorkout()]})
+    const double = createHealthKit({workouts: [createStoreWorkout()]})
     double.state.isRequested = identifier => identifier !== EFFORT
     return double.store
   }
@@ -114,7 +115,7 @@ describe('errors', () => {
 
   it('retries while the store reopens on an unlocked phone', async () => {
     jest.useFakeTimers()
-    const {store, library} = createHealthKit({samples: [createSample('hrv', 60, '01-09')]})
+    const {store, library} = createHealthKit({samples: [createStoreSample('hrv', 60, '01-09')]})
     jest.spyOn(library, 'queryQuantitySamples').mockRejectedValueOnce(createHealthKitError(6))
     const samples = store.query('hrv', ...getWeek())
     await jest.runAllTimersAsync()

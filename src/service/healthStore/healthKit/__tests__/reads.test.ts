@@ -1,24 +1,26 @@
-import {createHealthKit, createSample, getWeek, parseTime, PHONE, WATCH} from '../../__tests__/fixtures'
+import {parseTime} from '@test/healthRecords'
+
+import {createHealthKit, createStoreSample, getWeek, PHONE, WATCH} from '../../__tests__/fixtures'
 
 it('counts a stood hour once across sources, and no idle hour', async () => {
   const samples = [
-    createSample('standHours', 1, '01-09 08:00', '01-09 09:00'),
-    createSample('standHours', 1, '01-09 08:00', '01-09 09:00', PHONE),
-    createSample('standHours', 0, '01-09 09:00', '01-09 10:00'),
-    createSample('standHours', 1, '01-09 10:00', '01-09 11:00', PHONE)
+    createStoreSample('standHours', 1, '01-09 08:00', '01-09 09:00'),
+    createStoreSample('standHours', 1, '01-09 08:00', '01-09 09:00', PHONE),
+    createStoreSample('standHours', 0, '01-09 09:00', '01-09 10:00'),
+    createStoreSample('standHours', 1, '01-09 10:00', '01-09 11:00', PHONE)
   ]
   const {store} = createHealthKit({samples})
   expect(await store.queryStatistics('standHours', ...getWeek(), 'day')).toMatchObject([{value: 2}])
 })
 
 it('gives the latest wrist temperature as a delta', async () => {
-  const baseline = [1, 2, 3, 4, 5].map(day => createSample('skinTempDelta', 1, `01-0${day} 06:00`))
-  const {store} = createHealthKit({samples: [...baseline, createSample('skinTempDelta', 1.5, '01-09 06:00')]})
+  const baseline = [1, 2, 3, 4, 5].map(day => createStoreSample('skinTempDelta', 1, `01-0${day} 06:00`))
+  const {store} = createHealthKit({samples: [...baseline, createStoreSample('skinTempDelta', 1.5, '01-09 06:00')]})
   expect(await store.listLatestSamples('skinTempDelta', getWeek()[1])).toMatchObject([{value: 0.5}])
 })
 
 it("does not take another app's sync identifier for a client id", async () => {
-  const {store} = createHealthKit({samples: [{...createSample('weight', 70, '01-09'), clientId: 'scale-1'}]})
+  const {store} = createHealthKit({samples: [{...createStoreSample('weight', 70, '01-09'), clientId: 'scale-1'}]})
   expect((await store.query('weight', ...getWeek()))[0].clientId).toBeUndefined()
 })
 

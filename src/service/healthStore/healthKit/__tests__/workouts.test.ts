@@ -1,4 +1,6 @@
-import {createHealthKit, createSample, createWorkout, getWeek, parseTime, PHONE} from '../../__tests__/fixtures'
+import {parseTime} from '@test/healthRecords'
+
+import {createHealthKit, createStoreSample, createStoreWorkout, getWeek, PHONE} from '../../__tests__/fixtures'
 import {toActivityType} from '../activityTypes'
 import {toWorkout} from '../toWorkout'
 
@@ -29,14 +31,14 @@ it.each([
 })
 
 it('disposes the workout proxies', async () => {
-  const {store, library} = createHealthKit({workouts: [createWorkout()]})
+  const {store, library} = createHealthKit({workouts: [createStoreWorkout()]})
   const query = jest.spyOn(library, 'queryWorkoutSamples')
   await store.listWorkouts(...getWeek())
   expect(await query.mock.results[0].value).toMatchObject([{isDisposed: true}])
 })
 
 async function createStoreWithProxy(proxyFields) {
-  const {store, library} = createHealthKit({workouts: [createWorkout()]})
+  const {store, library} = createHealthKit({workouts: [createStoreWorkout()]})
   const [proxy] = await library.queryWorkoutSamples({limit: 0})
   jest.spyOn(library, 'queryWorkoutSamples').mockResolvedValue([{...proxy, ...proxyFields}])
   return store
@@ -56,17 +58,17 @@ it('joins several routes in time order, without invalid locations', async () => 
 })
 
 it('keeps the duration of a condensed heart rate sample, clipped to the workout', async () => {
-  const samples = [createSample('heartRate', 140, '01-09 07:50', '01-09 08:40')]
+  const samples = [createStoreSample('heartRate', 140, '01-09 07:50', '01-09 08:40')]
   expect(
-    await createHealthKit({samples, workouts: [createWorkout()]}).store.getWorkoutSeries('run', 'heartRate')
+    await createHealthKit({samples, workouts: [createStoreWorkout()]}).store.getWorkoutSeries('run', 'heartRate')
   ).toEqual([{start: parseTime('01-09 08:00'), end: parseTime('01-09 08:40'), value: 140}])
 })
 
 it("prefers another source's heart rate to a single reading of the workout's source", async () => {
   const strapSamples = [10, 11, 12].map(minute =>
-    createSample('heartRate', 150, `01-09 08:${minute}`, undefined, PHONE)
+    createStoreSample('heartRate', 150, `01-09 08:${minute}`, undefined, PHONE)
   )
-  const samples = [createSample('heartRate', 90, '01-09 08:01'), ...strapSamples]
-  const {store} = createHealthKit({samples, workouts: [createWorkout()]})
+  const samples = [createStoreSample('heartRate', 90, '01-09 08:01'), ...strapSamples]
+  const {store} = createHealthKit({samples, workouts: [createStoreWorkout()]})
   expect((await store.getWorkoutSeries('run', 'heartRate')).map(point => point.value)).toEqual([150, 150, 150])
 })
