@@ -7,6 +7,8 @@ import {useIsLargeText} from '@hooks/useIsLargeText'
 import {SCREEN_MARGIN, SPACING} from '@styles/layout'
 import {createStyles} from '@styles/theme'
 
+import {useScrollOverflow} from './useScrollOverflow'
+
 interface Props extends Pick<ScrollViewProps, 'refreshControl' | 'testID'> {
   /** A ScreenHeader or TabHeader. It is fixed while the content scrolls. */
   header?: ReactNode
@@ -46,6 +48,7 @@ export function Screen({
   const contentStyle = useScreenContentStyle()
   const isLargeText = useIsLargeText()
   const hasFixedFooter = Boolean(footer) && !(isScrollable && isLargeText)
+  const {isOverflowing, measurementProps} = useScrollOverflow()
   return (
     <KeyboardAvoidingView testID={testID} behavior="padding" style={styles.screen}>
       {backdrop}
@@ -55,7 +58,8 @@ export function Screen({
           contentContainerStyle={[styles.content, contentStyle, hasFixedFooter && styles.contentAboveFooter]}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
-          refreshControl={refreshControl}>
+          refreshControl={refreshControl}
+          {...(hasFixedFooter && measurementProps)}>
           {children}
           {footer && !hasFixedFooter && <View style={styles.scrollingFooter}>{footer}</View>}
         </ScrollView>
@@ -63,7 +67,14 @@ export function Screen({
         <View style={styles.body}>{children}</View>
       )}
       {hasFixedFooter && (
-        <View style={[styles.fixedFooter, {paddingBottom: Math.max(bottomInset, SPACING.lg)}]}>{footer}</View>
+        <View
+          style={[
+            styles.fixedFooter,
+            isOverflowing && styles.footerEdge,
+            {paddingBottom: Math.max(bottomInset, SPACING.lg)}
+          ]}>
+          {footer}
+        </View>
       )}
     </KeyboardAvoidingView>
   )
@@ -74,6 +85,13 @@ const useStyles = createStyles(({colors}) => ({
   body: {flex: 1},
   content: {flexGrow: 1, gap: SPACING.md},
   contentAboveFooter: {paddingBottom: SPACING.md},
-  fixedFooter: {paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm, gap: SPACING.xs},
+  fixedFooter: {
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: SPACING.sm,
+    gap: SPACING.xs,
+    borderTopWidth: 1,
+    borderColor: 'transparent'
+  },
+  footerEdge: {borderColor: colors.border},
   scrollingFooter: {marginTop: 'auto', gap: SPACING.xs}
 }))

@@ -4,17 +4,20 @@ import type {ReactElement} from 'react'
 import {ActivityRings} from '@components/ActivityRings'
 import {Logo} from '@components/Logo'
 import {Text} from '@components/Text'
+import {clamp} from '@domain/statistics/clamp'
 import {useLocalization} from '@i18n/localization'
 import {SPACING} from '@styles/layout'
 import {useTheme} from '@styles/theme'
 
-/** Below this window height the emblem is smaller, so that the statements stay above the button. */
-const SHORT_WINDOW_HEIGHT = 700
+const EMBLEM_SIZE_LIMITS = {min: 80, max: 184}
+/** The height of the screen's texts and buttons at the default text size. The emblem takes what they leave. */
+const RESERVED_HEIGHT = 540
 
 export function Hero(): ReactElement {
   const {t} = useLocalization()
   const {colors} = useTheme()
-  const emblemSize = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 112 : 184
+  const {height, fontScale} = useWindowDimensions()
+  const emblemSize = clamp(height - RESERVED_HEIGHT * fontScale, EMBLEM_SIZE_LIMITS.min, EMBLEM_SIZE_LIMITS.max)
   return (
     <View style={styles.hero}>
       <View style={styles.emblem}>
