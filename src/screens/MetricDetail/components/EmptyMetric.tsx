@@ -1,11 +1,10 @@
 import type {ReactElement} from 'react'
 
-import {Button} from '@components/Button'
 import {Card} from '@components/Card'
+import {OpenSettingsButton} from '@components/OpenSettingsButton'
 import {StateView} from '@components/StateView'
 import {Text} from '@components/Text'
 import {METRICS} from '@data/models/metricTable'
-import {useOpenAccessSettings} from '@hooks/useOpenAccessSettings'
 import {useLocalization} from '@i18n/localization'
 import {useAccessStatus} from '@queries/core/useAccessStatus'
 
@@ -15,7 +14,6 @@ import type {MetricView} from '../metricView'
 /** A metric without any source. HealthKit hides a denied read, so its hint says how to check access. */
 export function EmptyMetric({view}: {view: MetricView}): ReactElement {
   const {t} = useLocalization()
-  const openAccessSettings = useOpenAccessSettings()
   const platform = useAccessStatus().data?.platform
   const {ChartCard, Sections, hasOwnEmptyState} = getDetailParts(view.type)
   const {icon, color} = METRICS[view.type]
@@ -36,7 +34,7 @@ export function EmptyMetric({view}: {view: MetricView}): ReactElement {
   }
   return (
     <StateView testID="latest-value" icon={icon} color={color} title={t('common.state.noData')} message={hint}>
-      <Button variant="secondary" label={t('common.openSettings')} onPress={openAccessSettings} />
+      <OpenSettingsButton />
     </StateView>
   )
 }

@@ -2,8 +2,8 @@ import {type ReactElement, useState} from 'react'
 import {AccessibilityInfo} from 'react-native'
 
 import {Button} from '@components/Button'
+import {OpenSettingsButton} from '@components/OpenSettingsButton'
 import {Text} from '@components/Text'
-import {useOpenAccessSettings} from '@hooks/useOpenAccessSettings'
 import {useLocalization} from '@i18n/localization'
 import {useAccessStatus} from '@queries/core/useAccessStatus'
 import {useSaveEffort} from '@queries/workoutDetail/useEffortRating'
@@ -26,7 +26,6 @@ export function EffortForm({workoutId, savedEffort, suggestedEffort, onSaved}: P
   const {t} = useLocalization()
   const [effort, setEffort] = useState(savedEffort)
   const {data: access} = useAccessStatus()
-  const openAccessSettings = useOpenAccessSettings()
   const {mutate, error, isPending} = useSaveEffort(workoutId)
 
   function describeError(cause: Error): string {
@@ -56,9 +55,7 @@ export function EffortForm({workoutId, savedEffort, suggestedEffort, onSaved}: P
           {describeError(error)}
         </Text>
       )}
-      {error && isDenial(error) && (
-        <Button variant="secondary" label={t('common.openSettings')} onPress={openAccessSettings} />
-      )}
+      {error && isDenial(error) && <OpenSettingsButton />}
       <Button
         testID="effort-save"
         label={t('common.save')}

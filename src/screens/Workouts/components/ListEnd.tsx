@@ -2,9 +2,9 @@ import type {ReactElement} from 'react'
 
 import {Button} from '@components/Button'
 import {HistoryLimitNotice} from '@components/HistoryLimitNotice'
+import {OpenSettingsButton} from '@components/OpenSettingsButton'
 import {StateView} from '@components/StateView'
 import {useHealthStoreName} from '@hooks/useHealthStoreName'
-import {useOpenAccessSettings} from '@hooks/useOpenAccessSettings'
 import {useLocalization} from '@i18n/localization'
 import {useToday} from '@queries/core/useToday'
 import {useHasWorkoutBefore} from '@queries/workoutList/useHasWorkoutBefore'
@@ -21,7 +21,6 @@ interface Props {
 
 function NoWorkoutsView(): ReactElement {
   const {t} = useLocalization()
-  const openAccessSettings = useOpenAccessSettings()
   return (
     <StateView
       testID="workouts-none"
@@ -29,7 +28,7 @@ function NoWorkoutsView(): ReactElement {
       color="exercise"
       title={t('workouts.none.title')}
       message={t('workouts.none.message', {store: useHealthStoreName()})}>
-      <Button variant="secondary" label={t('common.openSettings')} onPress={openAccessSettings} />
+      <OpenSettingsButton />
     </StateView>
   )
 }
