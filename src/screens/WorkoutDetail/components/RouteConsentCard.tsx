@@ -20,7 +20,7 @@ export function RouteConsentCard({workoutId}: {workoutId: string}): ReactElement
     <StateView
       icon="map-marker-path"
       title={t('workoutDetail.route.consentTitle')}
-      message={t(MESSAGE_KEYS[request.status])}>
+      message={t(MESSAGE_KEYS[request.status], {store: t('common.healthStore.healthConnect')})}>
       <Button
         variant="secondary"
         label={t('workoutDetail.route.show')}
