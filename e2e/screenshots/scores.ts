@@ -73,7 +73,7 @@ export const screenshots: Screenshot[] = [
   {name: 'readiness-calibrating', path: READINESS, parameters: {scenario: 'calibrating'}, height: 1150},
   {name: 'readiness-no-hrv-today', path: READINESS, parameters: {dataset: HRV_BEFORE_TODAY}},
   {name: 'readiness-missing-terms', path: `${READINESS}?day=2026-12-17`},
-  {name: 'readiness-outside-range', path: READINESS, parameters: {dataset: HIGH_RESPIRATORY_RATE}},
+  {name: 'readiness-outside-range', path: READINESS, parameters: {dataset: HIGH_RESPIRATORY_RATE}, height: 900},
   {name: 'readiness-loading', path: READINESS, parameters: {scenario: 'slow'}},
   {name: 'readiness-no-hrv-data', path: READINESS, parameters: {scenario: 'empty'}},
   {name: 'readiness-not-granted', path: READINESS, parameters: {scenario: 'partial'}},

@@ -7,7 +7,7 @@ import {Text} from '@components/Text'
 import {METRICS} from '@data/models/metricTable'
 import type {ScoredReadiness} from '@domain/readiness/readiness'
 import type {ReadinessTerm} from '@domain/readiness/readinessScore'
-import {useIsLargeText} from '@hooks/useIsLargeText'
+import {useIsNarrow} from '@hooks/useIsNarrow'
 import {useLocalization} from '@i18n/localization'
 import {useAccessStatus} from '@queries/core/useAccessStatus'
 import {SPACING} from '@styles/layout'
@@ -17,12 +17,14 @@ import {PointsBar} from './PointsBar'
 
 /** The points that fill one half of the bar, unless a term has more. */
 const MIN_FULL_SCALE_POINTS = 15
+/** In a narrower window, the subtitle needs the bar's width. */
+const MIN_BAR_LAYOUT_WIDTH = 350
 
 export function TermRow({term, readiness}: {term: ReadinessTerm; readiness: ScoredReadiness}): ReactElement {
   const localization = useLocalization()
   const {t, format} = localization
   const navigation = useNavigation()
-  const isLargeText = useIsLargeText()
+  const hasBar = !useIsNarrow(MIN_BAR_LAYOUT_WIDTH)
   const deniedTypes = useAccessStatus().data?.deniedReadTypes ?? []
   const points = readiness.points[term]
   const fullScalePoints = Math.max(MIN_FULL_SCALE_POINTS, ...Object.values(readiness.points).map(Math.abs))
@@ -39,7 +41,7 @@ export function TermRow({term, readiness}: {term: ReadinessTerm; readiness: Scor
       onPress={() => navigation.navigate('MetricDetail', {type: term, day: readiness.day})}
       trailing={
         <View style={styles.points}>
-          {!isLargeText && <PointsBar fraction={points / fullScalePoints} />}
+          {hasBar && <PointsBar fraction={points / fullScalePoints} />}
           <Text
             aria-label={t('scores.readiness.breakdown.spokenPoints', {points: format.signedNumber(points)})}
             variant="titleMedium"

@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm},
   label: {flex: 6},
   labelAbove: {width: '100%'},
-  bar: {flex: 6}
+  bar: {flex: 5}
 })

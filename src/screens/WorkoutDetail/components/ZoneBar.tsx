@@ -13,12 +13,12 @@ import {useLocalization} from '@i18n/localization'
 import {SPACING} from '@styles/layout'
 import {useTheme} from '@styles/theme'
 
-const COLUMN_WIDTHS = {name: 56, range: 54, duration: 52, share: 38}
+const COLUMN_WIDTHS = {name: 56, range: 60, duration: 52, share: 38}
 
 /** In a narrower window, a zone's own bar would be too short to compare, so it is left out. */
 const MIN_TRACK_LAYOUT_WIDTH = 350
 /** In a narrower window, each zone takes three lines. */
-const MIN_ROW_LAYOUT_WIDTH = 285
+const MIN_ROW_LAYOUT_WIDTH = 295
 
 interface Props {
   zoneDurations: ZoneDurations

@@ -14,23 +14,26 @@ export function RouteLegend({coloredBy}: {coloredBy: RouteColoring['by']}): Reac
   const isByZone = coloredBy === 'zone'
   return (
     <View accessible style={styles.legend}>
-      <Text variant="bodySmall" color="textSecondary">
-        {isByZone ? getZoneName(t, 1) : t('workoutDetail.route.slower')}
-      </Text>
       <View style={styles.scale}>
         {ZONE_COLORS.map(color => (
           <View key={color} style={[styles.step, {backgroundColor: fills[color]}]} />
         ))}
       </View>
-      <Text variant="bodySmall" color="textSecondary">
-        {isByZone ? getZoneName(t, ZONE_COLORS.length) : t('workoutDetail.route.faster')}
-      </Text>
+      <View style={styles.labels}>
+        <Text variant="bodySmall" color="textSecondary">
+          {isByZone ? getZoneName(t, 1) : t('workoutDetail.route.slower')}
+        </Text>
+        <Text variant="bodySmall" color="textSecondary">
+          {isByZone ? getZoneName(t, ZONE_COLORS.length) : t('workoutDetail.route.faster')}
+        </Text>
+      </View>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  legend: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
-  scale: {flex: 1, flexDirection: 'row', gap: SPACING.xxs},
+  legend: {gap: SPACING.xs},
+  labels: {flexDirection: 'row', justifyContent: 'space-between'},
+  scale: {flexDirection: 'row', gap: SPACING.xxs},
   step: {flex: 1, height: 5, borderRadius: RADIUS.full}
 })
