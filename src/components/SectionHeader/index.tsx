@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native'
 import type {ReactElement, ReactNode} from 'react'
 
 import {Text} from '@components/Text'
+import {useIsLargeText} from '@hooks/useIsLargeText'
 import {SPACING} from '@styles/layout'
 
 interface Props {
@@ -15,13 +16,19 @@ interface Props {
 
 export function SectionHeader({title, variant = 'titleMedium', hint, children}: Props): ReactElement {
   const isInCard = variant === 'card'
+  // A card's hint can change during a scrub, and wrapping only a long one would move the chart.
+  const hasHintRow = useIsLargeText() && isInCard
   return (
     <View style={[styles.header, !isInCard && styles.outsideCard]}>
       <Text role="heading" variant={isInCard ? 'overline' : variant} style={styles.text}>
         {title}
       </Text>
       {hint && (
-        <Text variant="bodySmall" color="textMuted" isTabular={isInCard} style={styles.text}>
+        <Text
+          variant="bodySmall"
+          color="textMuted"
+          isTabular={isInCard}
+          style={hasHintRow ? styles.hintRow : styles.text}>
           {hint}
         </Text>
       )}
@@ -40,5 +47,6 @@ const styles = StyleSheet.create({
     rowGap: SPACING.xxs
   },
   outsideCard: {marginTop: SPACING.md},
+  hintRow: {width: '100%'},
   text: {flexShrink: 1}
 })

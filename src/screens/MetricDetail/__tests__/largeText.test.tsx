@@ -25,6 +25,11 @@ test('the readout keeps the height that it has had', async () => {
   expect(readoutArea).toHaveStyle({minHeight: 210})
 })
 
+test('a card’s hint has its own row at 200% text', async () => {
+  await renderSleep(2)
+  expect(screen.getByText('Last 14 nights')).toHaveStyle({width: '100%'})
+})
+
 test('the four ranges wrap in pairs at 200% text', async () => {
   await renderSleep(2)
   expect(screen.getByTestId('segment-week')).toHaveStyle({width: '50%'})
