@@ -1,5 +1,6 @@
 import {DeviceEventEmitter} from 'react-native'
 import {act, fireEvent} from '@testing-library/react-native'
+import {range} from 'd3-array'
 import {State} from 'react-native-gesture-handler'
 import {getByGestureTestId} from 'react-native-gesture-handler/jest-utils'
 
@@ -26,11 +27,14 @@ export async function dragRow({list, rows, gestureTestId, fromIndex, toIndex, be
   fireEvent(rows[fromIndex], 'longPress')
   await advanceTime(100)
   await emitEvent('onGestureHandlerStateChange', State.ACTIVE, State.BEGAN, 0)
-  const distance = (toIndex - fromIndex) * ROW_HEIGHT
-  for (const fraction of [0, 0.25, 0.5, 0.75, 1, 1.1]) {
-    await emitEvent('onGestureHandlerEvent', State.ACTIVE, undefined, distance * fraction)
-  }
+  // The list moves the row by at most one index per event, and late, so the pan ends slightly past the target.
+  const rowCount = Math.abs(toIndex - fromIndex)
+  const translations = [...range(0, rowCount, 0.5), rowCount, rowCount + 0.1, rowCount + 0.2].map(
+    rowOffset => rowOffset * Math.sign(toIndex - fromIndex) * ROW_HEIGHT
+  )
+  for (const translationY of translations)
+    await emitEvent('onGestureHandlerEvent', State.ACTIVE, undefined, translationY)
   await beforeDrop?.()
-  await emitEvent('onGestureHandlerStateChange', State.END, State.ACTIVE, distance)
+  await emitEvent('onGestureHandlerStateChange', State.END, State.ACTIVE, translations.at(-1))
   await advanceTime()
 }

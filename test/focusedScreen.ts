@@ -12,7 +12,7 @@ export function getText(element) {
  * What the user sees, in one pass over the tree that skips covered screens and inactive tabs.
  * `elements` are the host elements in order, and `touchableElements` those that no open sheet covers.
  */
-export function readFocusedScreen() {
+function readFocusedScreen() {
   const result = {route: undefined, navigation: undefined, sheet: undefined, elements: [], texts: []}
   const sheetElements = []
 

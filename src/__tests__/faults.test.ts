@@ -9,12 +9,8 @@ const ACTION_COUNT = 500
 const EXPECTED_COVERAGE = [
   ...Object.keys(PATHS_BY_SCREEN),
   ...Object.keys(FAULTS),
-  ...ACTIONS.map(({name}) => name),
+  ...ACTIONS.flatMap(({name, outcome}) => (outcome ? [name, outcome] : name)),
   'Onboarding',
-  'card order checked',
-  'source order checked',
-  'sample written',
-  'saved rating checked',
   'dated value checked'
 ]
 

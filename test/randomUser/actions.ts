@@ -46,7 +46,12 @@ async function reinstallApp(session, log) {
 
 const canGoBack = ({screen: {sheet, navigation}}) => sheet || navigation.canGoBack()
 
-/** `weight` is an action's relative frequency. Only an action with `isInput` may change a setting. */
+const PENDING_OUTCOME_FACTOR = 4
+
+/**
+ * `weight` is an action's relative frequency, which is higher until the run has reached the action's `outcome`.
+ * Only an action with `isInput` may change a setting.
+ */
 export const ACTIONS = [
   {name: 'press', weight: 48, isInput: true, ...ELEMENT_ACTIONS.press},
   {name: 'double press', weight: 4, isInput: true, ...ELEMENT_ACTIONS.doublePress},
@@ -57,10 +62,10 @@ export const ACTIONS = [
   {name: 'back', weight: 8, isAvailable: canGoBack, run: goBack},
   {name: 'open link', weight: 10, run: (session, log) => openPath(pickPath(session, log), 0)},
   {name: 'open unusual link', weight: 3, run: openUnusualPath},
-  {name: 'log weight', weight: 1.5, run: logWeight},
-  {name: 'rate workout', weight: 1.5, isInput: true, run: rateWorkout},
-  {name: 'drag card', weight: 1.5, isInput: true, run: dragCard},
-  {name: 'drag source', weight: 1.5, isInput: true, run: dragSource},
+  {name: 'log weight', weight: 1.5, outcome: 'sample written', run: logWeight},
+  {name: 'rate workout', weight: 1.5, isInput: true, outcome: 'saved rating checked', run: rateWorkout},
+  {name: 'drag card', weight: 1.5, isInput: true, outcome: 'card order checked', run: dragCard},
+  {name: 'drag source', weight: 1.5, isInput: true, outcome: 'source order checked', run: dragSource},
   {name: 'foreground', weight: 1, run: returnToForeground},
   {name: 'relaunch', weight: 1.5, run: (session, log) => session.relaunchApp(pickPath(session, log))},
   // During a fault, reads of the old process would still be pending.
@@ -73,6 +78,8 @@ export const ACTIONS = [
 
 export function pickAction(session) {
   const actions = ACTIONS.filter(({isAvailable}) => !isAvailable || isAvailable(session))
-  const cumulativeWeights = cumsum(actions, ({weight}) => weight)
+  const cumulativeWeights = cumsum(actions, ({weight, outcome}) =>
+    outcome && !session.coverage.has(outcome) ? weight * PENDING_OUTCOME_FACTOR : weight
+  )
   return actions[bisectRight(cumulativeWeights, session.random.getUniform(0, cumulativeWeights.at(-1)))]
 }
