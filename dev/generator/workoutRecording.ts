@@ -74,10 +74,10 @@ function getRoundedMean(points: SeriesPoint[] | undefined): number | undefined {
 function createRoute({course, workout}: WorkoutPlan, distances: SeriesPoint[]): RoutePoint[] | undefined {
   const {distanceM} = workout
   if (!course || !distanceM) return undefined
-  const locate = createCourseLocator(course, distanceM)
+  const getCoordinates = createCourseLocator(course, distanceM)
   const createPoint = (t: number, coveredM: number): RoutePoint => {
     const progress = coveredM / distanceM
-    return {...locate(progress), altM: roundTo(getCourseAltitude(course, distanceM, progress), 1), t}
+    return {...getCoordinates(progress), altM: roundTo(getCourseAltitude(course, distanceM, progress), 1), t}
   }
   const coveredDistances = cumsum(distances, point => point.value)
 

@@ -4,17 +4,17 @@ import {READ_TYPES} from '@data/models/access'
 import {DAY_MS} from '@data/models/time'
 import {buildSleepSessions} from '@domain/sleep/sleepSessions'
 import {toDayKey} from '@domain/time/days'
+import {METRES_PER_DEGREE} from '@test/recordings'
 
 import {REFERENCE_TIME} from '../../fakes/createFakeServices'
 import {GeneratedHistory, HISTORY_DAY_COUNTS} from '../GeneratedHistory'
 
 const WEEK_START = Date.parse('2027-01-04T00:00:00+01:00')
-const METERS_PER_DEGREE = 111_195
 const SAMPLE_TYPES = READ_TYPES.filter(type => type !== 'sleep' && type !== 'workouts')
 
 const createHistory = (dayCount?) => new GeneratedHistory(REFERENCE_TIME, dayCount)
 const measureSegment = (from, to) =>
-  METERS_PER_DEGREE * Math.hypot(to.lat - from.lat, (to.lon - from.lon) * Math.cos((from.lat * Math.PI) / 180))
+  METRES_PER_DEGREE * Math.hypot(to.lat - from.lat, (to.lon - from.lon) * Math.cos((from.lat * Math.PI) / 180))
 
 it('gives a day the same samples whatever was read before it', () => {
   const history = createHistory()
