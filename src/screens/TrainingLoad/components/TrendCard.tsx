@@ -102,7 +102,7 @@ export function TrendCard({period, history, load}: Props): ReactElement {
             testID: 'chronic-load'
           },
           {
-            label: format.relativeDay(load.day, today),
+            label: t(load.day === today ? 'common.today' : 'scores.load.dayLoad'),
             quantity: [{value: format.number(load.dayLoad)}],
             testID: 'day-load'
           }
