@@ -22,6 +22,7 @@ export function TrendCard({view: {type, day, today, sourceId}}: {view: MetricVie
   const query = useTrendOverview(type, day, sourceId)
 
   function renderOverview({trend, weeklyRate, changes}: TrendOverview): ReactElement {
+    const hasChanges = changes.some(({change}) => change !== null)
     return (
       <Card>
         <SectionHeader
@@ -42,7 +43,7 @@ export function TrendCard({view: {type, day, today, sourceId}}: {view: MetricVie
             )
           }
         />
-        {changes.some(({change}) => change !== null) && (
+        {hasChanges && (
           <>
             <Divider />
             <StatRow
@@ -54,9 +55,11 @@ export function TrendCard({view: {type, day, today, sourceId}}: {view: MetricVie
             />
           </>
         )}
-        <Text variant="bodySmall" color="textMuted">
-          {t(weeklyRate === null ? 'body.trend.noRate' : 'body.trend.explanation')}
-        </Text>
+        {(weeklyRate === null || hasChanges) && (
+          <Text variant="bodySmall" color="textMuted">
+            {t(weeklyRate === null ? 'body.trend.noRate' : 'body.trend.explanation')}
+          </Text>
+        )}
       </Card>
     )
   }

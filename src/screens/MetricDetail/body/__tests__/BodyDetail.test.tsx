@@ -37,6 +37,15 @@ describe('weight', () => {
     expect(screen.getByTestId('trend-change-90')).toHaveTextContent('–')
   })
 
+  test('a weekly rate without recent changes does not mention them', async () => {
+    await renderDetail(
+      'weight',
+      [20, 18, 15, 12].map(daysAgo => createMeasurement('weight', 80, daysAgo))
+    )
+    expect(screen.getByTestId('weekly-rate')).toBeOnTheScreen()
+    expect(screen.queryByText(/three figures/)).toBeNull()
+  })
+
   test('the day’s value is its latest entry, whatever the source priority', async () => {
     const samples = [
       createMeasurement('weight', 81, 0),

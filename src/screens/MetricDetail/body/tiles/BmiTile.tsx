@@ -40,5 +40,5 @@ export function BmiTile({day}: {day: DayKey}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  figure: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.xs}
+  figure: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm}
 })
