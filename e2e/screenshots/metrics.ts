@@ -26,6 +26,7 @@ export const screenshots: Screenshot[] = [
     name: 'metric-comparison',
     path: '/metrics/hrv',
     parameters: PRO,
+    height: 1000,
     prepare: clickAll('segment-month', 'compare-source')
   },
   {name: 'metric-comparison-unavailable', path: '/metrics/spo2', prepare: clickAll('compare-source')},

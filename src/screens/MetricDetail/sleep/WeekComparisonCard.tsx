@@ -80,7 +80,11 @@ export function WeekComparisonCard({mainSleeps}: {mainSleeps: SleepSession[]}): 
         <View key="head" aria-hidden style={styles.row}>
           {!isNarrow && <View style={styles.label} />}
           {columns.map(({kind, title}) => (
-            <Text key={kind} variant="overline" align={isNarrow ? 'left' : 'right'} style={[styles.cell, styles.head]}>
+            <Text
+              key={kind}
+              variant="overline"
+              align={isNarrow ? 'left' : 'right'}
+              style={[styles.cell, !isNarrow && styles.head]}>
               {title}
             </Text>
           ))}
@@ -98,8 +102,8 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs, paddingVertical: SPACING.md},
   label: {flex: 4},
   cell: {flex: 5},
-  // Without it, the two German heads touch at 320 pt.
-  head: {letterSpacing: 0},
+  // Keeps long heads apart at 320 pt.
+  head: {letterSpacing: 0, paddingLeft: SPACING.xs},
   singleCell: {flexGrow: 1, flexShrink: 1},
   note: {paddingVertical: SPACING.md}
 })
