@@ -89,6 +89,12 @@ describe('on Health Connect', () => {
     expect(screen.getByTestId('route-map')).toBeOnTheScreen()
   })
 
+  it('asks for consent with the translated name of the store', async () => {
+    await renderWorkout({}, {...ANDROID, config: {language: 'fr'}})
+
+    expect(screen.getByText(/^Santé Connect demande/)).toBeOnTheScreen()
+  })
+
   it('keeps the route across a refresh', async () => {
     await renderWorkout({}, ANDROID)
     await pressShowRoute()

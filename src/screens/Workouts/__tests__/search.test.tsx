@@ -19,6 +19,11 @@ test("searches type names in the user's language", async () => {
   expect(listRowIds()).toEqual(['ride'])
 })
 
+test('has a short placeholder at large text sizes', async () => {
+  await renderHistory(WORKOUTS, {fontScale: 2})
+  expect(screen.getByPlaceholderText('Search')).toHaveAccessibleName('Search type or notes')
+})
+
 test('stays inside a date range that the user picked', async () => {
   await renderHistory()
   await pressTestIds('filter-dates', 'option-thisMonth')
