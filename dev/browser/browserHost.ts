@@ -29,9 +29,9 @@ export const browserHost: DevHost = {
   },
   DevMenu: BrowserDevMenu,
 
-  prepareApp() {
+  prepareApp(services) {
     keepCoveredScreenLayout()
-    Object.assign(globalThis, {readTimer})
+    Object.assign(globalThis, {readTimer, services})
   },
 
   /** Removes the parameters from the address, where the navigator would read them as route parameters. */

@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test'
 
+import {DAY_MS} from '../../src/data/models/time'
 import {clickAll} from '../support/clickAll'
 import type {Screenshot} from '../support/Screenshot'
 
@@ -12,6 +13,24 @@ async function importTextFile(page: Page): Promise<void> {
   const fileChooserPromise = page.waitForEvent('filechooser')
   await page.getByTestId('settings-import').click()
   await (await fileChooserPromise).setFiles({name: 'notes.txt', mimeType: 'text/plain', buffer: Buffer.from('Notes')})
+}
+
+async function importExportedFile(page: Page): Promise<void> {
+  const downloadPromise = page.waitForEvent('download')
+  await page.getByTestId('settings-export').click()
+  const filePath = await (await downloadPromise).path()
+  const fileChooserPromise = page.waitForEvent('filechooser')
+  await page.getByTestId('settings-import').click()
+  await (await fileChooserPromise).setFiles(filePath)
+}
+
+/** The 7-day trial ends while the store is unreachable. */
+async function enterGracePeriod(page: Page): Promise<void> {
+  await clickAll('settings-pro', 'paywall-purchase')(page)
+  await page.getByRole('alert').waitFor()
+  await page.evaluate(`services.billing.configure({isReachable: false}); services.clock.advance(${8 * DAY_MS})`)
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')))
+  await page.getByTestId('settings-pro').click()
 }
 
 async function leaveWithUnsavedInput(page: Page): Promise<void> {
@@ -31,6 +50,7 @@ export const screenshots: Screenshot[] = [
   {name: 'settings-language', ...SETTINGS, prepare: clickAll('settings-language')},
   {name: 'settings-appearance', ...SETTINGS, prepare: clickAll('settings-appearance')},
   {name: 'settings-import-rejected', ...SETTINGS, prepare: importTextFile},
+  {name: 'settings-imported', ...SETTINGS, parameters: {pro: '1'}, prepare: importExportedFile},
   {name: 'paywall', ...PAYWALL},
   {name: 'paywall-returning', ...PAYWALL, parameters: {billing: 'returning'}},
   {name: 'paywall-loading', ...PAYWALL, parameters: {billing: 'slow'}},
@@ -41,6 +61,7 @@ export const screenshots: Screenshot[] = [
   {name: 'paywall-already-pro', ...PAYWALL, parameters: {pro: '1'}},
   {name: 'paywall-family', ...PAYWALL, prepare: clickAll('plan-family')},
   {name: 'paywall-subscriber', ...SETTINGS, prepare: clickAll('settings-pro', 'paywall-purchase', 'settings-pro')},
+  {name: 'paywall-grace-period', ...SETTINGS, prepare: enterGracePeriod},
   {name: 'zones', ...ZONES},
   {name: 'zones-android', ...ZONES, parameters: {scenario: 'android'}},
   {name: 'zones-empty', ...ZONES, parameters: {scenario: 'empty'}},

@@ -33,6 +33,6 @@ const useStyles = createStyles(({colors, isDark}) => ({
     backgroundColor: isDark ? colors.surfaceRaised : colors.surface,
     borderWidth: 1,
     borderColor: colors.border,
-    boxShadow: `0 8px 24px ${applyOpacity(colors.backdrop, isDark ? 0.5 : 0.15)}`
+    boxShadow: `0 8px 24px ${applyOpacity(colors.backdrop, isDark ? 0.5 : 0.1)}`
   }
 }))
