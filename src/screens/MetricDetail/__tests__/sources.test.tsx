@@ -48,6 +48,11 @@ describe('the source picker', () => {
   })
 })
 
+test('the picker’s placeholder, which its first render shows, is the translated choice', async () => {
+  await renderMetric('restingHR', samples, {config: {...config, language: 'de'}})
+  expect(screen.UNSAFE_getByProps({listMode: 'SCROLLVIEW'}).props.placeholder).toBe('Alle Quellen')
+})
+
 test('the contributing source follows the selected day', async () => {
   await renderMetric('restingHR', samples, {config})
   expect(screen.getByTestId('contributing-sources')).toHaveTextContent('Today · data from Watch')
