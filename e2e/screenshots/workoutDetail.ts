@@ -1,7 +1,14 @@
+import type {Page} from '@playwright/test'
+
 import {clickAll} from '../support/clickAll'
 import type {Screenshot} from '../support/Screenshot'
 
 const RUN_PATH = '/workouts/run-2027-01-10'
+
+async function declineRouteConsent(page: Page): Promise<void> {
+  await page.evaluate('services.healthStore.configure({grantsRouteConsent: false})')
+  await page.getByTestId('route-consent').click()
+}
 
 export const screenshots: Screenshot[] = [
   {name: 'workout-run', path: RUN_PATH},
@@ -12,6 +19,7 @@ export const screenshots: Screenshot[] = [
   {name: 'workout-strength', path: '/workouts/strength-2027-01-06', height: 1300},
   {name: 'workout-no-heart-rate', path: '/workouts/walk-2027-01-06', height: 1500},
   {name: 'workout-route-consent', path: RUN_PATH, parameters: {scenario: 'android'}},
+  {name: 'workout-route-declined', path: RUN_PATH, parameters: {scenario: 'android'}, prepare: declineRouteConsent},
   {name: 'workout-effort', path: RUN_PATH, prepare: clickAll('rate-effort', 'effort-7')},
   {name: 'workout-effort-in-app', path: RUN_PATH, parameters: {scenario: 'android'}, prepare: clickAll('rate-effort')},
   {

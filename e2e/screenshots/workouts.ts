@@ -13,6 +13,18 @@ const CARD_WORKOUT_IDS = {
 
 const typeSearch = (text: string) => (page: Page) => page.getByTestId('workout-search').fill(text)
 
+async function failShare(page: Page): Promise<void> {
+  await page.evaluate(
+    `void (services.fileSharing.shareViewImage = () => Promise.reject(new Error('No share target.')))`
+  )
+  await page.getByTestId('card-share').click()
+}
+
+async function exceedTotalsLimit(page: Page): Promise<void> {
+  await page.evaluate(`services.healthStore.configure({platform: 'healthConnect'})`)
+  await clickAll('filter-dates', 'option-allTime')(page)
+}
+
 export const screenshots: Screenshot[] = [
   {name: 'workouts', path},
   {name: 'workouts-weekly', path, prepare: clickAll('workout-totals-running')},
@@ -30,11 +42,18 @@ export const screenshots: Screenshot[] = [
     parameters: {scenario: 'android'},
     prepare: clickAll('filter-dates', 'option-last90Days')
   },
+  {name: 'workouts-totals-over-limit', path, parameters: {scenario: 'tenYears'}, prepare: exceedTotalsLimit},
   {name: 'workouts-loading', path, parameters: {scenario: 'slow'}},
   {name: 'workouts-empty', path, parameters: {scenario: 'empty'}},
   {name: 'workouts-denied', path, parameters: {scenario: 'denied', onboarding: '0'}},
   {name: 'workouts-error', path, parameters: {scenario: 'failingReads'}},
   {name: 'card-locked', path: `/workouts/${CARD_WORKOUT_IDS.run}/card`},
+  {
+    name: 'card-share-failed',
+    path: `/workouts/${CARD_WORKOUT_IDS.run}/card`,
+    parameters: {pro: '1'},
+    prepare: failShare
+  },
   {
     name: 'card-without-map',
     path: `/workouts/${CARD_WORKOUT_IDS.run}/card`,

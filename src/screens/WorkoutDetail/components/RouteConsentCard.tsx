@@ -22,6 +22,7 @@ export function RouteConsentCard({workoutId}: {workoutId: string}): ReactElement
       title={t('workoutDetail.route.consentTitle')}
       message={t(MESSAGE_KEYS[request.status], {store: t('common.healthStore.healthConnect')})}>
       <Button
+        testID="route-consent"
         variant="secondary"
         label={t('workoutDetail.route.show')}
         isBusy={request.isPending}
