@@ -15,6 +15,18 @@ async function enterGoal(page: Page): Promise<void> {
   await page.getByTestId('measurement-input').fill('72')
 }
 
+/** The trend of a single entry is that entry. */
+async function reachGoal(page: Page): Promise<void> {
+  await saveMeasurement(page, '72')
+  await enterGoal(page)
+  await page.getByTestId('goal-save').click()
+}
+
+async function failWeightReads(page: Page): Promise<void> {
+  await page.evaluate(`services.healthStore.configure({readError: 'failed', failingTypes: ['weight']})`)
+  await page.getByTestId('segment-year').click()
+}
+
 async function enterFutureTime(page: Page): Promise<void> {
   await page.getByTestId('measurement-time').click()
   await page.getByTestId('date-time-picker').fill('23:59')
@@ -48,6 +60,7 @@ export const screenshots: Screenshot[] = [
     height: DETAIL_HEIGHT,
     prepare: page => enterGoal(page).then(() => page.getByTestId('goal-save').click())
   },
+  {name: 'weight-goal-reached', path: '/log/weight', parameters: {scenario: 'empty'}, height: 1400, prepare: reachGoal},
   {name: 'weight-empty', path: '/metrics/weight', parameters: {scenario: 'empty'}},
   {name: 'weight-loading', path: '/metrics/weight', parameters: {scenario: 'slow'}},
   {name: 'weight-failed', path: '/metrics/weight', parameters: {scenario: 'failingReads'}},
@@ -59,6 +72,20 @@ export const screenshots: Screenshot[] = [
     prepare: page => saveMeasurement(page, '72.5')
   },
   {name: 'body-fat', path: '/metrics/bodyFat', height: DETAIL_HEIGHT},
+  {
+    name: 'body-fat-without-weight',
+    path: '/log/bodyFat',
+    parameters: {scenario: 'empty'},
+    height: 1400,
+    prepare: page => saveMeasurement(page, '18')
+  },
+  {
+    name: 'body-fat-composition-failed',
+    path: '/metrics/bodyFat',
+    parameters: {pro: '1'},
+    height: 1400,
+    prepare: failWeightReads
+  },
   {name: 'bmi', path: '/metrics/bmi', height: DETAIL_HEIGHT},
   {name: 'bmi-empty', path: '/metrics/bmi', parameters: {scenario: 'empty'}},
   {name: 'log-weight', path: '/log/weight'},
