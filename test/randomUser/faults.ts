@@ -51,13 +51,16 @@ export const FAULTS = {
   }
 }
 
+/** The user changes these in the system settings, and so has left the app. */
+const ACCESS_FAULT_NAMES = ['access is revoked', 'the history is limited']
+
 export async function startFault(session, log) {
   const name = session.pickLeastUsed(Object.keys(FAULTS))
   log(name)
   session.coverage.add(name)
   session.hasFault = true
   FAULTS[name](session)
-  if (session.random.getBoolean(0.5)) await returnToForeground()
+  if (session.random.getBoolean(0.5) || ACCESS_FAULT_NAMES.includes(name)) await returnToForeground()
 }
 
 /** Ends every fault, lets stalled calls and retries finish, and returns to the app. */

@@ -39,14 +39,21 @@ export function useHealthQuery<Data>(
 
   return useQuery<Data>({
     queryKey: [...subjectKey, {...settings, effortRatings: getRatingsRevision(settings.effortRatings)}],
-    queryFn: ({client}) =>
-      loader({
-        reader: getSharedReader(client, healthStore),
+    queryFn: ({client}) => {
+      const reader = getSharedReader(client, healthStore)
+      const scoreCache = createScoreCache(store)
+      // A load that outlasts a refresh can mix rows from before and after a change of access, so it stores nothing.
+      const saveEntries: typeof scoreCache.saveEntries = (table, entries) => {
+        if (reader === getSharedReader(client, healthStore)) scoreCache.saveEntries(table, entries)
+      }
+      return loader({
+        reader,
         settings,
-        scoreCache: createScoreCache(store),
+        scoreCache: {...scoreCache, saveEntries},
         now: clock.now(),
         today: localDate.today
-      }),
+      })
+    },
     // A change of settings keeps the last result while it is recalculated. Another day or key never does.
     placeholderData: (previousData, previousQuery) =>
       previousQuery && hashKey(previousQuery.queryKey.slice(0, -1)) === hashKey(subjectKey) ? previousData : undefined,
