@@ -1,8 +1,13 @@
-import {QueryCache, QueryClient} from '@tanstack/react-query'
+import {notifyManager, QueryCache, QueryClient} from '@tanstack/react-query'
 
 import {getHealthErrorCode} from '@service/healthStore/HealthStoreError'
 
+import {createBatchScheduler} from './createBatchScheduler'
+
 export function createQueryClient(): QueryClient {
+  // By default each query notifies in a task of its own, so that 16 cards cost 16 commits and layouts.
+  notifyManager.setScheduler(createBatchScheduler())
+
   return new QueryClient({
     // Nothing here needs a network, so nothing may pause without one.
     defaultOptions: {queries: {networkMode: 'always', retry: false}, mutations: {networkMode: 'always'}},

@@ -50,7 +50,7 @@ describe('without Health Connect', () => {
     const {services} = await renderApp({behavior, data: {samples: [createSample('steps', 3000)]}})
     services.healthStore.configure({availability: 'available'})
     await returnToForeground()
-    expect(screen.getByTestId('metric-value-steps')).toHaveTextContent('3,000')
+    expect(await screen.findByTestId('metric-value-steps')).toHaveTextContent('3,000')
   })
 })
 

@@ -1,4 +1,4 @@
-import {type ReactElement, useCallback, useMemo, useState} from 'react'
+import {type ReactElement, useCallback, useDeferredValue, useMemo, useState} from 'react'
 import {Gesture} from 'react-native-gesture-handler'
 import ReorderableList from 'react-native-reorderable-list'
 import {scheduleOnRN} from 'react-native-worklets'
@@ -17,6 +17,9 @@ import {Overview} from './Overview'
 /** Just over a card's long-press delay, so that scrolling, pull to refresh and preview swipes keep their touches. */
 const DRAG_DELAY_MS = 520
 
+/** The overview leaves room for at most this many cards. The others follow in a background render. */
+const INITIAL_CARD_COUNT = 2
+
 interface Props {
   day: DayKey
   today: DayKey
@@ -24,6 +27,7 @@ interface Props {
 
 export function CardList({day, today}: Props): ReactElement {
   const {types, moveCard} = useVisibleCards()
+  const isInitialRender = useDeferredValue(false, true)
   const contentStyle = useScreenContentStyle()
   const [isDragging, setIsDragging] = useState(false)
   const dragGesture = useMemo(() => Gesture.Pan().withTestId('card-drag').activateAfterLongPress(DRAG_DELAY_MS), [])
@@ -47,7 +51,7 @@ export function CardList({day, today}: Props): ReactElement {
     <ReorderableList
       testID="dashboard-list"
       shouldUpdateActiveItem
-      data={types}
+      data={isInitialRender ? types.slice(0, INITIAL_CARD_COUNT) : types}
       keyExtractor={type => type}
       renderItem={renderCard}
       initialNumToRender={METRIC_TYPES.length}
