@@ -52,7 +52,7 @@ const config: ExpoConfig = {
   name: 'Tidemark',
   slug: 'tidemark',
   scheme: 'tidemark',
-  version: '1.0.0',
+  version: '1.0.1',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
@@ -60,12 +60,14 @@ const config: ExpoConfig = {
   locales: Object.fromEntries(LOCALES.map(locale => [locale, `./src/i18n/native/${locale}.json`])),
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: '2',
     appleTeamId: process.env.APPLE_TEAM_ID,
     config: {usesNonExemptEncryption: false},
     infoPlist: {CFBundleAllowMixedLocalizations: true}
   },
   android: {
     package: APP_ID,
+    versionCode: 2,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './src/assets/adaptive-icon.png',
