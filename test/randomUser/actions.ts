@@ -49,7 +49,7 @@ const canGoBack = ({screen: {sheet, navigation}}) => sheet || navigation.canGoBa
 const PENDING_OUTCOME_FACTOR = 4
 
 /**
- * `weight` is an action's relative frequency, which is higher until the run has reached the action's `outcome`.
+ * `weight` is an action's relative frequency, which is higher until the action has run and reached any `outcome`.
  * Only an action with `isInput` may change a setting.
  */
 export const ACTIONS = [
@@ -78,8 +78,8 @@ export const ACTIONS = [
 
 export function pickAction(session) {
   const actions = ACTIONS.filter(({isAvailable}) => !isAvailable || isAvailable(session))
-  const cumulativeWeights = cumsum(actions, ({weight, outcome}) =>
-    outcome && !session.coverage.has(outcome) ? weight * PENDING_OUTCOME_FACTOR : weight
+  const cumulativeWeights = cumsum(actions, ({name, weight, outcome = name}) =>
+    session.coverage.has(outcome) ? weight : weight * PENDING_OUTCOME_FACTOR
   )
   return actions[bisectRight(cumulativeWeights, session.random.getUniform(0, cumulativeWeights.at(-1)))]
 }
