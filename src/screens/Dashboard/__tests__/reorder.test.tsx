@@ -1,4 +1,5 @@
-import {screen} from '@testing-library/react-native'
+import {act, screen} from '@testing-library/react-native'
+import ReorderableList from 'react-native-reorderable-list'
 
 import {dragRow} from '@test/dragRow'
 import {fireAccessibilityAction} from '@test/pressControl'
@@ -49,4 +50,12 @@ test('the first card cannot move up', async () => {
   await renderApp()
   fireAccessibilityAction(screen.getByTestId('metric-card-sleep'), 'moveUp')
   expect(listFirstCards()).toEqual(['sleep', 'restingHR', 'steps'])
+})
+
+test('a drop that reaches the handler of an earlier render moves the dragged card', async () => {
+  await renderApp()
+  const {onReorder} = screen.UNSAFE_getByType(ReorderableList).props
+  fireAccessibilityAction(screen.getByTestId('metric-card-steps'), 'moveUp')
+  act(() => onReorder({from: 2, to: 0}))
+  expect(listFirstCards()).toEqual(['restingHR', 'sleep', 'steps'])
 })

@@ -26,7 +26,7 @@ interface Props {
 }
 
 export function CardList({day, today}: Props): ReactElement {
-  const {types, moveCard} = useVisibleCards()
+  const {types, moveCard, dropCard} = useVisibleCards()
   const isInitialRender = useDeferredValue(false, true)
   const contentStyle = useScreenContentStyle()
   const [isDragging, setIsDragging] = useState(false)
@@ -58,7 +58,7 @@ export function CardList({day, today}: Props): ReactElement {
       panGesture={dragGesture}
       onDragStart={startDrag}
       onDragEnd={endDrag}
-      onReorder={({from, to}) => moveCard(types[from], to - from)}
+      onReorder={dropCard}
       refreshControl={<HealthRefreshControl enabled={!isDragging} />}
       contentContainerStyle={contentStyle}
       ListHeaderComponent={<Overview day={day} today={today} />}

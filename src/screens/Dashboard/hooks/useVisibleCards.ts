@@ -13,6 +13,8 @@ interface VisibleCards {
   types: MetricType[]
   /** Saves the new order. Its identity survives a reorder, so that the cards that did not move do not render. */
   moveCard: (type: MetricType, offset: number) => void
+  /** The list can call the handler of an earlier render, so this looks the indexes up in the latest order. */
+  dropCard: (event: {from: number; to: number}) => void
 }
 
 export function useVisibleCards(): VisibleCards {
@@ -46,5 +48,5 @@ export function useVisibleCards(): VisibleCards {
     [store, t]
   )
 
-  return {types, moveCard}
+  return {types, moveCard, dropCard: ({from, to}) => moveCard(latestTypes.current[from], to - from)}
 }

@@ -1,4 +1,4 @@
-import {type ReactElement, useState} from 'react'
+import {type ReactElement, useLayoutEffect, useRef, useState} from 'react'
 import {AccessibilityInfo, StyleSheet} from 'react-native'
 import {sort} from 'd3-array'
 import {Gesture} from 'react-native-gesture-handler'
@@ -47,6 +47,12 @@ export function SourceList({type, sources}: Props): ReactElement {
     AccessibilityInfo.announceForAccessibility(t('sources.moved', {name: rows[from].name, position: to + 1}))
   }
 
+  // The list can call the `onReorder` of an earlier render.
+  const latestMoveSource = useRef(moveSource)
+  useLayoutEffect(() => {
+    latestMoveSource.current = moveSource
+  })
+
   function toggleSource(sourceId: string, isEnabled: boolean): void {
     const otherIds = disabledIds.filter(id => id !== sourceId)
     saveSourceSettings({disabledIds: isEnabled ? otherIds : [...otherIds, sourceId]})
@@ -58,7 +64,7 @@ export function SourceList({type, sources}: Props): ReactElement {
       data={rows}
       keyExtractor={({id}) => id}
       panGesture={panGesture}
-      onReorder={({from, to}) => moveSource(from, to)}
+      onReorder={({from, to}) => latestMoveSource.current(from, to)}
       contentContainerStyle={contentStyle}
       ListHeaderComponentStyle={styles.header}
       ListHeaderComponent={
