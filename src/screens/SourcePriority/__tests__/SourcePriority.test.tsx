@@ -1,4 +1,5 @@
-import {screen} from '@testing-library/react-native'
+import {act, screen} from '@testing-library/react-native'
+import ReorderableList from 'react-native-reorderable-list'
 
 import {dragRow} from '@test/dragRow'
 import {createSample, TODAY} from '@test/healthRecords'
@@ -50,6 +51,14 @@ it('keeps a dragged order after a relaunch', async () => {
   await dragRow({list, rows: listHandles(), gestureTestId: 'source-drag', fromIndex: 1, toIndex: 0})
   await relaunchApp(services, '/settings/sources/steps')
   expect(listSourceIds()).toEqual(['phone', 'watch'])
+})
+
+it('applies a drop that reaches the handler of an earlier render to the latest order', async () => {
+  await renderSources()
+  const {onReorder} = screen.UNSAFE_getAllByType(ReorderableList).at(-1).props
+  movePhoneUp()
+  act(() => onReorder({from: 1, to: 0}))
+  expect(listSourceIds()).toEqual(['watch', 'phone'])
 })
 
 it('updates the card after a move', async () => {
