@@ -1,6 +1,7 @@
-import {useCallback, useLayoutEffect, useMemo, useRef} from 'react'
+import {useMemo} from 'react'
 import {AccessibilityInfo} from 'react-native'
-import {reorderItems} from 'react-native-reorderable-list'
+import {type ReorderableListReorderEvent, reorderItems} from 'react-native-reorderable-list'
+import useLatestCallback from 'use-latest-callback'
 
 import type {MetricType} from '@data/models/metric'
 import {applyVisibleOrder} from '@domain/dashboard/cardOrder'
@@ -14,7 +15,7 @@ interface VisibleCards {
   /** Saves the new order. Its identity survives a reorder, so that the cards that did not move do not render. */
   moveCard: (type: MetricType, offset: number) => void
   /** The list can call the handler of an earlier render, so this looks the indexes up in the latest order. */
-  dropCard: (event: {from: number; to: number}) => void
+  dropCard: (event: ReorderableListReorderEvent) => void
 }
 
 export function useVisibleCards(): VisibleCards {
@@ -24,29 +25,17 @@ export function useVisibleCards(): VisibleCards {
   const hiddenCards = useAppSelector(state => state.config.hiddenCards)
   const types = useMemo(() => cardOrder.filter(type => !hiddenCards.includes(type)), [cardOrder, hiddenCards])
 
-  const latestTypes = useRef(types)
-  useLayoutEffect(() => {
-    latestTypes.current = types
-  }, [types])
+  const moveCard = useLatestCallback((type: MetricType, offset: number): void => {
+    const fromIndex = types.indexOf(type)
+    const toIndex = fromIndex + offset
+    if (toIndex < 0 || toIndex >= types.length) return
+    const visibleOrder = reorderItems(types, fromIndex, toIndex)
+    store.dispatch(updateConfig({cardOrder: applyVisibleOrder(store.getState().config.cardOrder, visibleOrder)}))
+    AccessibilityInfo.announceForAccessibility(
+      t('dashboard.card.moved', {metric: t(`common.metric.${type}`), position: toIndex + 1, total: types.length})
+    )
+  })
+  const dropCard = useLatestCallback(({from, to}: ReorderableListReorderEvent) => moveCard(types[from], to - from))
 
-  const moveCard = useCallback(
-    (type: MetricType, offset: number) => {
-      const visibleTypes = latestTypes.current
-      const fromIndex = visibleTypes.indexOf(type)
-      const toIndex = fromIndex + offset
-      if (toIndex < 0 || toIndex >= visibleTypes.length) return
-      const visibleOrder = reorderItems(visibleTypes, fromIndex, toIndex)
-      store.dispatch(updateConfig({cardOrder: applyVisibleOrder(store.getState().config.cardOrder, visibleOrder)}))
-      AccessibilityInfo.announceForAccessibility(
-        t('dashboard.card.moved', {
-          metric: t(`common.metric.${type}`),
-          position: toIndex + 1,
-          total: visibleTypes.length
-        })
-      )
-    },
-    [store, t]
-  )
-
-  return {types, moveCard, dropCard: ({from, to}) => moveCard(latestTypes.current[from], to - from)}
+  return {types, moveCard, dropCard}
 }

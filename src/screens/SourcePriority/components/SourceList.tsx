@@ -1,8 +1,9 @@
-import {type ReactElement, useLayoutEffect, useRef, useState} from 'react'
+import {type ReactElement, useState} from 'react'
 import {AccessibilityInfo, StyleSheet} from 'react-native'
 import {sort} from 'd3-array'
 import {Gesture} from 'react-native-gesture-handler'
 import ReorderableList, {reorderItems} from 'react-native-reorderable-list'
+import useLatestCallback from 'use-latest-callback'
 
 import {useScreenContentStyle} from '@components/Screen'
 import {SectionHeader} from '@components/SectionHeader'
@@ -41,16 +42,11 @@ export function SourceList({type, sources}: Props): ReactElement {
     isEnabled: !disabledIds.includes(source.id)
   }))
 
-  function moveSource(from: number, to: number): void {
+  // The list can call the `onReorder` of an earlier render.
+  const moveSource = useLatestCallback((from: number, to: number): void => {
     const orderedIds = reorderItems(rows, from, to).map(({id}) => id)
     saveSourceSettings({priorityIds: [...new Set([...orderedIds, ...priorityIds])]})
     AccessibilityInfo.announceForAccessibility(t('sources.moved', {name: rows[from].name, position: to + 1}))
-  }
-
-  // The list can call the `onReorder` of an earlier render.
-  const latestMoveSource = useRef(moveSource)
-  useLayoutEffect(() => {
-    latestMoveSource.current = moveSource
   })
 
   function toggleSource(sourceId: string, isEnabled: boolean): void {
@@ -64,7 +60,7 @@ export function SourceList({type, sources}: Props): ReactElement {
       data={rows}
       keyExtractor={({id}) => id}
       panGesture={panGesture}
-      onReorder={({from, to}) => latestMoveSource.current(from, to)}
+      onReorder={({from, to}) => moveSource(from, to)}
       contentContainerStyle={contentStyle}
       ListHeaderComponentStyle={styles.header}
       ListHeaderComponent={
