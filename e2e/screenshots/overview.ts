@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test'
 
 import {METRIC_TYPES} from '../../src/data/models/metric'
+import {clickAll} from '../support/clickAll'
 import type {Screenshot} from '../support/Screenshot'
 
 async function chooseEarlierDay(page: Page) {
@@ -8,10 +9,8 @@ async function chooseEarlierDay(page: Page) {
   await page.getByTestId('calendar-day-2027-01-06').click()
 }
 
-async function starHrv(page: Page) {
-  await page.getByTestId('open-customize').click()
-  await page.getByTestId('star-metric-row').click()
-  await page.getByTestId('option-hrv').click()
+async function selectHrvAsStarMetric(page: Page) {
+  await clickAll('open-customize', 'star-metric-row', 'option-hrv')(page)
   await page.goBack()
 }
 
@@ -45,7 +44,7 @@ export const screenshots: Screenshot[] = [
   {name: 'dashboard-failed', path: '/', parameters: {scenario: 'failingReads'}},
   {name: 'dashboard-calendar', path: '/', prepare: page => page.getByTestId('open-calendar').click()},
   {name: 'dashboard-earlier-day', path: '/', prepare: chooseEarlierDay},
-  {name: 'dashboard-star-hrv', path: '/', parameters: {units: 'imperial'}, prepare: starHrv},
+  {name: 'dashboard-star-hrv', path: '/', parameters: {units: 'imperial'}, prepare: selectHrvAsStarMetric},
   {name: 'dashboard-no-cards', path: '/', height: 1400, prepare: hideEveryCard},
   {name: 'dashboard-install', path: '/', parameters: {scenario: 'healthConnectMissing', onboarding: '0'}},
   {name: 'dashboard-morning', path: '/', parameters: {time: '2027-01-10T05:00:00Z'}, height: 1400},

@@ -8,7 +8,7 @@ import type {Workout} from '@data/models/workout'
 import type {MetricChange} from '@domain/metrics/summary'
 import type {Readiness} from '@domain/readiness/readiness'
 import {shiftDay, toDayKey} from '@domain/time/days'
-import {joinQuantity, type Quantity} from '@i18n/format/quantity'
+import {joinQuantity, MISSING_VALUE, type Quantity} from '@i18n/format/quantity'
 import type {Localization} from '@i18n/localization'
 import {describeChange, formatSummary} from '@i18n/metricSummary'
 import type {ActivityRing} from '@queries/metrics/loadActivityRings'
@@ -74,7 +74,7 @@ export function buildRings(rings: ActivityRing[], {t, format}: Localization): Wi
   return rings.map(({type, value, goal}, index) => ({
     label: t(`common.ring.${type}`),
     fraction: Math.min((value ?? 0) / goal, 1),
-    text: `${value === null ? '–' : format.metricNumber(type, value)} / ${joinQuantity(format.metric(type, goal))}`,
+    text: `${value === null ? MISSING_VALUE : format.metricNumber(type, value)} / ${joinQuantity(format.metric(type, goal))}`,
     color: {light: LIGHT_THEME.fills[RING_COLORS[index]], dark: DARK_THEME.fills[RING_COLORS[index]]}
   }))
 }

@@ -47,7 +47,10 @@ export interface MetricFormat {
   metricChange(type: MetricType, change: number): Quantity
   /** The value without its unit, for tight spaces. Sleep reads `7:36`. */
   metricNumber(type: MetricType, value: number): string
-  /** `46–62`, or one number for equal bounds, without the unit. Sleep reads `6:56–7:45 h`, so that it is not taken for times of day. */
+  /**
+   * `46–62`, or one number for equal bounds, without the unit.
+   * Sleep reads `6:56–7:45 h`, so that it is not taken for times of day.
+   */
   metricRange(type: MetricType, range: ValueRange): string
   /** The value in the display unit, for chart axes. Sleep is in hours. */
   convertMetric(type: MetricType, value: number): number

@@ -1,11 +1,10 @@
 import type {ReactElement} from 'react'
 
 import {Card} from '@components/Card'
-import {CardError} from '@components/CardError'
 import {Chart} from '@components/charts/Chart'
 import {useChartSelection} from '@components/charts/selection'
 import type {YAxis} from '@components/charts/types'
-import {QueryBoundary} from '@components/QueryBoundary'
+import {SectionBoundary} from '@components/SectionBoundary'
 import {Skeleton} from '@components/Skeleton'
 import type {RingGoals} from '@data/models/access'
 import type {AccentColor} from '@data/models/appearance'
@@ -56,10 +55,7 @@ export function HourlyCard({type, day, color, goal}: Props): ReactElement {
   const formatValue = (value: number | null | undefined): string => joinQuantity(format.metric(type, value ?? 0))
 
   return (
-    <QueryBoundary
-      query={useHourlyValues(type, day)}
-      skeleton={<HourlyCardSkeleton />}
-      renderError={(error, onRetry) => <CardError title={metric} error={error} onRetry={onRetry} />}>
+    <SectionBoundary title={metric} query={useHourlyValues(type, day)} skeleton={<HourlyCardSkeleton />}>
       {buckets => {
         if (buckets.length === 0) return null
         const hours = listHourValues(day, buckets)
@@ -85,6 +81,6 @@ export function HourlyCard({type, day, color, goal}: Props): ReactElement {
           </Card>
         )
       }}
-    </QueryBoundary>
+    </SectionBoundary>
   )
 }

@@ -14,6 +14,7 @@ import {Skeleton} from '@components/Skeleton'
 import {Text} from '@components/Text'
 import type {DayKey} from '@data/models/time'
 import type {ScoredReadiness, UnscoredReadiness} from '@domain/readiness/readiness'
+import {MISSING_VALUE} from '@i18n/format/quantity'
 import {useLocalization} from '@i18n/localization'
 import {useToday} from '@queries/core/useToday'
 import {useReadiness} from '@queries/scores/useReadiness'
@@ -52,7 +53,7 @@ function MissingScore({readiness}: {readiness: UnscoredReadiness}): ReactElement
     <View style={styles.content}>
       <Gauge size={UNSCORED_GAUGE_SIZE} fraction={getReadinessFraction(readiness)}>
         <Text variant="titleLarge" color="textSecondary" aria-hidden>
-          –
+          {MISSING_VALUE}
         </Text>
       </Gauge>
       <Text testID={VALUE_TEST_ID} variant="titleSmall" align="center">

@@ -2,11 +2,10 @@ import {StyleSheet} from 'react-native'
 import {useNavigation} from '@react-navigation/native'
 import type {ReactElement} from 'react'
 
-import {CardError} from '@components/CardError'
 import {Icon} from '@components/Icon'
 import {IconTile} from '@components/IconTile'
 import {ListCard} from '@components/ListCard'
-import {QueryBoundary} from '@components/QueryBoundary'
+import {SectionBoundary} from '@components/SectionBoundary'
 import {Text} from '@components/Text'
 import {Touchable} from '@components/Touchable'
 import type {DayKey} from '@data/models/time'
@@ -48,12 +47,7 @@ function ChangeRow({change, day}: {change: MetricChange; day: DayKey}): ReactEle
 export function RecentChanges({day}: {day: DayKey}): ReactElement {
   const {t} = useLocalization()
   return (
-    <QueryBoundary
-      query={useRecentChanges(day)}
-      skeleton={null}
-      renderError={(error, onRetry) => (
-        <CardError title={t('dashboard.recentChanges')} error={error} onRetry={onRetry} />
-      )}>
+    <SectionBoundary title={t('dashboard.recentChanges')} query={useRecentChanges(day)} skeleton={null}>
       {changes =>
         changes.length > 0 && (
           <ListCard>
@@ -63,7 +57,7 @@ export function RecentChanges({day}: {day: DayKey}): ReactElement {
           </ListCard>
         )
       }
-    </QueryBoundary>
+    </SectionBoundary>
   )
 }
 

@@ -5,6 +5,7 @@ import {Card} from '@components/Card'
 import {Divider} from '@components/Divider'
 import {ListCard} from '@components/ListCard'
 import {ListRow} from '@components/ListRow'
+import {SectionBoundary} from '@components/SectionBoundary'
 import {SectionHeader} from '@components/SectionHeader'
 import {Skeleton} from '@components/Skeleton'
 import {StatRow} from '@components/StatRow'
@@ -21,7 +22,6 @@ import {RADIUS} from '@styles/layout'
 import type {MetricView} from '../metricView'
 import {BmiScale, formatBmiBoundary} from './BmiScale'
 import {LogButton} from './LogButton'
-import {SectionBoundary} from './SectionBoundary'
 
 function ScaleCard({bmi, height}: {bmi: number; height: HealthSample}): ReactElement {
   const localization = useLocalization()

@@ -6,6 +6,7 @@ import {EntryListSkeleton} from '@components/EntryRow/EntryListSkeleton'
 import {EntrySheet} from '@components/EntrySheet'
 import {ListCard} from '@components/ListCard'
 import {ListRow} from '@components/ListRow'
+import {SectionBoundary} from '@components/SectionBoundary'
 import {SectionHeader} from '@components/SectionHeader'
 import type {WritableType} from '@data/models/metric'
 import type {HealthSample} from '@data/models/sample'
@@ -14,7 +15,6 @@ import type {EntryList} from '@queries/body/loadEntries'
 import {useEntries} from '@queries/body/useEntries'
 
 import type {MetricView} from '../metricView'
-import {SectionBoundary} from './SectionBoundary'
 
 const ENTRY_COUNT = 4
 

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react'
 import {Badge} from '@components/Badge'
 import {Card} from '@components/Card'
 import {Divider} from '@components/Divider'
+import {SectionBoundary} from '@components/SectionBoundary'
 import {SectionHeader} from '@components/SectionHeader'
 import {Skeleton} from '@components/Skeleton'
 import {StatRow} from '@components/StatRow'
@@ -14,7 +15,6 @@ import {RADIUS} from '@styles/layout'
 
 import {CardFigure} from '../components/CardFigure'
 import type {MetricView} from '../metricView'
-import {SectionBoundary} from './SectionBoundary'
 
 /** The trend, its weekly rate and its recent changes. */
 export function TrendCard({view: {type, day, today, sourceId}}: {view: MetricView}): ReactElement {

@@ -2,10 +2,9 @@ import {useNavigation} from '@react-navigation/native'
 import type {ReactElement} from 'react'
 
 import {Card} from '@components/Card'
-import {CardError} from '@components/CardError'
 import {ListCard} from '@components/ListCard'
 import {ListRow} from '@components/ListRow'
-import {QueryBoundary} from '@components/QueryBoundary'
+import {SectionBoundary} from '@components/SectionBoundary'
 import {SectionHeader} from '@components/SectionHeader'
 import {Skeleton} from '@components/Skeleton'
 import {METRICS} from '@data/models/metricTable'
@@ -67,18 +66,16 @@ function ContextRows({scores}: {scores: DailyScores}): ReactElement | null {
 export function DayContext({day}: {day: DayKey}): ReactElement {
   const {t} = useLocalization()
   return (
-    <QueryBoundary
+    <SectionBoundary
+      title={t('scores.readiness.context.title')}
       query={useDailyScores(day)}
       skeleton={
         <Card>
           <Skeleton height={40} />
           <Skeleton height={40} />
         </Card>
-      }
-      renderError={(error, onRetry) => (
-        <CardError title={t('scores.readiness.context.title')} error={error} onRetry={onRetry} />
-      )}>
+      }>
       {scores => <ContextRows scores={scores} />}
-    </QueryBoundary>
+    </SectionBoundary>
   )
 }

@@ -12,6 +12,7 @@ interface Props<Data> {
   children: (data: Data) => ReactNode
 }
 
+/** A QueryBoundary for one section of a screen, which fails as a compact card. */
 export function SectionBoundary<Data>({title, ...props}: Props<Data>): ReactElement {
   return (
     <QueryBoundary
